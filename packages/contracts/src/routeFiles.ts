@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { ACTIVITIES } from './enums';
+import { routeAccessQuerySchema, routeDraftSchema, routeSectionSchema } from './route';
+
+export const importQuerySchema = z.object({ activity: z.enum(ACTIVITIES) });
+
+export const importedDraftSchema = routeDraftSchema.extend({
+  title: z.string(),
+  /** Each break over 200 m between segments, joined straight and counted in `distanceM`. */
+  gaps: z.array(routeSectionSchema),
+});
+export type ImportedDraft = z.infer<typeof importedDraftSchema>;
+
+/** The `reason` of an `invalid_file` error. */
+export type InvalidFileReason =
+  | 'empty'
+  | 'unsupported_format'
+  | 'malformed_xml'
+  | 'unsafe_xml'
+  | 'no_line'
+  | 'invalid_coordinate'
+  | 'too_many_points';
+
+const exportFormatSchema = z.enum(['gpx', 'tcx']);
+export type ExportFormat = z.infer<typeof exportFormatSchema>;
+
+export const exportQuerySchema = routeAccessQuerySchema.extend({ format: exportFormatSchema });

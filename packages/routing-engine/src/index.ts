@@ -1,0 +1,8 @@
+export * from './details';
+export * from './graph';
+export * from './matching';
+export type * from './osmFeatures';
+export * from './planning';
+export * from './profiles';
+export * from './round-trips';
+export * from './search';
