@@ -1,0 +1,56 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import packageJson from '../package.json';
+import { registerFeatures } from './registerFeatures';
+import type { HttpServer, ServerContext } from './shared/context';
+import { handleError, handleUnknownEndpoint } from './shared/errorHandler';
+
+/** Builds the HTTP server without listening. The caller owns and closes `context.database`. */
+export async function createServer(context: ServerContext): Promise<HttpServer> {
+  const server = Fastify({
+    loggerInstance: context.logger,
+    trustProxy: (_address, hopIndex) => hopIndex < context.config.trustedProxyCount,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  // Response schemas type the handlers and feed OpenAPI. Serializers list their fields explicitly,
+  // so replies are not parsed again, which for a long geometry would cost more than planning it.
+  server.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleUnknownEndpoint);
+
+  await server.register(helmet);
+  await server.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Fernmile API', version: packageJson.version },
+      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+      security: [{}, { bearerToken: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  // A native HTTP cache could otherwise serve a revoked route. Cacheable replies override this.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  registerFeatures(server, context);
+  return server;
+}

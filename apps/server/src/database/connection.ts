@@ -1,0 +1,37 @@
+import { ConnectionError, Sequelize } from 'sequelize';
+
+import { parseDatabaseUrl } from './connectionOptions';
+import { defineModels, type Models } from './models';
+import { explainSetupError } from './setupErrors';
+
+const MAX_POOL_SIZE = 10;
+
+export interface Database {
+  sequelize: Sequelize;
+  models: Models;
+}
+
+export async function connectDatabase(databaseUrl: string): Promise<Database> {
+  const options = parseDatabaseUrl(databaseUrl);
+  const { host, port, database, user, password, ...dialectOptions } = options;
+  const sequelize = new Sequelize({
+    dialect: 'postgres',
+    host,
+    port,
+    database,
+    username: user,
+    password,
+    dialectOptions,
+    logging: false,
+    pool: { max: MAX_POOL_SIZE },
+    // Timestamps come from the injected clock.
+    define: { underscored: true, timestamps: false },
+  });
+  try {
+    await sequelize.authenticate();
+  } catch (error) {
+    await sequelize.close();
+    throw explainSetupError(error instanceof ConnectionError ? error.parent : error, options);
+  }
+  return { sequelize, models: defineModels(sequelize) };
+}

@@ -1,0 +1,5 @@
+export { connectDatabase, type Database } from './connection';
+export { getLocalDatabaseUrl, parseDatabaseUrl } from './connectionOptions';
+export { copyRows, type CopyValue, RowSpool } from './copyRows';
+export { migrateDatabase, openMigratedDatabase } from './migrator';
+export { queryRows } from './queries';

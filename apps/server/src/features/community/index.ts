@@ -1,0 +1,3 @@
+import type { HttpServer, ServerContext } from '../../shared/context';
+
+export function registerCommunityEndpoints(_server: HttpServer, _context: ServerContext): void {}

@@ -1,0 +1,1 @@
+export { registerHealthEndpoints } from './health.controller';

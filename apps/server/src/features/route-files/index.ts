@@ -1,0 +1,8 @@
+import type { HttpServer, ServerContext } from '../../shared/context';
+import type { RoutingService } from '../planning';
+
+export function registerRouteFileEndpoints(
+  _server: HttpServer,
+  _context: ServerContext,
+  _routingService: RoutingService,
+): void {}

@@ -1,0 +1,57 @@
+import { MIN_SCORE_COUNT, type RouteSummary, type Score } from '@fernmile/contracts';
+
+import type { RouteRecord } from '../../database/models/route.model';
+
+/** A `RouteRecord`, or a raw query row with the same fields. */
+export type RouteSummaryRow = Pick<
+  RouteRecord,
+  | 'id'
+  | 'owner'
+  | 'title'
+  | 'activity'
+  | 'visibility'
+  | 'verified'
+  | 'distanceM'
+  | 'durationS'
+  | 'ascentM'
+  | 'descentM'
+  | 'isLoop'
+  | 'tags'
+  | 'scoreSum'
+  | 'scoreCount'
+  | 'startLon'
+  | 'startLat'
+  | 'bbox'
+  | 'createdAt'
+  | 'updatedAt'
+>;
+
+export function serializeScore({
+  scoreSum,
+  scoreCount,
+}: Pick<RouteRecord, 'scoreSum' | 'scoreCount'>): Score {
+  return { scoreAvg: scoreCount >= MIN_SCORE_COUNT ? scoreSum / scoreCount : null, scoreCount };
+}
+
+export function serializeRouteSummary(route: RouteSummaryRow): RouteSummary {
+  return {
+    id: route.id,
+    ownerId: route.owner.id,
+    makerName: route.owner.displayName,
+    title: route.title,
+    activity: route.activity,
+    visibility: route.visibility,
+    verified: route.verified,
+    distanceM: route.distanceM,
+    durationS: route.durationS,
+    ascentM: route.ascentM,
+    descentM: route.descentM,
+    isLoop: route.isLoop,
+    tags: route.tags,
+    ...serializeScore(route),
+    start: { lat: route.startLat, lon: route.startLon },
+    bbox: route.bbox,
+    createdAt: route.createdAt.toISOString(),
+    updatedAt: route.updatedAt.toISOString(),
+  };
+}

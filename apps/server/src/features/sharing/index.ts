@@ -1,0 +1,3 @@
+import type { HttpServer, ServerContext } from '../../shared/context';
+
+export function registerSharingEndpoints(_server: HttpServer, _context: ServerContext): void {}

@@ -1,0 +1,43 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ConnectionError } from 'sequelize';
+
+import { ApiError } from './ApiError';
+
+function describeValidationError(error: FastifyError): string {
+  const [issue] = error.validation ?? [];
+  const fieldPath = issue.instancePath.slice(1).replaceAll('/', '.');
+  const location = error.validationContext === 'body' ? 'body field' : 'parameter';
+  const subject = fieldPath ? `${location} "${fieldPath}"` : 'request body';
+  return `Invalid ${subject}: ${issue.message ?? issue.keyword}`;
+}
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return new ApiError('invalid_request', describeValidationError(error));
+  if (error.statusCode === 413) return new ApiError('payload_too_large', error.message);
+  if (error.statusCode === 415) return new ApiError('unsupported_media_type', error.message);
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError('invalid_request', error.message);
+  }
+  if (error instanceof ConnectionError) {
+    return new ApiError('service_unavailable', 'The database is unavailable. Retry the request.');
+  }
+  return new ApiError('internal_error', 'Internal server error');
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  if (apiError.details.retryAfterS !== undefined) {
+    reply.header('retry-after', apiError.details.retryAfterS);
+  }
+  reply.status(apiError.statusCode).type('application/json').send(apiError.toBody());
+}
+
+export function handleUnknownEndpoint(): never {
+  throw new ApiError('not_found', 'No endpoint matches this method and path');
+}

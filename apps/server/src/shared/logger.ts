@@ -1,0 +1,16 @@
+import type { FastifyRequest } from 'fastify';
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+/** Logs the route pattern, because a URL can hold a share token, search text or coordinates. */
+function serializeRequest(request: FastifyRequest): object {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
+/** Omits the other properties, because database and SMTP errors carry their input in them. */
+function serializeError(error: Error & { code?: string }): object {
+  return { type: error.name, code: error.code, message: error.message, stack: error.stack };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+}
