@@ -1,0 +1,4 @@
+export * from './icons';
+export * from './palette';
+export * from './theme';
+export * from './tokens';

@@ -1,0 +1,10 @@
+export * from './dependencies';
+export type * from './fileStore';
+export type * from './instructionNotifier';
+export type * from './locationSource';
+export type * from './mapView';
+export type * from './sharing';
+export type * from './speechOutput';
+export type * from './storage';
+export type * from './subscription';
+export type * from './system';
