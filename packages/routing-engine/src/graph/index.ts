@@ -1,1 +1,3 @@
-export {};
+export * from './edgeLookup';
+export * from './edgePath';
+export * from './roadGraph';

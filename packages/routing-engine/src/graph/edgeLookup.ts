@@ -1,0 +1,18 @@
+import { getOriginalEdgeCount, isReversedEdge, type RoadGraph, toDirectedEdge } from './roadGraph';
+import { findSortedIndexes } from './sortedArrays';
+
+/**
+ * The directed edges of an OSM way, in the way's order and direction. Consecutive edges do not
+ * meet where the extract lacks a node of the way. Empty when the way is not in the graph.
+ */
+export function findWayEdges(graph: RoadGraph, wayId: number): number[] {
+  const edges = findSortedIndexes(graph.edgeWayIds, wayId, getOriginalEdgeCount(graph));
+  return edges.map((edge) => toDirectedEdge(edge, false));
+}
+
+/** The copies of `directedEdge`. A search that ends on `directedEdge` may end on any of them. */
+export function findEdgeCopies(graph: RoadGraph, directedEdge: number): number[] {
+  return findSortedIndexes(graph.copiedDirectedEdges, directedEdge).map((copyIndex) =>
+    toDirectedEdge(getOriginalEdgeCount(graph) + copyIndex, isReversedEdge(directedEdge)),
+  );
+}
