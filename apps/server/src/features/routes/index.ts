@@ -1,5 +1,13 @@
-export { type RouteSummaryRow, serializeRouteSummary } from './route.serializer';
+export { registerRouteEndpoints } from './route.controller';
+export { canViewRoute, PUBLIC_ROUTE_SQL } from './route.policy';
+export { type RouteSummaryRow, serializeRouteSummary, serializeScore } from './route.serializer';
+export {
+  createRouteNotFoundError,
+  findActiveShareToken,
+  getOwnRoute,
+  getRouteDetail,
+  getRouteViewer,
+  getVisibleRoute,
+  type RouteViewer,
+} from './route.service';
 export { getRouteLineColumns } from './routeColumns';
-import type { HttpServer, ServerContext } from '../../shared/context';
-
-export function registerRouteEndpoints(_server: HttpServer, _context: ServerContext): void {}

@@ -1,6 +1,7 @@
-import { MIN_SCORE_COUNT, type RouteSummary, type Score } from '@fernmile/contracts';
+import { MIN_SCORE_COUNT, type Route, type RouteSummary, type Score } from '@fernmile/contracts';
 
 import type { RouteRecord } from '../../database/models/route.model';
+import type { RouteWithContent } from './route.repository';
 
 /** A `RouteRecord`, or a raw query row with the same fields. */
 export type RouteSummaryRow = Pick<
@@ -53,5 +54,24 @@ export function serializeRouteSummary(route: RouteSummaryRow): RouteSummary {
     bbox: route.bbox,
     createdAt: route.createdAt.toISOString(),
     updatedAt: route.updatedAt.toISOString(),
+  };
+}
+
+export function serializeRoute(route: RouteWithContent, viewerStars: number | null): Route {
+  const { content } = route;
+  return {
+    ...serializeRouteSummary(route),
+    description: route.description,
+    preference: route.preference,
+    source: route.source,
+    isUnpublished: route.isUnpublished,
+    viewerStars,
+    geometry: content.geometry,
+    waypoints: content.waypoints,
+    instructions: content.instructions,
+    pois: content.pois,
+    hazards: content.hazards,
+    surfaces: content.surfaces,
+    oneWaySections: content.oneWaySections,
   };
 }

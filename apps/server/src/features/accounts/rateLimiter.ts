@@ -1,0 +1,53 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { ApiError } from '../../shared/ApiError';
+import type { ServerContext } from '../../shared/context';
+import { hashWithSecret } from '../../shared/hashes';
+
+/** A fixed-window limit that all server processes share. */
+export interface RateLimit {
+  /** Unique plural noun for what is counted. It prefixes the keys and appears in the error. */
+  name: string;
+  maxCount: number;
+  windowS: number;
+}
+
+function createLimiter({ database }: ServerContext, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: database.sequelize,
+    storeType: 'sequelize',
+    tableName: database.models.RateLimitCounter.tableName,
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxCount,
+    duration: limit.windowS,
+  });
+}
+
+/** Counts one event for `key`, which is stored hashed. Throws `rate_limited` above the limit. */
+export async function consumeRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  try {
+    await createLimiter(context, limit).consume(hashWithSecret(context.config.authSecret, key));
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    throw new ApiError(
+      'rate_limited',
+      `Too many ${limit.name}: the limit is ${limit.maxCount} in ${limit.windowS} s`,
+      { retryAfterS: Math.ceil(rejection.msBeforeNext / 1000) },
+    );
+  }
+}
+
+/** Reverses one `consumeRateLimit` call, whether that call succeeded or was refused. */
+export async function refundRateLimit(
+  context: ServerContext,
+  limit: RateLimit,
+  key: string,
+): Promise<void> {
+  await createLimiter(context, limit).reward(hashWithSecret(context.config.authSecret, key));
+}

@@ -1,0 +1,91 @@
+import type { Route } from '@fernmile/contracts';
+import type { Transaction } from 'sequelize';
+
+import type { RouteRecord } from '../../database/models/route.model';
+import { ApiError } from '../../shared/ApiError';
+import type { ServerContext } from '../../shared/context';
+import type { AuthenticatedUser } from '../accounts';
+import { canViewRoute } from './route.policy';
+import { findRoute, findRouteWithContent } from './route.repository';
+import { serializeRoute } from './route.serializer';
+
+/** The caller of a route-scoped endpoint. */
+export interface RouteViewer {
+  user: AuthenticatedUser | null;
+  shareToken?: string | null;
+}
+
+export function getRouteViewer(request: {
+  user: AuthenticatedUser | null;
+  query: { shareToken?: string };
+}): RouteViewer {
+  return { user: request.user, shareToken: request.query.shareToken };
+}
+
+/** A hidden route, a missing route and a revoked link all get this same reply. */
+export function createRouteNotFoundError(): ApiError {
+  return new ApiError('not_found', 'The route does not exist or is not visible to the caller');
+}
+
+/** The viewer's share token if it is the route's active link, otherwise `null`. */
+export async function findActiveShareToken(
+  { database }: ServerContext,
+  routeId: string,
+  { shareToken }: RouteViewer,
+  transaction?: Transaction,
+): Promise<string | null> {
+  if (!shareToken) return null;
+  const link = await database.models.ShareLink.findByPk(shareToken, { transaction });
+  return link?.routeId === routeId ? shareToken : null;
+}
+
+async function authorizeViewer<Row extends RouteRecord>(
+  context: ServerContext,
+  route: Row | null,
+  viewer: RouteViewer,
+  transaction?: Transaction,
+): Promise<Row> {
+  if (!route) throw createRouteNotFoundError();
+  const activeToken = await findActiveShareToken(context, route.id, viewer, transaction);
+  if (!canViewRoute(route, viewer.user, activeToken !== null)) throw createRouteNotFoundError();
+  return route;
+}
+
+/** The route without its content, or `not_found`. With a `transaction`, its row is locked. */
+export async function getVisibleRoute(
+  context: ServerContext,
+  routeId: string,
+  viewer: RouteViewer,
+  transaction?: Transaction,
+): Promise<RouteRecord> {
+  const route = await findRoute(context.database, routeId, transaction);
+  return authorizeViewer(context, route, viewer, transaction);
+}
+
+/** Like `getVisibleRoute`, and throws `forbidden` unless the viewer owns the route. */
+export async function getOwnRoute(
+  context: ServerContext,
+  routeId: string,
+  viewer: RouteViewer,
+  transaction?: Transaction,
+): Promise<RouteRecord> {
+  const route = await getVisibleRoute(context, routeId, viewer, transaction);
+  if (route.ownerId !== viewer.user?.id) {
+    throw new ApiError('forbidden', 'Only the owner of the route may call this endpoint');
+  }
+  return route;
+}
+
+/** The complete route as the API returns it to `viewer`, or `not_found`. */
+export async function getRouteDetail(
+  context: ServerContext,
+  routeId: string,
+  viewer: RouteViewer,
+): Promise<Route> {
+  const { database } = context;
+  const [route, rating] = await Promise.all([
+    findRouteWithContent(database, routeId),
+    viewer.user && database.models.Rating.findOne({ where: { routeId, userId: viewer.user.id } }),
+  ]);
+  return serializeRoute(await authorizeViewer(context, route, viewer), rating?.stars ?? null);
+}
