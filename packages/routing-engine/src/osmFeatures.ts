@@ -8,12 +8,15 @@ export interface OsmNode {
   position: OsmPosition;
 }
 
-export interface OsmWay {
-  id: number;
-  tags: OsmTags;
+export interface OsmWayGeometry {
   nodeIds: number[];
   /** Parallel to `nodeIds`; `null` for a node that the extract does not contain. */
   positions: (OsmPosition | null)[];
+}
+
+export interface OsmWay extends OsmWayGeometry {
+  id: number;
+  tags: OsmTags;
 }
 
 export interface OsmRelationMember {
@@ -46,6 +49,12 @@ export interface OsmArea {
   polygons: OsmRing[][];
 }
 
+/** Resolves relation members, tagged or not. `null` means that the extract lacks the member. */
+export interface OsmGeometryLookup {
+  findNodePosition(nodeId: number): OsmPosition | null;
+  findWayGeometry(wayId: number): OsmWayGeometry | null;
+}
+
 /**
  * Receives the tagged features of one extract: first all nodes, then all ways with their areas,
  * then all relations with their areas.
@@ -54,7 +63,7 @@ export interface OsmFeatureHandler {
   handleNode?(node: OsmNode): void;
   handleWay?(way: OsmWay): void;
   handleArea?(area: OsmArea): void;
-  handleRelation?(relation: OsmRelation): void;
+  handleRelation?(relation: OsmRelation, geometry: OsmGeometryLookup): void;
 }
 
 export interface ElevationSource {

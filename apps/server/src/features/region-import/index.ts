@@ -1,0 +1,2 @@
+export { readOsmExtract } from './osm/readOsmExtract';
+export { createSrtmElevationSource, NO_ELEVATION } from './srtm';
