@@ -1,0 +1,1 @@
+export { createCanvasMapView } from './createCanvasMapView';
