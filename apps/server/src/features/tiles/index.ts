@@ -1,4 +1,5 @@
 import type { HttpServer, ServerContext } from '../../shared/context';
+import type { RegionDataWriter, RegionWriterOptions } from '../../shared/regionData';
 
 export interface TileService {
   close(): Promise<void>;
@@ -9,3 +10,7 @@ export function createTileService(_context: ServerContext): TileService {
 }
 
 export function registerTileEndpoints(_server: HttpServer, _tileService: TileService): void {}
+
+export function createMapFeatureWriter(_options: RegionWriterOptions): RegionDataWriter {
+  return { publishData: () => Promise.resolve() };
+}
