@@ -15,6 +15,8 @@ export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_GUESSES_PER_CODE = 5;
 export const SHARE_TOKEN_LENGTH = 21;
 
 export const MAX_IMPORT_BYTES = 10_000_000;
