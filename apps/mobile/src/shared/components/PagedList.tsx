@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSync } from '../appContext';
+import { spacing } from '../design';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
+import { QueryStatus } from './QueryStatus';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  header?: ReactElement;
+  /** The safe area inset, for a list that reaches the bottom of the screen. */
+  bottomInset?: number;
+  testID?: string;
+}
+
+function ItemSeparator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+/** An endless list with its loading, empty and error states. Pulling it down syncs the app. */
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  header,
+  bottomInset = 0,
+  testID,
+}: PagedListProps<Item>): ReactNode {
+  const syncApp = useSync();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void syncApp().then(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      testID={testID}
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderItem(item)}
+      ItemSeparatorComponent={ItemSeparator}
+      ListHeaderComponent={header}
+      ListEmptyComponent={query.data ? emptyState : <QueryStatus query={query} />}
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && <LoadingState />}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <ErrorState error={query.error} onRetry={loadNextPage} />
+          )}
+        </>
+      }
+      onEndReached={loadNextPage}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      // Otherwise a new first item would be inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        padding: spacing.gutter,
+        paddingBottom: spacing.gutter + bottomInset,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ separator: { height: spacing.md } });

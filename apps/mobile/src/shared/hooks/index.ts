@@ -1,0 +1,4 @@
+export * from './createServiceContext';
+export * from './useIsSlow';
+export * from './usePagedQuery';
+export * from './useSharedState';
