@@ -1,3 +1,1 @@
-import type { HttpServer, ServerContext } from '../../shared/context';
-
-export function registerRegionEndpoints(_server: HttpServer, _context: ServerContext): void {}
+export { registerRegionEndpoints } from './region.controller';

@@ -1,0 +1,2 @@
+export { findRoutePois } from './poi.service';
+export { createPoiWriter } from './poiWriter';

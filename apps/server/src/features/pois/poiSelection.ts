@@ -1,0 +1,47 @@
+import type { Poi, PoiCategory } from '@fernmile/contracts';
+
+/** The line is divided into intervals, so that a town does not take the whole list. */
+const MIN_INTERVAL_LENGTH_M = 1500;
+const MAX_INTERVAL_COUNT = 15;
+const MAX_COUNT_PER_INTERVAL: Record<PoiCategory, number> = {
+  nature: 3,
+  culture: 3,
+  recreation: 1,
+  transport: 1,
+  hospitality: 2,
+  services: 2,
+};
+/** Two POIs of one name within this distance along the line are one place that is mapped twice. */
+const DUPLICATE_SPACING_M = 500;
+
+export interface PoiCandidate {
+  poi: Poi;
+  score: number;
+  /** Least distance along the line to another POI of the same subtype. */
+  spacingM: number;
+}
+
+function isRedundant({ poi, spacingM }: PoiCandidate, selectedPoi: Poi): boolean {
+  const separationM = Math.abs(poi.distanceAlongM - selectedPoi.distanceAlongM);
+  return (
+    (poi.subtype === selectedPoi.subtype && separationM < spacingM) ||
+    (poi.name === selectedPoi.name && separationM < DUPLICATE_SPACING_M)
+  );
+}
+
+/** Picks the best candidates, spread along the line, and returns them in travel order. */
+export function selectPois(candidates: PoiCandidate[], lineLengthM: number): Poi[] {
+  const intervalLengthM = Math.max(MIN_INTERVAL_LENGTH_M, lineLengthM / MAX_INTERVAL_COUNT);
+  const countsByInterval = new Map<string, number>();
+  const selectedPois: Poi[] = [];
+  for (const candidate of candidates.toSorted((first, second) => second.score - first.score)) {
+    const { category, distanceAlongM } = candidate.poi;
+    const intervalKey = `${category}:${Math.floor(distanceAlongM / intervalLengthM)}`;
+    const count = countsByInterval.get(intervalKey) ?? 0;
+    if (count >= MAX_COUNT_PER_INTERVAL[category]) continue;
+    if (selectedPois.some((selectedPoi) => isRedundant(candidate, selectedPoi))) continue;
+    countsByInterval.set(intervalKey, count + 1);
+    selectedPois.push(candidate.poi);
+  }
+  return selectedPois.sort((first, second) => first.distanceAlongM - second.distanceAlongM);
+}
