@@ -1,8 +1,24 @@
-export interface LocationFix {
-  timestampMs: number;
-  lat: number;
-  lon: number;
-  accuracyM: number;
-  speedMps?: number;
-  headingDeg?: number;
-}
+export { type Announcement, isAlert } from './announcements/announcement';
+export { type Directions, findUpcomingHazard, getDirections } from './directions';
+export type { LocationFix } from './fixes/locationFix';
+export { createGuidanceState, type GuidanceState, type GuidanceStatus } from './guidanceState';
+export {
+  composeAnnouncementText,
+  composeInstructionLabel,
+  composeStartText,
+  getManeuver,
+  type PhraseOptions,
+} from './phrases/composePhrase';
+export type { Maneuver } from './phrases/phrasebook';
+export { roundDistance } from './phrases/roundDistance';
+export { type GuidanceEvent, RECENTER_DELAY_MS, reduceGuidance } from './reduceGuidance';
+export { replayFixes, type ReplayStep } from './replayFixes';
+export {
+  type GuidanceInstruction,
+  type GuidanceRoute,
+  type NavigableRoute,
+  prepareGuidanceRoute,
+  toRouteDistanceM,
+} from './route/guidanceRoute';
+export { reverseRoute } from './route/reverseRoute';
+export { estimateRemainingS, type Trip } from './trip';

@@ -1,0 +1,77 @@
+import { clampNumber } from '@fernmile/geometry';
+
+// A constant-velocity Kalman filter on the distance along the line. It assumes forward travel, so
+// a pass that the user follows backward keeps large residuals.
+
+const INITIAL_PROGRESS_VARIANCE = 25;
+const INITIAL_SPEED_VARIANCE = 25;
+const REPORTED_SPEED_VARIANCE = 0.25;
+/** The speed may drift by this much in a second: a constant part, and a share of the speed. */
+const SPEED_DRIFT = { baseMps: 0.05, speedRatio: 0.06 };
+/** Cut corners and an imprecise line change the distance without changing the speed. */
+const PROGRESS_VARIANCE_PER_S = 0.5;
+/** Beyond this interval the user is as likely to have stopped as to have continued. */
+const MAX_EXTRAPOLATION_S = 180;
+const MAX_LAG_SIGMA_COUNT = 4;
+
+export interface ProgressFilter {
+  progressM: number;
+  speedMps: number;
+  progressVariance: number;
+  speedVariance: number;
+  covariance: number;
+}
+
+export function createProgressFilter(progressM: number, speedMps: number | null): ProgressFilter {
+  return {
+    progressM,
+    speedMps: speedMps ?? 0,
+    progressVariance: INITIAL_PROGRESS_VARIANCE,
+    speedVariance: speedMps === null ? INITIAL_SPEED_VARIANCE : REPORTED_SPEED_VARIANCE,
+    covariance: 0,
+  };
+}
+
+export function predictProgress(
+  filter: ProgressFilter,
+  intervalS: number,
+  reportedSpeedMps: number | null,
+): ProgressFilter {
+  const durationS = Math.min(intervalS, MAX_EXTRAPOLATION_S);
+  const endSpeedMps = reportedSpeedMps ?? filter.speedMps;
+  const meanSpeedMps = intervalS > MAX_EXTRAPOLATION_S ? 0 : (filter.speedMps + endSpeedMps) / 2;
+  const driftVariance =
+    (SPEED_DRIFT.baseMps + SPEED_DRIFT.speedRatio * filter.speedMps) ** 2 * durationS;
+  const isSpeedKnown = reportedSpeedMps !== null;
+  return {
+    progressM: filter.progressM + meanSpeedMps * durationS,
+    speedMps: endSpeedMps,
+    progressVariance:
+      filter.progressVariance +
+      (2 * filter.covariance + PROGRESS_VARIANCE_PER_S) * durationS +
+      (filter.speedVariance + driftVariance / 3) * durationS ** 2,
+    speedVariance: isSpeedKnown ? REPORTED_SPEED_VARIANCE : filter.speedVariance + driftVariance,
+    covariance: isSpeedKnown
+      ? 0
+      : filter.covariance + (filter.speedVariance + driftVariance / 2) * durationS,
+  };
+}
+
+export function correctProgress(
+  predicted: ProgressFilter,
+  measuredM: number,
+  noiseM: number,
+): ProgressFilter {
+  const residualM = measuredM - predicted.progressM;
+  const residualVariance = predicted.progressVariance + noiseM ** 2;
+  const progressGain = predicted.progressVariance / residualVariance;
+  const speedGain = predicted.covariance / residualVariance;
+  const maxLagM = MAX_LAG_SIGMA_COUNT * noiseM;
+  return {
+    progressM: measuredM - clampNumber((1 - progressGain) * residualM, -maxLagM, maxLagM),
+    speedMps: Math.max(0, predicted.speedMps + speedGain * residualM),
+    progressVariance: (1 - progressGain) * predicted.progressVariance,
+    speedVariance: predicted.speedVariance - speedGain * predicted.covariance,
+    covariance: (1 - progressGain) * predicted.covariance,
+  };
+}

@@ -1,0 +1,171 @@
+import { clampNumber } from '@fernmile/geometry';
+
+import { OFF_ROUTE_DISTANCE_M } from '../deviation';
+import { getIntervalS } from '../fixes/locationFix';
+import type { MotionSample } from '../fixes/motion';
+import type { LinePass, RouteLine } from '../route/routeLine';
+import {
+  type DistantSection,
+  findFollowedSection,
+  observeDistantSections,
+} from './distantSections';
+import {
+  createHypothesis,
+  extendHypotheses,
+  type Hypothesis,
+  MAX_HYPOTHESIS_COUNT,
+} from './hypotheses';
+import { SEARCH_WINDOW_M, sortByProximity } from './lineMovement';
+
+const UNEXPECTED_PASS_COST = 2;
+/** A rival outside the search window must be better by this cost before it takes the lead. */
+const LEADER_CHANGE_COST = 3;
+/** Identical laps fit equally well forever, so following one must gradually exclude the others. */
+const RIVAL_COST_PER_M = 0.2;
+/** A distant pass competes with the current one only when it is this much nearer to the fix. */
+const MIN_OFFSET_ADVANTAGE_M = 20;
+const WRONG_WAY_CLEAR_SCORE = 0.5;
+const JITTER_SMOOTHING_RATIO = 0.1;
+const MAX_SMOOTHING_JITTER_COUNT = 3;
+
+/** Which pass of the line the user is on. */
+export interface RouteMatch {
+  timestampMs: number;
+  leader: Hypothesis;
+  hypotheses: readonly Hypothesis[];
+  /** The last sample that had a pass within the search window. */
+  matchedSample: MotionSample;
+  /** The latest sample lies within the off-route distance of the leader. */
+  isOnSection: boolean;
+  isWrongWay: boolean;
+  hasLeftLine: boolean;
+  distantSections: readonly DistantSection[];
+  /** Mean change of the offset between fixes: the part of the noise that smoothing can remove. */
+  jitterM: number;
+}
+
+function createMatch(hypotheses: Hypothesis[], sample: MotionSample): RouteMatch {
+  return {
+    timestampMs: sample.timestampMs,
+    leader: hypotheses[0],
+    hypotheses,
+    matchedSample: sample,
+    isOnSection: true,
+    isWrongWay: false,
+    hasLeftLine: false,
+    distantSections: [],
+    jitterM: 0,
+  };
+}
+
+/** Starts matching, favoring the pass nearest to `expectedM`. `null` while far from the line. */
+export function joinRoute(
+  line: RouteLine,
+  passes: readonly LinePass[],
+  sample: MotionSample,
+  expectedM: number,
+): RouteMatch | null {
+  if (passes.every(({ offsetM }) => offsetM > OFF_ROUTE_DISTANCE_M)) return null;
+  const candidates = sortByProximity(passes, expectedM);
+  // At the start of a loop, the end must not be a rival that a little noise could promote.
+  const isAtExpectedPass = Math.abs(candidates[0].progressM - expectedM) <= SEARCH_WINDOW_M;
+  const hypotheses = candidates
+    .slice(0, isAtExpectedPass && expectedM === 0 ? 1 : MAX_HYPOTHESIS_COUNT)
+    .map((pass, rank) =>
+      createHypothesis(line, pass, sample, UNEXPECTED_PASS_COST * Math.sqrt(rank)),
+    )
+    .sort((first, second) => first.cost - second.cost);
+  return createMatch(hypotheses, sample);
+}
+
+function isSameEntry(first: Hypothesis, second: Hypothesis): boolean {
+  return first.entryM === second.entryM;
+}
+
+function selectLeader(hypotheses: readonly Hypothesis[], previousLeader: Hypothesis): Hypothesis {
+  const [best] = hypotheses;
+  const successor = hypotheses.find((hypothesis) => isSameEntry(hypothesis, previousLeader));
+  return successor && successor.cost - best.cost < LEADER_CHANGE_COST ? successor : best;
+}
+
+function followCurrentSection(
+  line: RouteLine,
+  match: RouteMatch,
+  passes: readonly LinePass[],
+  sample: MotionSample,
+): RouteMatch {
+  const { timestampMs } = sample;
+  const extended = extendHypotheses(match.hypotheses, passes, {
+    line,
+    matchedSample: match.matchedSample,
+    sample,
+    gapS: getIntervalS(match, sample),
+  });
+  if (extended.length === 0) return { ...match, timestampMs, isOnSection: false };
+
+  const leader = selectLeader(extended, match.leader);
+  const rivalCost = leader.wrongWayScore === 0 ? leader.lineStepM * RIVAL_COST_PER_M : 0;
+  const offsetChangeM = Math.abs(leader.pass.offsetM - match.leader.pass.offsetM);
+  return {
+    ...match,
+    timestampMs,
+    leader,
+    hypotheses: extended.map((hypothesis) =>
+      Math.abs(hypothesis.pass.progressM - leader.pass.progressM) > SEARCH_WINDOW_M
+        ? { ...hypothesis, cost: hypothesis.cost + rivalCost }
+        : hypothesis,
+    ),
+    matchedSample: sample,
+    isOnSection: leader.pass.offsetM <= OFF_ROUTE_DISTANCE_M,
+    jitterM: match.jitterM + (offsetChangeM - match.jitterM) * JITTER_SMOOTHING_RATIO,
+  };
+}
+
+function listCompetingPasses(match: RouteMatch, passes: readonly LinePass[]): readonly LinePass[] {
+  if (!match.isOnSection) return passes;
+  const leaderPass = match.leader.pass;
+  if (match.isWrongWay) return passes.filter((pass) => pass !== leaderPass);
+  return passes.filter(({ offsetM }) => offsetM < leaderPass.offsetM - MIN_OFFSET_ADVANTAGE_M);
+}
+
+function getWrongWayScore(match: RouteMatch, sections: readonly DistantSection[]): number {
+  if (match.isOnSection) return match.leader.wrongWayScore;
+  return sections.length > 0 ? Math.min(...sections.map((section) => section.wrongWayScore)) : 0;
+}
+
+export function updateMatch(
+  line: RouteLine,
+  previousMatch: RouteMatch,
+  passes: readonly LinePass[],
+  sample: MotionSample,
+): RouteMatch {
+  const match = followCurrentSection(line, previousMatch, passes, sample);
+  const isOffLine = passes.every(({ offsetM }) => offsetM > OFF_ROUTE_DISTANCE_M);
+  const hasLeftLine = !match.isOnSection && (match.hasLeftLine || isOffLine);
+  const distantSections = observeDistantSections(match.distantSections, {
+    passes: listCompetingPasses(match, passes),
+    sample,
+    currentProgressM: match.leader.pass.progressM,
+    hasLeftLine,
+  });
+
+  const section = findFollowedSection(distantSections, sample, match.isOnSection);
+  if (section) {
+    const entryM = section.pass.progressM - section.advanceM;
+    return createMatch([{ ...createHypothesis(line, section.pass, sample, 0), entryM }], sample);
+  }
+  const score = getWrongWayScore(match, distantSections);
+  const isWrongWay = match.isWrongWay ? score > WRONG_WAY_CLEAR_SCORE : score === 1;
+  return { ...match, hasLeftLine, distantSections, isWrongWay };
+}
+
+/** The projected position, smoothed only as far as the fixes jitter, so that clean ones never lag. */
+export function getMatchedProgressM({ leader, jitterM }: RouteMatch): number {
+  const maxShiftM = jitterM * MAX_SMOOTHING_JITTER_COUNT;
+  const shiftM = leader.filter.progressM - leader.pass.progressM;
+  return leader.pass.progressM + clampNumber(shiftM, -maxShiftM, maxShiftM);
+}
+
+export function isFollowingRoute(match: RouteMatch | null): boolean {
+  return match !== null && match.isOnSection && !match.isWrongWay;
+}

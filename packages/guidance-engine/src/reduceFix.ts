@@ -1,0 +1,148 @@
+import { type Position, toPosition } from '@fernmile/geometry';
+
+import type { Announcement } from './announcements/announcement';
+import { rearmCues, scheduleArrival, scheduleCues } from './announcements/scheduleCues';
+import { OFF_ROUTE_DISTANCE_M, updateDeviation } from './deviation';
+import { isAccurateFix, isValidFix, type LocationFix } from './fixes/locationFix';
+import { type MotionSample, screenFix } from './fixes/motion';
+import { isOutdatedFix, isSignalWarningAllowed, type Signal, updateSignal } from './fixes/signal';
+import type { GuidanceResult, GuidanceState } from './guidanceState';
+import { isFollowingRoute } from './matching/routeMatch';
+import type { GuidanceRoute } from './route/guidanceRoute';
+import { findNearestPass, findPasses, selectNearestPass } from './route/routeLine';
+import { type NearbyPasses, trackLocation, trackProgress } from './trackPosition';
+import { createTrip, hasTraveledEnough, isAtFinish } from './trip';
+
+const MATCH_RADIUS_M = 60;
+const MIN_ANNOUNCED_SKIP_M = 250;
+
+function findNearbyPasses(
+  { line }: GuidanceRoute,
+  position: Position,
+  finishM: number,
+): NearbyPasses {
+  const passes = findPasses(line, position, MATCH_RADIUS_M, finishM);
+  const nearestPass =
+    passes.length > 0 ? selectNearestPass(passes) : findNearestPass(line, position, finishM);
+  return { passes, nearestPass };
+}
+
+/** Stores `signal`, and warns when it has just become weak. */
+export function applySignal(state: GuidanceState, signal: Signal): GuidanceResult {
+  const hasWeakened = signal.isWeak && !state.signal?.isWeak && state.status !== 'paused';
+  if (!hasWeakened || !isSignalWarningAllowed(signal)) {
+    return { state: { ...state, signal }, effects: [] };
+  }
+  return {
+    state: { ...state, signal: { ...signal, warnedAtMs: signal.timestampMs } },
+    effects: [{ announcementType: 'gps_lost' }],
+  };
+}
+
+/** The announcement for a change in how the user stands to the line. */
+function detectAlert(
+  previous: GuidanceState,
+  state: GuidanceState,
+  offsetM: number,
+): Announcement | null {
+  if (state.status !== previous.status) {
+    return state.status === 'off_route'
+      ? { announcementType: 'off_route', distanceM: offsetM }
+      : { announcementType: 'on_route', reason: 'returned' };
+  }
+  if (!state.match || state.status === 'off_route') return null;
+  if (!previous.match) {
+    const wasApproaching = (previous.location?.nearestPass.offsetM ?? 0) > OFF_ROUTE_DISTANCE_M;
+    return wasApproaching ? { announcementType: 'on_route', reason: 'joined' } : null;
+  }
+  if (state.match.isWrongWay && !previous.match.isWrongWay)
+    return { announcementType: 'wrong_way' };
+
+  const skippedM = state.match.leader.entryM - previous.trip.progressM;
+  const hasTakenShortcut =
+    previous.match.distantSections.length > 0 &&
+    !previous.match.hasLeftLine &&
+    state.match.leader.entryM !== previous.match.leader.entryM &&
+    skippedM >= MIN_ANNOUNCED_SKIP_M;
+  return hasTakenShortcut
+    ? { announcementType: 'on_route', reason: 'skipped', distanceM: skippedM }
+    : null;
+}
+
+function announceCues(
+  route: GuidanceRoute,
+  previous: GuidanceState,
+  state: GuidanceState,
+  sample: MotionSample,
+): GuidanceResult {
+  if (state.status !== 'active' || !isFollowingRoute(state.match)) return { state, effects: [] };
+  const { trip } = state;
+  const speedMps = state.motion.averageSpeedMps;
+  const canArrive = hasTraveledEnough(route, trip);
+
+  if (isAtFinish(trip, sample, speedMps)) {
+    if (canArrive) {
+      const { announcements } = scheduleArrival(route, trip, state.cueHistory);
+      const coveredM = trip.coveredM + trip.finishM - trip.progressM;
+      const finishedTrip = { ...trip, progressM: trip.finishM, coveredM };
+      return {
+        state: { ...state, status: 'finished', trip: finishedTrip },
+        effects: announcements,
+      };
+    }
+    // The user is back at the start of a loop that they have hardly begun.
+    if (route.loopPeriodM !== null) {
+      const restarted = { trip: createTrip(route), match: null, odometer: null, cueHistory: [] };
+      return { state: { ...state, ...restarted }, effects: [] };
+    }
+  }
+
+  const hasGoneBack =
+    previous.match?.isWrongWay || previous.match?.leader.entryM !== state.match?.leader.entryM;
+  const cueHistory = hasGoneBack
+    ? rearmCues(state.cueHistory, trip.progressM, speedMps)
+    : state.cueHistory;
+  const scheduledTrip = canArrive ? trip : { ...trip, finishM: Infinity };
+  const { announcements, history } = scheduleCues(route, scheduledTrip, speedMps, cueHistory);
+  return { state: { ...state, cueHistory: history }, effects: announcements };
+}
+
+export function reduceFix(
+  route: GuidanceRoute,
+  previous: GuidanceState,
+  fix: LocationFix,
+): GuidanceResult {
+  if (!isValidFix(fix) || isOutdatedFix(previous.signal, fix)) {
+    return { state: previous, effects: [] };
+  }
+  const signal = updateSignal(previous.signal, fix);
+  if (!isAccurateFix(fix)) return applySignal(previous, signal);
+
+  const { passes, nearestPass } = findNearbyPasses(route, toPosition(fix), previous.trip.finishM);
+  const { motion, sample } = screenFix(previous.motion, fix);
+  const screened = { ...previous, signal, motion };
+  if (previous.status === 'paused') {
+    const location = sample && trackLocation(route, screened, { sample, nearestPass }, null);
+    return { state: { ...screened, ...location }, effects: [] };
+  }
+
+  // Outliers count here too. The delay makes them harmless, and a real jump is timed from its start.
+  const { offsetM } = nearestPass;
+  const deviation = updateDeviation(previous.deviation, {
+    offsetM,
+    accuracyM: fix.accuracyM,
+    observedS: signal.observedS,
+  });
+  const progress = sample && trackProgress(route, screened, sample, passes);
+  const state: GuidanceState = {
+    ...screened,
+    ...progress,
+    ...(progress && trackLocation(route, screened, { sample, nearestPass }, progress.match)),
+    deviation,
+    status: deviation.isOffRoute ? 'off_route' : 'active',
+  };
+
+  const alert = detectAlert(previous, state, offsetM);
+  const result = sample ? announceCues(route, previous, state, sample) : { state, effects: [] };
+  return alert ? { state: result.state, effects: [alert, ...result.effects] } : result;
+}
