@@ -1,0 +1,28 @@
+import type { OsmTags } from '../osmFeatures';
+import { MODE_KEYS, type TravelMode } from './travelMode';
+
+export const TURN_RESTRICTED_MODES: readonly TravelMode[] = ['bicycle', 'motorcycle', 'motorcar'];
+
+/** `no` forbids the mapped maneuver; `only` forbids every other. */
+export type RestrictionType = 'no' | 'only';
+
+function parseRestrictionType(tags: OsmTags, mode: TravelMode): string | undefined {
+  const modeKeys = MODE_KEYS[mode];
+  const exemptKeys = tags.except?.split(';').map((key) => key.trim()) ?? [];
+  if (modeKeys.some((key) => exemptKeys.includes(key))) return undefined;
+  const isAddressed =
+    tags.type === 'restriction' || modeKeys.some((key) => tags.type === `restriction:${key}`);
+  if (!isAddressed) return undefined;
+  const value = modeKeys.map((key) => tags[`restriction:${key}`]).find(Boolean) ?? tags.restriction;
+  return value?.endsWith('_on_red') ? undefined : value?.split('_')[0];
+}
+
+/** The modes on which a relation imposes a restriction of `restrictionType`. */
+export function parseRestrictedModes(
+  tags: OsmTags,
+  restrictionType: RestrictionType,
+): TravelMode[] {
+  return TURN_RESTRICTED_MODES.filter(
+    (mode) => parseRestrictionType(tags, mode) === restrictionType,
+  );
+}
