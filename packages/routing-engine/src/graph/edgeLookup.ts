@@ -1,4 +1,10 @@
-import { getOriginalEdgeCount, isReversedEdge, type RoadGraph, toDirectedEdge } from './roadGraph';
+import {
+  getHeadNode,
+  getOriginalEdgeCount,
+  isReversedEdge,
+  type RoadGraph,
+  toDirectedEdge,
+} from './roadGraph';
 import { findSortedIndexes } from './sortedArrays';
 
 /**
@@ -15,4 +21,19 @@ export function findEdgeCopies(graph: RoadGraph, directedEdge: number): number[]
   return findSortedIndexes(graph.copiedDirectedEdges, directedEdge).map((copyIndex) =>
     toDirectedEdge(getOriginalEdgeCount(graph) + copyIndex, isReversedEdge(directedEdge)),
   );
+}
+
+/** Whether a turn restriction forbids the turn for a mode in `modeMask`. */
+export function isTurnRestricted(
+  graph: RoadGraph,
+  fromEdge: number,
+  toEdge: number,
+  modeMask: number,
+): boolean {
+  if ((graph.nodeRestrictionMasks[getHeadNode(graph, fromEdge)] & modeMask) === 0) return false;
+  for (const index of findSortedIndexes(graph.restrictionFromEdges, fromEdge)) {
+    if (graph.restrictionToEdges[index] !== toEdge) continue;
+    return (graph.restrictionModeMasks[index] & modeMask) !== 0;
+  }
+  return false;
 }

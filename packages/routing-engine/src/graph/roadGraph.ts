@@ -5,13 +5,15 @@
  * - A node is a junction, a dead end, or a point with attributes, such as a gate.
  * - An edge is the part of one OSM way between two different nodes, stored in the way's direction.
  * - A directed edge is `2 * edge` along the way and `2 * edge + 1` against it.
- * - The last edges are copies, which encode via-way turn restrictions (see `turnTable.ts`).
+ * - The last edges are copies, which encode via-way turn restrictions (see `builder/turnTable.ts`).
  */
 export interface RoadGraph {
   nodeLonsE7: Int32Array;
   nodeLatsE7: Int32Array;
-  /** String id of the node's `NodeAttributes`; 0 for a node without attributes. */
+  /** Id of the node's `NodeAttributes`; 0 for a node without attributes. */
   nodeAttributeIds: Uint32Array;
+  /** Mask of the travel modes for which some turn at the node is forbidden. */
+  nodeRestrictionMasks: Uint8Array;
   /** Range of each node in `outgoingEdges`. One element longer than the node count. */
   nodeOutgoingOffsets: Uint32Array;
   /** Every directed edge, open or closed, grouped by its tail node. */
@@ -24,9 +26,9 @@ export interface RoadGraph {
 
   /** Ascending, copies aside. Negative for an edge that is not part of an OSM way. */
   edgeWayIds: Float64Array;
-  /** String id of the edge's `WayAttributes`. */
+  /** Id of the edge's `WayAttributes`. */
   edgeAttributeIds: Uint32Array;
-  /** String id of the street name; 0 for an unnamed edge. */
+  /** Id of the street name; 0 for an unnamed edge. */
   edgeNameIds: Uint32Array;
   edgeLengthsM: Float32Array;
   /** Smoothed ascent of each directed edge; 0 where the elevation is unknown. */
@@ -52,9 +54,12 @@ export interface RoadGraph {
   restrictionToEdges: Uint32Array;
   restrictionModeMasks: Uint8Array;
 
-  /** UTF-8 text of all strings. String 0 is empty. */
-  stringBytes: Uint8Array;
-  stringOffsets: Uint32Array;
+  /** String table of the street names. */
+  nameBytes: Uint8Array;
+  nameOffsets: Uint32Array;
+  /** String table of the distinct way and node attributes, each as JSON. */
+  attributeBytes: Uint8Array;
+  attributeOffsets: Uint32Array;
 }
 
 /** Increment when the layout or the meaning of a `RoadGraph` field or attribute changes. */
@@ -101,6 +106,12 @@ export function getHeadNode(graph: Pick<RoadGraph, 'headNodes'>, directedEdge: n
 
 export function getTailNode(graph: Pick<RoadGraph, 'headNodes'>, directedEdge: number): number {
   return graph.headNodes[reverseEdge(directedEdge)];
+}
+
+/** Allocates a view, so inner loops read `nodeOutgoingOffsets` instead. */
+export function getOutgoingEdges(graph: RoadGraph, node: number): Uint32Array {
+  const { nodeOutgoingOffsets } = graph;
+  return graph.outgoingEdges.subarray(nodeOutgoingOffsets[node], nodeOutgoingOffsets[node + 1]);
 }
 
 export function getNodePosition(graph: RoadGraph, node: number): [lon: number, lat: number] {
