@@ -1,1 +1,2 @@
-export {};
+export { getPathDurationS, isEdgeOpen } from './activityGraph';
+export { COST_PER_M, type CostModel, createCostModel } from './costModel';

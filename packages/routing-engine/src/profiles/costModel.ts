@@ -1,0 +1,116 @@
+import type { Activity, Preference } from '@fernmile/contracts';
+
+import {
+  getEdgeTurnAngleDeg,
+  getHeadNode,
+  isSameStreet,
+  isTurnRestricted,
+  MAX_EXPOSURE,
+  reverseEdge,
+  type RoadGraph,
+  toEdge,
+} from '../graph';
+import { toModeMask } from '../tags/travelMode';
+import { type ActivityGraph, getActivityGraph, getHazardDelayS } from './activityGraph';
+import {
+  MAX_NUISANCE_SURCHARGE,
+  MAX_SCENERY_DISCOUNT,
+  PREFERENCE_WEIGHTS,
+  type PreferenceWeights,
+} from './preferences';
+import { KPH_PER_MPS } from './wayRule';
+
+/**
+ * Costs are whole numbers, so that every search algorithm sums them to the same total. `Infinity`
+ * means forbidden, and depends on the activity but never on the preference.
+ */
+export interface CostModel {
+  getEdgeCost: (directedEdge: number) => number;
+  /** Reversing onto the same edge is always forbidden. */
+  getTurnCost: (fromEdge: number, nextEdge: number) => number;
+}
+
+/** The cost of one meter of level, unremarkable way. */
+export const COST_PER_M = 10;
+/** A smaller change of direction is not a turn. */
+const MIN_TURN_ANGLE_DEG = 40;
+
+function getSurroundingsFactor(graph: RoadGraph, edge: number): number {
+  const discount = (MAX_SCENERY_DISCOUNT * graph.edgeSceneryScores[edge]) / MAX_EXPOSURE;
+  const surcharge = (MAX_NUISANCE_SURCHARGE * graph.edgeNuisanceScores[edge]) / MAX_EXPOSURE;
+  return (1 - discount) * (1 + surcharge);
+}
+
+/** The distance that the activity covers in `durationS` on level asphalt. */
+function toEquivalentM({ profile }: ActivityGraph, durationS: number): number {
+  return (durationS * profile.speed.baseKph) / KPH_PER_MPS;
+}
+
+function getEdgeCostM(
+  activityGraph: ActivityGraph,
+  { durationShare, isScenic }: PreferenceWeights,
+  directedEdge: number,
+): number {
+  if (!activityGraph.isOpen(directedEdge)) return Infinity;
+  const { graph } = activityGraph;
+  const edge = toEdge(directedEdge);
+  const rule = activityGraph.getRule(directedEdge);
+  const relativePace = toEquivalentM(activityGraph, activityGraph.getPaceSPerM(directedEdge));
+  const effortFactor = 1 - durationShare + durationShare * relativePace;
+  const scenicFactor = isScenic ? rule.scenicFactor * getSurroundingsFactor(graph, edge) : 1;
+  return graph.edgeLengthsM[edge] * effortFactor * rule.safetyFactor * scenicFactor;
+}
+
+/** Cost of passing the node between two edges, and of entering a hazard or a restricted area. */
+function getEntryCostM(
+  activityGraph: ActivityGraph,
+  { durationShare }: PreferenceWeights,
+  fromEdge: number,
+  nextEdge: number,
+): number {
+  const nodeAccess = activityGraph.getPassage(getHeadNode(activityGraph.graph, fromEdge))?.access;
+  if (nodeAccess === 'no') return Infinity;
+  const { safety } = activityGraph.profile;
+  const entersRestrictedArea =
+    (nodeAccess === 'destination' || activityGraph.getRule(nextEdge).isDestinationOnly) &&
+    !activityGraph.getRule(fromEdge).isDestinationOnly;
+  const accessCostM = entersRestrictedArea ? safety.destinationPenalty.detourM : 0;
+  const hazard = activityGraph.getEnteredHazard(fromEdge, nextEdge);
+  if (!hazard) return accessCostM;
+  const delayCostM = durationShare * toEquivalentM(activityGraph, getHazardDelayS(hazard));
+  return accessCostM + delayCostM + (safety.hazardPenalties[hazard]?.detourM ?? 0);
+}
+
+/** Whether the path leaves its street at a junction, as opposed to following a bend. */
+function isTurn(graph: RoadGraph, fromEdge: number, nextEdge: number): boolean {
+  const node = getHeadNode(graph, fromEdge);
+  return (
+    graph.nodeOutgoingOffsets[node + 1] - graph.nodeOutgoingOffsets[node] > 2 &&
+    Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, nextEdge)) >= MIN_TURN_ANGLE_DEG &&
+    !isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge))
+  );
+}
+
+export function createCostModel(
+  graph: RoadGraph,
+  activity: Activity,
+  preference: Preference,
+): CostModel {
+  const activityGraph = getActivityGraph(graph, activity);
+  const weights = PREFERENCE_WEIGHTS[preference];
+  const modeMask = toModeMask([activityGraph.profile.mode]);
+  const turnCostM = activityGraph.profile.turnCostM * weights.turnCostShare;
+  return {
+    getEdgeCost(directedEdge) {
+      const costM = getEdgeCostM(activityGraph, weights, directedEdge);
+      return Math.max(1, Math.round(COST_PER_M * costM));
+    },
+    getTurnCost(fromEdge, nextEdge) {
+      if (nextEdge === reverseEdge(fromEdge)) return Infinity;
+      if (isTurnRestricted(graph, fromEdge, nextEdge, modeMask)) return Infinity;
+      const entryCostM = getEntryCostM(activityGraph, weights, fromEdge, nextEdge);
+      const steeringCostM = isTurn(graph, fromEdge, nextEdge) ? turnCostM : 0;
+      return Math.round(COST_PER_M * (entryCostM + steeringCostM));
+    },
+  };
+}
