@@ -1,3 +1,1 @@
-import type { HttpServer, ServerContext } from '../../shared/context';
-
-export function registerDiscoveryEndpoints(_server: HttpServer, _context: ServerContext): void {}
+export { registerDiscoveryEndpoints } from './discovery.controller';

@@ -1,0 +1,39 @@
+import { type Database, queryRows } from '../../database';
+import { buildPrefixCondition } from '../../database/searchSql';
+
+const MAX_LISTED_WORD_COUNT = 20;
+
+/** The catalog's words that start with `prefix`. */
+export interface PrefixUsage {
+  prefix: string;
+  isWholeWord: boolean;
+  /** The sum of the words' route counts. */
+  routeCount: number;
+  /** `null` when there are too many to list. */
+  words: string[] | null;
+}
+
+/** Omits the prefixes with which no word starts. */
+export function findPrefixUsages(database: Database, prefixes: string[]): Promise<PrefixUsage[]> {
+  return queryRows<PrefixUsage>(
+    database,
+    `SELECT prefix, usage.* FROM unnest($prefixes::text[]) AS prefix, LATERAL (
+       SELECT bool_or(word = prefix) AS "isWholeWord", sum(route_count)::float8 AS "routeCount",
+         CASE WHEN count(*) <= $maxWordCount THEN array_agg(word) END AS words
+       FROM route_word_counts WHERE ${buildPrefixCondition('word', 'prefix')}
+     ) usage
+     WHERE "routeCount" > 0`,
+    { prefixes, maxWordCount: MAX_LISTED_WORD_COUNT },
+  );
+}
+
+export async function hasKeywordMatch(database: Database, textQuery: string): Promise<boolean> {
+  // Under a plain LIMIT the planner would scan the table, expecting an early match.
+  const rows = await queryRows(
+    database,
+    `WITH matches AS MATERIALIZED (SELECT FROM route_keywords WHERE words @@ $textQuery::tsquery)
+     SELECT true FROM matches LIMIT 1`,
+    { textQuery },
+  );
+  return rows.length > 0;
+}

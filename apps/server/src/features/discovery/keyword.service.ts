@@ -1,0 +1,81 @@
+import type { Database } from '../../database';
+import { formatTextQuery } from '../../database/searchSql';
+import { listTypoVariants } from '../../shared/searchText';
+import { findPrefixUsages, hasKeywordMatch, type PrefixUsage } from './keyword.repository';
+import type { KeywordMatch } from './routeSearch';
+
+/** A large catalog contains most typos, so a word that exists also gets its far commoner variants. */
+const MIN_CORRECTION_FREQUENCY_RATIO = 50;
+const MAX_TYPO_ROUTE_COUNT = 20;
+const MIN_CORRECTED_PREFIX_LENGTH = 5;
+
+/** What one word of the query can stand for. */
+interface Spellings {
+  word: string;
+  typed: PrefixUsage | undefined;
+  corrections: PrefixUsage[];
+}
+
+async function findSpellings(database: Database, word: string): Promise<Spellings> {
+  const variants = listTypoVariants(word).filter((variant) => variant.length > 2);
+  const usages = await findPrefixUsages(database, [word, ...variants]);
+  const variantUsages = usages.filter(({ prefix }) => prefix !== word);
+  const wholeWords = variantUsages.filter(({ isWholeWord }) => isWholeWord);
+  const partialWords = variantUsages.filter(
+    ({ prefix }) => prefix.length >= MIN_CORRECTED_PREFIX_LENGTH,
+  );
+  return {
+    word,
+    typed: usages.find(({ prefix }) => prefix === word),
+    corrections: wholeWords.length > 0 ? wholeWords : partialWords,
+  };
+}
+
+function keepLikelyCorrections(spellings: Spellings): Spellings {
+  const { word, typed, corrections } = spellings;
+  if (!typed) return spellings;
+  const isLikely = ({ prefix, isWholeWord, routeCount }: PrefixUsage): boolean =>
+    isWholeWord &&
+    !word.startsWith(prefix) &&
+    typed.routeCount <= MAX_TYPO_ROUTE_COUNT &&
+    routeCount >= typed.routeCount * MIN_CORRECTION_FREQUENCY_RATIO;
+  return { ...spellings, corrections: corrections.filter(isLikely) };
+}
+
+function listUsages({ typed, corrections }: Spellings): PrefixUsage[] {
+  return typed ? [typed, ...corrections] : corrections;
+}
+
+function listAlternatives(spellings: Spellings): string[] {
+  const usages = listUsages(spellings);
+  // "Stage 1" must not find "Stage 12".
+  if (usages.length === 0 || /^\d+$/.test(spellings.word)) return [spellings.word];
+  // The index intersects listed words much faster than prefixes.
+  return usages.flatMap(({ prefix, words }) => words ?? [`${prefix}:*`]);
+}
+
+function getRouteCount(spellings: Spellings): number {
+  return listUsages(spellings).reduce((sum, { routeCount }) => sum + routeCount, 0);
+}
+
+function buildKeywordMatch(querySpellings: Spellings[]): KeywordMatch {
+  return {
+    textQuery: formatTextQuery(querySpellings.map(listAlternatives)),
+    maxRouteCount: Math.min(...querySpellings.map(getRouteCount)),
+  };
+}
+
+/**
+ * Every one of `words` must start a word of the route. Typos are judged against the whole catalog,
+ * so adding a filter never adds a result.
+ */
+export async function resolveKeywords(database: Database, words: string[]): Promise<KeywordMatch> {
+  const querySpellings: Spellings[] = [];
+  for (const word of words) querySpellings.push(await findSpellings(database, word));
+
+  const likelyMatch = buildKeywordMatch(querySpellings.map(keepLikelyCorrections));
+  const widestMatch = buildKeywordMatch(querySpellings);
+  if (words.length === 1 || likelyMatch.textQuery === widestMatch.textQuery) return likelyMatch;
+  // A typo that forms another word shows only in that the words never occur together.
+  return (await hasKeywordMatch(database, likelyMatch.textQuery)) ? likelyMatch : widestMatch;
+}

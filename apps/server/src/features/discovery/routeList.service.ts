@@ -1,0 +1,93 @@
+import {
+  idSchema,
+  type Page,
+  type RouteListQuery,
+  type RouteSort,
+  type RouteSummary,
+} from '@fernmile/contracts';
+import { getBoundingBoxCenter, toLatLon } from '@fernmile/geometry';
+import { z } from 'zod';
+
+import type { Database } from '../../database';
+import { ApiError } from '../../shared/ApiError';
+import type { ServerContext } from '../../shared/context';
+import type { AuthenticatedUser } from '../accounts';
+import { serializeRouteSummary } from '../routes';
+import {
+  findListEntries,
+  findPublicRoutes,
+  type ListEntry,
+  type ListOrder,
+  type ListRequest,
+} from './routeList.repository';
+import { isTownScale } from './routeSearch';
+import { resolveRouteSearch } from './routeSearch.service';
+
+/** About this many listings can be read, or sorted, in a few milliseconds. */
+const SCAN_LIMIT = 8000;
+
+function formatCursor(sort: RouteSort, { sortKey, routeId }: ListEntry): string {
+  return Buffer.from([sort, sortKey, routeId].join(' ')).toString('base64url');
+}
+
+function parseCursor(sort: RouteSort, cursor: string): ListEntry {
+  const [cursorSort, sortKey, routeId] = Buffer.from(cursor, 'base64url').toString().split(' ');
+  const entry = z
+    .object({ sortKey: sort === 'proximity' ? z.number() : z.int(), routeId: idSchema })
+    .safeParse({ sortKey: Number(sortKey), routeId }).data;
+  if (entry && cursorSort === sort) return entry;
+  throw new ApiError(
+    'invalid_request',
+    `Invalid parameter "cursor": Expected the nextCursor of a list with sort=${sort}`,
+  );
+}
+
+function getListOrder({ sort = 'score', lat, lon, bbox }: RouteListQuery): ListOrder {
+  if (sort !== 'proximity') return { sort };
+  if (lat !== undefined && lon !== undefined) return { sort, origin: { lat, lon } };
+  if (bbox) return { sort, origin: toLatLon(getBoundingBoxCenter(bbox)) };
+  throw new ApiError(
+    'invalid_request',
+    'Invalid parameter "sort": proximity requires lat and lon, or bbox',
+  );
+}
+
+/**
+ * Tries a bounded scan in sort order first. If that does not fill the page, matches are rare, and
+ * sorting all of them is cheap. Left to itself, the planner scans the whole catalog whenever it
+ * overestimates a combination of filters.
+ */
+async function findPageEntries(database: Database, request: ListRequest): Promise<ListEntry[]> {
+  const { bbox, keywords } = request.search;
+  const hasFewMatches =
+    (bbox && isTownScale(bbox)) || (keywords && keywords.maxRouteCount <= SCAN_LIMIT);
+  if (!hasFewMatches) {
+    const entries = await findListEntries(database, request, SCAN_LIMIT);
+    if (entries.length === request.limit) return entries;
+  }
+  return findListEntries(database, request);
+}
+
+export async function listRoutes(
+  context: ServerContext,
+  query: RouteListQuery,
+  user: AuthenticatedUser | null,
+): Promise<Page<RouteSummary>> {
+  const { database } = context;
+  const order = getListOrder(query);
+  const after = query.cursor ? parseCursor(order.sort, query.cursor) : undefined;
+  const search = await resolveRouteSearch(context, query, user);
+
+  // The extra entry tells whether another page follows.
+  const entries = await findPageEntries(database, { search, order, after, limit: query.limit + 1 });
+  if (entries.length === 0) return { items: [], nextCursor: null };
+  const routeIds = entries.slice(0, query.limit).map(({ routeId }) => routeId);
+  const routes = await findPublicRoutes(database, routeIds);
+  routes.sort((first, second) => routeIds.indexOf(first.id) - routeIds.indexOf(second.id));
+
+  const hasNextPage = entries.length > query.limit;
+  return {
+    items: routes.map(serializeRouteSummary),
+    nextCursor: hasNextPage ? formatCursor(order.sort, entries[query.limit - 1]) : null,
+  };
+}
