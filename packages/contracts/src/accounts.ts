@@ -6,7 +6,7 @@ import { timestampSchema, userTextSchema } from './primitives';
 
 // The app's forms use these schemas too, so their messages are written for users.
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

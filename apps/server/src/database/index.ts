@@ -3,3 +3,5 @@ export { getLocalDatabaseUrl, parseDatabaseUrl } from './connectionOptions';
 export { copyRows, type CopyValue, RowSpool } from './copyRows';
 export { migrateDatabase, openMigratedDatabase } from './migrator';
 export { queryRows } from './queries';
+export { runTransaction } from './transactions';
+export { isConnectionError } from './connectionErrors';

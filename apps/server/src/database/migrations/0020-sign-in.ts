@@ -9,6 +9,7 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
       last_used_at timestamptz NOT NULL
     );
     CREATE INDEX sessions_user ON sessions (user_id);
+    CREATE INDEX sessions_last_use ON sessions (last_used_at);
 
     CREATE TABLE sign_in_codes (
       email_hash text PRIMARY KEY,

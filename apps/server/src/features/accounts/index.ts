@@ -1,4 +1,7 @@
 import type { HttpServer, ServerContext } from '../../shared/context';
+import { registerExpiryCleanup } from './expiry';
+import { registerSignInEndpoints } from './signIn.controller';
+import { registerUserEndpoints } from './user.controller';
 
 export {
   registerAuthentication,
@@ -8,5 +11,10 @@ export {
 } from './authentication';
 export { consumeRateLimit, type RateLimit } from './rateLimiter';
 export type { AuthenticatedUser } from './session.repository';
+export { grantModerator } from './user.service';
 
-export function registerAccountEndpoints(_server: HttpServer, _context: ServerContext): void {}
+export function registerAccountEndpoints(server: HttpServer, context: ServerContext): void {
+  registerSignInEndpoints(server, context);
+  registerUserEndpoints(server, context);
+  registerExpiryCleanup(server, context);
+}

@@ -43,11 +43,43 @@ export async function consumeRateLimit(
   }
 }
 
-/** Reverses one `consumeRateLimit` call, whether that call succeeded or was refused. */
-export async function refundRateLimit(
+interface Counter {
+  limit: RateLimit;
+  key: string;
+}
+
+interface LimitedAction<Result> {
+  counters: Counter[];
+  runAction: () => Promise<Result>;
+  isCounted: (result: Result) => boolean;
+}
+
+async function refundCounters(context: ServerContext, counters: Counter[]): Promise<void> {
+  for (const { limit, key } of counters) {
+    await createLimiter(context, limit).reward(hashWithSecret(context.config.authSecret, key));
+  }
+}
+
+/**
+ * Limits an action of which only some results count. The counters are consumed first and refunded
+ * afterward, so that concurrent requests cannot exceed a limit.
+ */
+export async function runWithinRateLimits<Result>(
   context: ServerContext,
-  limit: RateLimit,
-  key: string,
-): Promise<void> {
-  await createLimiter(context, limit).reward(hashWithSecret(context.config.authSecret, key));
+  { counters, runAction, isCounted }: LimitedAction<Result>,
+): Promise<Result> {
+  const consumedCounters: Counter[] = [];
+  let isRefundDue = true;
+  try {
+    for (const counter of counters) {
+      // Recorded first, because the limiter also counts the call that it refuses.
+      consumedCounters.push(counter);
+      await consumeRateLimit(context, counter.limit, counter.key);
+    }
+    const result = await runAction();
+    isRefundDue = !isCounted(result);
+    return result;
+  } finally {
+    if (isRefundDue) await refundCounters(context, consumedCounters);
+  }
 }
