@@ -4,6 +4,19 @@ import { buildGeometry, buildRoute, VADUZ } from '../support/routeFixtures';
 import { buildDetails, getLineFields } from './routeDrafts';
 import { addRoute, addUser } from './state';
 
+function buildRegion(name, bbox, importedAt) {
+  const [west, south, east, north] = bbox;
+  const ring = [
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+    [west, south],
+  ];
+  const coverage = { type: 'MultiPolygon', coordinates: [[ring]] };
+  return { name, coverage, bbox, center: toLatLon(VADUZ), importedAt };
+}
+
 /** Raises the middle of the line by `ascentM`. */
 function addHill(geometry, ascentM) {
   return geometry.map(([lon, lat, elevationM], index) => {
@@ -46,11 +59,7 @@ export function seedCatalog(state) {
   addUser(state, { id: ownerId, displayName: makerName });
   const club = addUser(state, { displayName: 'Valley Cycling Club' });
   const clubFields = { ownerId: club.id, makerName: club.displayName, source: 'imported' };
-  state.regions.push({
-    name: 'liechtenstein',
-    bbox: [9.47, 47.04, 9.64, 47.28],
-    importedAt: createdAt,
-  });
+  state.regions.push(buildRegion('liechtenstein', [9.47, 47.04, 9.64, 47.28], createdAt));
 
   // prettier-ignore
   return {

@@ -24,6 +24,9 @@ export const bookmarkPageSchema = createPageSchema(bookmarkSchema);
 
 export const shareLinkRequestSchema = z.object({ token: shareTokenSchema });
 
+/** Accepts any text, so that a mistyped link gets the same reply as a revoked one. */
+export const shareLinkParamsSchema = z.object({ token: z.string() });
+
 export const shareLinkSchema = z.object({ token: z.string(), url: z.string() });
 export type ShareLink = z.infer<typeof shareLinkSchema>;
 

@@ -20,7 +20,9 @@ export const routeFieldsSchema = z.object({
     MAX_DESCRIPTION_LENGTH,
     `Keep the description within ${MAX_DESCRIPTION_LENGTH} characters`,
   ),
-  tags: z.array(z.enum(ROUTE_TAGS)).max(ROUTE_TAGS.length),
+  tags: z
+    .array(z.enum(ROUTE_TAGS))
+    .overwrite((tags) => ROUTE_TAGS.filter((tag) => tags.includes(tag))),
   visibility: z.enum(VISIBILITIES),
 });
 export type RouteFields = z.infer<typeof routeFieldsSchema>;

@@ -63,6 +63,8 @@ export function defineRouteModel(
     title: {
       type: DataTypes.TEXT,
       set(title: string) {
+        // The tokens are not loaded by default, so setting them would always count as a change.
+        if (title === this.title) return;
         this.setDataValue('title', title);
         this.setDataValue('titleTokens', tokenizeSearchText(title));
       },
@@ -71,6 +73,7 @@ export function defineRouteModel(
     description: {
       type: DataTypes.TEXT,
       set(description: string) {
+        if (description === this.description) return;
         this.setDataValue('description', description);
         this.setDataValue('descriptionTokens', tokenizeSearchText(description));
       },

@@ -1,8 +1,2 @@
-import type { HttpServer, ServerContext } from '../../shared/context';
-import type { RoutingService } from '../planning';
-
-export function registerRouteEditingEndpoints(
-  _server: HttpServer,
-  _context: ServerContext,
-  _routingService: RoutingService,
-): void {}
+export { createRoute } from './routeCreation.service';
+export { registerRouteEditingEndpoints } from './routeEditing.controller';

@@ -2,12 +2,19 @@ export { registerRouteEndpoints } from './route.controller';
 export { canViewRoute, PUBLIC_ROUTE_SQL } from './route.policy';
 export { type RouteSummaryRow, serializeRouteSummary, serializeScore } from './route.serializer';
 export {
+  assertRouteOwner,
   createRouteNotFoundError,
   findActiveShareToken,
+  findRouteForArchive,
   getOwnRoute,
   getRouteDetail,
-  getRouteViewer,
   getVisibleRoute,
-  type RouteViewer,
 } from './route.service';
 export { getRouteLineColumns } from './routeColumns';
+export {
+  getMemberViewer,
+  getRouteViewer,
+  MEMBER_ROUTE_SCHEMA,
+  type MemberViewer,
+  type RouteViewer,
+} from './routeViewer';

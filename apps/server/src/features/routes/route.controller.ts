@@ -1,7 +1,8 @@
 import { routeAccessQuerySchema, routeParamsSchema, routeSchema } from '@fernmile/contracts';
 
 import type { HttpServer, ServerContext } from '../../shared/context';
-import { getRouteDetail, getRouteViewer } from './route.service';
+import { getRouteDetail } from './route.service';
+import { getRouteViewer } from './routeViewer';
 
 export function registerRouteEndpoints(server: HttpServer, context: ServerContext): void {
   server.get(

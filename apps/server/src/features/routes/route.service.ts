@@ -4,23 +4,10 @@ import type { Transaction } from 'sequelize';
 import type { RouteRecord } from '../../database/models/route.model';
 import { ApiError } from '../../shared/ApiError';
 import type { ServerContext } from '../../shared/context';
-import type { AuthenticatedUser } from '../accounts';
 import { canViewRoute } from './route.policy';
 import { findRoute, findRouteWithContent } from './route.repository';
 import { serializeRoute } from './route.serializer';
-
-/** The caller of a route-scoped endpoint. */
-export interface RouteViewer {
-  user: AuthenticatedUser | null;
-  shareToken?: string | null;
-}
-
-export function getRouteViewer(request: {
-  user: AuthenticatedUser | null;
-  query: { shareToken?: string };
-}): RouteViewer {
-  return { user: request.user, shareToken: request.query.shareToken };
-}
+import type { MemberViewer, RouteViewer } from './routeViewer';
 
 /** A hidden route, a missing route and a revoked link all get this same reply. */
 export function createRouteNotFoundError(): ApiError {
@@ -62,17 +49,21 @@ export async function getVisibleRoute(
   return authorizeViewer(context, route, viewer, transaction);
 }
 
+export function assertRouteOwner(route: { ownerId: string }, viewer: MemberViewer): void {
+  if (route.ownerId !== viewer.user.id) {
+    throw new ApiError('forbidden', 'Only the owner of the route may call this endpoint');
+  }
+}
+
 /** Like `getVisibleRoute`, and throws `forbidden` unless the viewer owns the route. */
 export async function getOwnRoute(
   context: ServerContext,
   routeId: string,
-  viewer: RouteViewer,
+  viewer: MemberViewer,
   transaction?: Transaction,
 ): Promise<RouteRecord> {
   const route = await getVisibleRoute(context, routeId, viewer, transaction);
-  if (route.ownerId !== viewer.user?.id) {
-    throw new ApiError('forbidden', 'Only the owner of the route may call this endpoint');
-  }
+  assertRouteOwner(route, viewer);
   return route;
 }
 
@@ -88,4 +79,13 @@ export async function getRouteDetail(
     viewer.user && database.models.Rating.findOne({ where: { routeId, userId: viewer.user.id } }),
   ]);
   return serializeRoute(await authorizeViewer(context, route, viewer), rating?.stars ?? null);
+}
+
+/** Applies no visibility policy: the endpoint that serves the archive does. */
+export async function findRouteForArchive(
+  { database }: Pick<ServerContext, 'database'>,
+  routeId: string,
+): Promise<Route | null> {
+  const route = await findRouteWithContent(database, routeId);
+  return route && serializeRoute(route, null);
 }

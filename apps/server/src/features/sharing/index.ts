@@ -1,3 +1,8 @@
 import type { HttpServer, ServerContext } from '../../shared/context';
+import { registerAppLinkEndpoints } from './appLinks.controller';
+import { registerShareLinkEndpoints } from './shareLink.controller';
 
-export function registerSharingEndpoints(_server: HttpServer, _context: ServerContext): void {}
+export function registerSharingEndpoints(server: HttpServer, context: ServerContext): void {
+  registerShareLinkEndpoints(server, context);
+  registerAppLinkEndpoints(server, context);
+}
