@@ -12,6 +12,12 @@ import packageJson from '../package.json';
 import { registerFeatures } from './registerFeatures';
 import type { HttpServer, ServerContext } from './shared/context';
 import { handleError, handleUnknownEndpoint } from './shared/errorHandler';
+import { registerHttpHooks } from './shared/httpHooks';
+
+/** The endpoints that take a file or a geometry set a higher limit. */
+const DEFAULT_BODY_LIMIT_BYTES = 65_536;
+/** Time for a client to send one request: 10 MB at about 35 kB/s. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 /** Builds the HTTP server without listening. The caller owns and closes `context.database`. */
 export async function createServer(context: ServerContext): Promise<HttpServer> {
@@ -19,6 +25,10 @@ export async function createServer(context: ServerContext): Promise<HttpServer> 
     loggerInstance: context.logger,
     trustProxy: (_address, hopIndex) => hopIndex < context.config.trustedProxyCount,
     frameworkErrors: handleError,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives on an open connection during shutdown is served like any other.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
@@ -44,12 +54,7 @@ export async function createServer(context: ServerContext): Promise<HttpServer> 
     transform: jsonSchemaTransform,
   });
 
-  // A native HTTP cache could otherwise serve a revoked route. Cacheable replies override this.
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
-
+  registerHttpHooks(server);
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
   registerFeatures(server, context);
   return server;

@@ -1,7 +1,5 @@
-import { once } from 'node:events';
-
 import type { HttpServer, ServerContext } from './shared/context';
-import { OperatorError } from './shared/OperatorError';
+import { exitWithError, OperatorError } from './shared/OperatorError';
 
 async function startListening(server: HttpServer, host: string, port: number): Promise<void> {
   try {
@@ -12,11 +10,22 @@ async function startListening(server: HttpServer, host: string, port: number): P
   }
 }
 
+/** A shutdown that takes longer, for example because of a stalled client, ends the process. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** The listeners stay, because Ctrl+C under npm delivers the signal twice. */
+function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
 /** Serves until SIGINT or SIGTERM, then drains the requests in progress and closes the database. */
 export async function runServer(server: HttpServer, context: ServerContext): Promise<void> {
   await startListening(server, context.config.host, context.config.port);
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  context.logger.info('Shutting down');
+  const signal = await waitForShutdownSignal();
+  context.logger.info({ signal }, 'Shutting down');
+  setTimeout(() => {
+    exitWithError(new OperatorError(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`));
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
   await context.database.sequelize.close();
 }

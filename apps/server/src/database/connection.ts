@@ -5,6 +5,9 @@ import { defineModels, type Models } from './models';
 import { explainSetupError } from './setupErrors';
 
 const MAX_POOL_SIZE = 10;
+// Both are below the app's 15 s timeout, so that an outage is reported as `service_unavailable`.
+const CONNECT_TIMEOUT_MS = 10_000;
+const POOL_ACQUIRE_TIMEOUT_MS = 12_000;
 
 export interface Database {
   sequelize: Sequelize;
@@ -21,9 +24,13 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     database,
     username: user,
     password,
-    dialectOptions,
+    dialectOptions: {
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true,
+      ...dialectOptions,
+    },
     logging: false,
-    pool: { max: MAX_POOL_SIZE },
+    pool: { max: MAX_POOL_SIZE, acquire: POOL_ACQUIRE_TIMEOUT_MS },
     // Timestamps come from the injected clock.
     define: { underscored: true, timestamps: false },
   });

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ConnectionError } from 'sequelize';
+import { ForeignKeyConstraintError } from 'sequelize';
 
+import { isConnectionError } from '../database';
 import { ApiError } from './ApiError';
 
 function describeValidationError(error: FastifyError): string {
@@ -19,7 +20,10 @@ function toApiError(error: FastifyError): ApiError {
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError('invalid_request', error.message);
   }
-  if (error instanceof ConnectionError) {
+  if (error instanceof ForeignKeyConstraintError) {
+    return new ApiError('not_found', 'A route or account was deleted during the request');
+  }
+  if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'The database is unavailable. Retry the request.');
   }
   return new ApiError('internal_error', 'Internal server error');
