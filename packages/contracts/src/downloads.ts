@@ -7,6 +7,8 @@ import { createPageSchema } from './queryParameters';
 /** An archive is an uncompressed zip that holds this file and `tiles/{z}/{x}/{y}`. */
 export const ARCHIVE_ROUTE_PATH = 'route.json';
 export const ARCHIVE_TILE_DIRECTORY = 'tiles';
+/** A download's map reaches this far beyond the bounding box, or beyond the line of a corridor. */
+export const DOWNLOAD_MARGIN_M = 2000;
 
 const coverageModeSchema = z.enum(['bbox', 'corridor']);
 export type CoverageMode = z.infer<typeof coverageModeSchema>;

@@ -1,7 +1,17 @@
-import type { Sequelize } from 'sequelize';
+import type { ModelStatic, Sequelize } from 'sequelize';
 
-export type OfflineModels = object;
+import {
+  defineMapFeatureModel,
+  defineMapTileModel,
+  type MapFeatureRecord,
+  type MapTileRecord,
+} from './mapData.model';
 
-export function defineOfflineModels(_sequelize: Sequelize): OfflineModels {
-  return {};
+export interface OfflineModels {
+  MapFeature: ModelStatic<MapFeatureRecord>;
+  MapTile: ModelStatic<MapTileRecord>;
+}
+
+export function defineOfflineModels(sequelize: Sequelize): OfflineModels {
+  return { MapFeature: defineMapFeatureModel(sequelize), MapTile: defineMapTileModel(sequelize) };
 }
