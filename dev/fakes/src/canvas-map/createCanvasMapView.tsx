@@ -68,6 +68,9 @@ export function createCanvasMapView({ readLocalTile }: CanvasMapOptions): MapVie
           onMoveEnd={() => setIsMoving(false)}
           onTap={handleTap}
         />
+        {userPosition?.headingDeg === null && (
+          <UserPositionMarker userPosition={userPosition} scene={scene} />
+        )}
         {markers.map((marker) => (
           <CanvasMarker
             key={marker.id}
@@ -78,7 +81,9 @@ export function createCanvasMapView({ readLocalTile }: CanvasMapOptions): MapVie
             onMarkerDragEnd={props.onMarkerDragEnd}
           />
         ))}
-        {userPosition && <UserPositionMarker userPosition={userPosition} scene={scene} />}
+        {userPosition && userPosition.headingDeg !== null && (
+          <UserPositionMarker userPosition={userPosition} scene={scene} />
+        )}
       </View>
     );
   };

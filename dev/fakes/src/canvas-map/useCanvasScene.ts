@@ -1,18 +1,17 @@
 import {
-  createAnchoredScene,
-  getContentCenter,
-  getFittedCamera,
+  createCenteredScene,
+  getViewCamera,
   getViewport,
   type MapScene,
-  type MapSize,
-  NO_PADDING,
+  useMapSize,
+  useStablePadding,
 } from '@fernmile/mobile/src/shared/map';
 import type { MapCamera, MapPadding, MapViewProps } from '@fernmile/mobile/src/shared/ports';
-import { useImperativeHandle, useMemo, useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { useCallback, useImperativeHandle, useMemo, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
-/** A requested view follows the size and padding, until it is fixed as `sceneCamera`. */
-type CanvasView = MapViewProps['initialView'] | MapCamera | { sceneCamera: MapCamera };
+/** A box is fitted again on each change of size or padding. */
+type CanvasView = MapViewProps['initialView'] | MapCamera;
 
 interface CanvasScene {
   scene: MapScene;
@@ -21,64 +20,49 @@ interface CanvasScene {
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
-function resolveScene(view: CanvasView, size: MapSize, padding: MapPadding): MapScene {
-  if ('sceneCamera' in view) return { ...size, camera: view.sceneCamera };
-  const camera =
-    'bbox' in view ? getFittedCamera(view.bbox, size, padding) : { headingDeg: 0, ...view };
-  return createAnchoredScene(size, camera, getContentCenter(size, padding));
+function getCamera(scene: MapScene, padding: MapPadding): MapCamera {
+  return { ...scene.camera, center: getViewport(scene, padding).center };
 }
 
 /** Holds the camera, and implements the map's imperative handle. */
 export function useCanvasScene(props: MapViewProps): CanvasScene {
-  const { top, right, bottom, left } = props.padding ?? NO_PADDING;
-  const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
-  // Jest emits no layout events, so the window's size applies until the first one.
-  const windowSize = useWindowDimensions();
-  const [layoutSize, setLayoutSize] = useState<MapSize | null>(null);
-  const { width, height } = layoutSize ?? windowSize;
+  const padding = useStablePadding(props.padding);
+  const { size, hasLayout, handleLayout } = useMapSize();
   const [view, setView] = useState<CanvasView>(props.initialView);
-  const scene = useMemo(
-    () => resolveScene(view, { width, height }, padding),
-    [view, width, height, padding],
+  const createScene = useCallback(
+    (sceneView: CanvasView) =>
+      createCenteredScene(size, getViewCamera(sceneView, size, padding), padding),
+    [size, padding],
   );
+  const scene = useMemo(() => createScene(view), [createScene, view]);
 
   useImperativeHandle(
     props.ref,
     () => {
-      const size = { width, height };
-
-      function requestView(getView: (currentCamera: MapCamera) => CanvasView): void {
-        setView((currentView) => {
-          const currentScene = resolveScene(currentView, size, padding);
-          const { center } = getViewport(currentScene, padding);
-          const requestedView = getView({ ...currentScene.camera, center });
-          if (layoutSize === null) return requestedView;
-          return { sceneCamera: resolveScene(requestedView, size, padding).camera };
-        });
+      function updateCamera(getNextCamera: (camera: MapCamera) => MapCamera): void {
+        setView((currentView) => getNextCamera(getCamera(createScene(currentView), padding)));
       }
 
       return {
         moveCamera: ({ center, zoom, headingDeg }) =>
-          requestView((camera) => ({
+          updateCamera((camera) => ({
             center: center ?? camera.center,
             zoom: zoom ?? camera.zoom,
             headingDeg: headingDeg ?? camera.headingDeg,
           })),
-        fitBounds: (bbox) => requestView(() => ({ bbox })),
         changeZoom: (deltaZoom) =>
-          requestView((camera) => ({ ...camera, zoom: camera.zoom + deltaZoom })),
+          updateCamera((camera) => ({ ...camera, zoom: camera.zoom + deltaZoom })),
+        fitBounds: (bbox) =>
+          setView(hasLayout ? getCamera(createScene({ bbox }), padding) : { bbox }),
       };
     },
-    [width, height, padding, layoutSize],
+    [createScene, padding, hasLayout],
   );
 
   return {
     scene,
     padding,
-    setScene: ({ camera }) => setView({ sceneCamera: camera }),
-    handleLayout: ({ nativeEvent: { layout } }) => {
-      // A browser reports an empty layout while another screen covers this one.
-      if (layout.width > 0 && layout.height > 0) setLayoutSize(layout);
-    },
+    setScene: (nextScene) => setView(getCamera(nextScene, padding)),
+    handleLayout,
   };
 }

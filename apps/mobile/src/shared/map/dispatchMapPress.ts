@@ -1,12 +1,7 @@
-import {
-  getCumulativeDistancesM,
-  getMetersPerDegreeLon,
-  type Position,
-  projectOntoLine,
-} from '@fernmile/geometry';
+import { getCumulativeDistancesM, type Position, projectOntoLine } from '@fernmile/geometry';
 
 import type { MapLine, MapViewProps } from '../ports';
-import { getWorldSize } from './mapProjection';
+import { getMetersPerDp } from './mapProjection';
 
 /** A press within this many dp of a pressable line is a press on that line. */
 const LINE_PRESS_RADIUS = 16;
@@ -16,8 +11,7 @@ function findPressedLine(
   position: Position,
   zoom: number,
 ): MapLine | null {
-  const metersPerDp = (getMetersPerDegreeLon(position[1]) * 360) / getWorldSize(zoom);
-  let minOffsetM = LINE_PRESS_RADIUS * metersPerDp;
+  let minOffsetM = LINE_PRESS_RADIUS * getMetersPerDp(position[1], zoom);
   let nearestLine: MapLine | null = null;
   for (const line of lines) {
     if (!line.isPressable || line.positions.length < 2) continue;

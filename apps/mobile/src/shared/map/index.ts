@@ -4,3 +4,4 @@ export * from './mapProjection';
 export { getMarkerFrame, type MarkerFrame, USER_POSITION_FRAME } from './markerFrame';
 export * from './MarkerView';
 export * from './UserPositionView';
+export * from './useMapLayout';

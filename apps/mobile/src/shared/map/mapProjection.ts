@@ -6,13 +6,14 @@ import {
   getLonSpanDeg,
   getMercatorX,
   getMercatorY,
+  getMetersPerDegreeLon,
   normalizeBoundingBox,
   type Position,
   RADIANS_PER_DEGREE,
   wrapDegrees,
 } from '@fernmile/geometry';
 
-import type { MapCamera, MapPadding, MapViewport } from '../ports';
+import type { MapCamera, MapPadding, MapViewport, MapViewProps } from '../ports';
 
 export const TILE_SIZE = 256;
 export const MIN_MAP_ZOOM = 1;
@@ -20,7 +21,7 @@ export const MAX_MAP_ZOOM = 19;
 export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** A fitted box keeps this margin, so that markers on its edge stay visible. */
-const FIT_MARGIN = 36;
+export const FIT_MARGIN = 36;
 const MAX_FIT_ZOOM = 16.5;
 const MIN_CONTENT_SIZE = 96;
 
@@ -41,6 +42,10 @@ export interface MapScene extends MapSize {
 
 export function getWorldSize(zoom: number): number {
   return TILE_SIZE * 2 ** zoom;
+}
+
+export function getMetersPerDp(lat: number, zoom: number): number {
+  return (getMetersPerDegreeLon(lat) * 360) / getWorldSize(zoom);
 }
 
 function rotatePoint({ x, y }: Point, angleDeg: number): Point {
@@ -78,7 +83,7 @@ export function unprojectPoint(scene: MapScene, point: Point): Position {
   return [wrapDegrees(getLonFromMercatorX(x)), getLatFromMercatorY(y)];
 }
 
-function getContentSize(size: MapSize, padding: MapPadding): MapSize {
+export function getContentSize(size: MapSize, padding: MapPadding): MapSize {
   return {
     width: Math.max(size.width - padding.left - padding.right, MIN_CONTENT_SIZE),
     height: Math.max(size.height - padding.top - padding.bottom, MIN_CONTENT_SIZE),
@@ -86,7 +91,7 @@ function getContentSize(size: MapSize, padding: MapPadding): MapSize {
 }
 
 /** The middle of the area inside the padding. */
-export function getContentCenter(size: MapSize, padding: MapPadding): Point {
+function getContentCenter(size: MapSize, padding: MapPadding): Point {
   const { width, height } = getContentSize(size, padding);
   return { x: padding.left + width / 2, y: padding.top + height / 2 };
 }
@@ -131,8 +136,17 @@ export function createAnchoredScene(size: MapSize, camera: MapCamera, anchor: Po
   return { width, height, camera: { ...limitedCamera, center } };
 }
 
+/** The scene that shows `camera.center` in the middle of the area inside the padding. */
+export function createCenteredScene(
+  size: MapSize,
+  camera: MapCamera,
+  padding: MapPadding,
+): MapScene {
+  return createAnchoredScene(size, camera, getContentCenter(size, padding));
+}
+
 /** The north-up camera that shows all of `bbox` when it is centered inside the padding. */
-export function getFittedCamera(bbox: BoundingBox, size: MapSize, padding: MapPadding): MapCamera {
+function getFittedCamera(bbox: BoundingBox, size: MapSize, padding: MapPadding): MapCamera {
   const [west, south, , north] = bbox;
   const { width, height } = getContentSize(size, padding);
   const lonSpanDeg = getLonSpanDeg(bbox);
@@ -146,4 +160,12 @@ export function getFittedCamera(bbox: BoundingBox, size: MapSize, padding: MapPa
     zoom: clampNumber(Math.log2(worldSize / TILE_SIZE), MIN_MAP_ZOOM, MAX_FIT_ZOOM),
     headingDeg: 0,
   };
+}
+
+export function getViewCamera(
+  view: MapViewProps['initialView'] | MapCamera,
+  size: MapSize,
+  padding: MapPadding,
+): MapCamera {
+  return 'bbox' in view ? getFittedCamera(view.bbox, size, padding) : { headingDeg: 0, ...view };
 }

@@ -25,6 +25,7 @@ export interface MapMarker {
   position: Position;
   appearance: MarkerAppearance;
   accessibilityLabel: string;
+  /** On a phone, the drag starts with a long press. */
   isDraggable?: boolean;
 }
 
@@ -78,7 +79,10 @@ export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   /** Read once, at mount. */
   initialView: { center: Position; zoom: number } | { bbox: BoundingBox };
-  /** Edges that other views cover. The camera centers and fits within the remainder. */
+  /**
+   * Edges that other views cover. The camera centers and fits within the remainder, so a change
+   * of padding shifts the map.
+   */
   padding?: MapPadding;
   lines?: readonly MapLine[];
   markers?: readonly MapMarker[];

@@ -10,6 +10,6 @@ export interface SpeechOutput {
   cancelSpeech(): void;
   /** Called on each location fix in place of a timer: ends a stuck utterance and releases audio focus. */
   checkHealth(): SpeechHealth;
-  /** Lets the current utterance finish, then releases audio focus. */
+  /** Resolves at once. Queued speech finishes, and audio focus is then released. */
   endSession(): Promise<void>;
 }

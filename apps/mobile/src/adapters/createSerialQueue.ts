@@ -1,0 +1,11 @@
+export type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+
+/** Runs each operation after the previous one has settled, so that native calls keep their order. */
+export function createSerialQueue(): SerialQueue {
+  let lastResult: Promise<unknown> = Promise.resolve();
+  return (operation) => {
+    const result = lastResult.then(operation, operation);
+    lastResult = result;
+    return result;
+  };
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, Text, View } from 'react-native';
+
+import { createThemedStyles, spacing, typography } from '../../shared/design';
+import { NO_PADDING } from '../../shared/map';
+import type { MapViewProps } from '../../shared/ports';
+import { getBuildSettings } from '../buildConfig';
+
+/** Without an API key, Google Maps crashes the app when a map is created. */
+export function canShowNativeMap(): boolean {
+  return Platform.OS === 'ios' || getBuildSettings().hasGoogleMapsKey;
+}
+
+export function MissingMapKeyNotice({ padding = NO_PADDING }: MapViewProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.background}>
+      <View style={[styles.content, padding]}>
+        <Text style={styles.message}>
+          The map is unavailable, because this version of Fernmile was built without a Google Maps
+          key.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  background: { ...StyleSheet.absoluteFill, backgroundColor: palette.surfaceMuted },
+  content: { position: 'absolute', justifyContent: 'center', padding: spacing.section },
+  message: { ...typography.body, color: palette.textMuted, textAlign: 'center' },
+}));
