@@ -37,6 +37,8 @@ export interface ServerConfig extends StorageConfig {
   trustedProxyCount: number;
   logLevel: string;
   tileCacheMaxBytes: number;
+  /** Memory of one process for customized routing metrics. */
+  metricCacheBytes: number;
   appLinks: AppLinkConfig;
 }
 
@@ -68,6 +70,7 @@ const serverEnvironmentSchema = storageEnvironmentSchema
       .default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     TILE_CACHE_SIZE_MB: z.coerce.number().positive().default(2000),
+    METRIC_CACHE_MB: z.coerce.number().positive().default(600),
     IOS_APP_ID: z
       .string()
       .regex(/^[0-9A-Z]{10}\.\S+$/, 'must have the form TEAM_ID.BUNDLE_ID')
@@ -119,6 +122,7 @@ export function readServerConfig(environment: Environment): ServerConfig {
     trustedProxyCount: variables.TRUST_PROXY,
     logLevel: variables.LOG_LEVEL,
     tileCacheMaxBytes: variables.TILE_CACHE_SIZE_MB * BYTES_PER_MEGABYTE,
+    metricCacheBytes: variables.METRIC_CACHE_MB * BYTES_PER_MEGABYTE,
     appLinks: {
       iosAppId: variables.IOS_APP_ID,
       androidPackageName: variables.ANDROID_PACKAGE_NAME,
