@@ -2,6 +2,7 @@ export * from './ascent';
 export * from './boundingBox';
 export * from './coordinates';
 export * from './distance';
+export * from './elevationProfile';
 export * from './line';
 export * from './mercator';
 export * from './projection';

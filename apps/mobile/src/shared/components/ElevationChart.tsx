@@ -1,5 +1,11 @@
 import type { RoutePoint } from '@fernmile/contracts';
-import { clampNumber } from '@fernmile/geometry';
+import {
+  buildElevationProfile,
+  clampNumber,
+  type ElevationProfile,
+  getElevationAtFraction,
+  getRelativeHeight,
+} from '@fernmile/geometry';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -8,12 +14,6 @@ import { usePalette } from '../design';
 import { formatElevation } from '../format';
 import { usePreference } from '../hooks';
 import { AppText } from './AppText';
-import {
-  buildElevationProfile,
-  type ElevationProfile,
-  getElevationAtFraction,
-  getRelativeHeight,
-} from './elevationProfile';
 
 /** Room for the position dot above the highest and below the lowest point. */
 const VERTICAL_MARGIN = 8;

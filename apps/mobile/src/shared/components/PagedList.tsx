@@ -9,8 +9,12 @@ import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { QueryStatus } from './QueryStatus';
 
+type PagingField = 'hasNextPage' | 'fetchNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError';
+
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<Item[]>;
+  /** The result of `usePagedQuery`, or of a query that reads the whole list. */
+  query: Pick<UseInfiniteQueryResult<Item[]>, 'data' | 'error' | 'isFetching' | 'refetch'> &
+    Partial<Pick<UseInfiniteQueryResult, PagingField>>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
@@ -43,7 +47,7 @@ export function PagedList<Item>({
   }
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
   }
 
   return (

@@ -1,2 +1,1 @@
-export * from './labels';
-export * from './quantities';
+export * from '@fernmile/formatting';

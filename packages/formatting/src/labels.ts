@@ -73,3 +73,8 @@ export const SURFACE_LABELS: Record<SurfaceType, string> = {
 export function formatPoiSubtype(subtype: string): string {
   return subtype.charAt(0).toUpperCase() + subtype.slice(1).replaceAll('_', ' ');
 }
+
+/** A member can leave the display name unchosen. */
+export function formatMakerName(displayName: string): string {
+  return displayName === '' ? 'Fernmile member' : displayName;
+}

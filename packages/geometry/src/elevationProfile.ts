@@ -1,9 +1,10 @@
-import type { RoutePoint } from '@fernmile/contracts';
-import { findSegmentIndex, getCumulativeDistancesM } from '@fernmile/geometry';
+import { findSegmentIndex, getCumulativeDistancesM } from './line';
 
 const SAMPLE_COUNT = 160;
 /** Keeps a flat route from looking like a mountain range. */
 const MIN_AXIS_SPAN_M = 60;
+
+type ElevatedPosition = readonly [lon: number, lat: number, elevationM: number | null];
 
 export interface ElevationProfile {
   lengthM: number;
@@ -16,7 +17,9 @@ export interface ElevationProfile {
 }
 
 /** `null` when the line has no known elevation. */
-export function buildElevationProfile(geometry: readonly RoutePoint[]): ElevationProfile | null {
+export function buildElevationProfile(
+  geometry: readonly ElevatedPosition[],
+): ElevationProfile | null {
   if (geometry.length < 2) return null;
   const distancesM = getCumulativeDistancesM(geometry);
   const lengthM = distancesM[distancesM.length - 1];
