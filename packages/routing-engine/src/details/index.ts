@@ -1,1 +1,2 @@
-export {};
+export { buildRouteDetails } from './buildRouteDetails';
+export type { RouteStretch } from './routeTrace';

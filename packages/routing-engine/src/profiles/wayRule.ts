@@ -1,7 +1,7 @@
 import type { HazardType } from '@fernmile/contracts';
 
 import { exceedsDifficulty } from '../tags/difficulty';
-import { allowsDirection } from '../tags/oneWay';
+import { allowsDirection, type TravelDirections } from '../tags/oneWay';
 import { isBusyRoadClass } from '../tags/roadClass';
 import type { WayAttributes } from '../tags/wayAttributes';
 import { type ActivityProfile, CLOSED, type WayFactors } from './activityProfile';
@@ -10,9 +10,12 @@ import { type PaceCurve, WALKING_PACE } from './paceCurves';
 /** What one set of way attributes means to one activity. */
 export interface WayRule {
   way: WayAttributes;
+  /** What the one-way tags allow. */
+  directions: TravelDirections;
   isForwardOpen: boolean;
   isBackwardOpen: boolean;
   isDestinationOnly: boolean;
+  isDismounted: boolean;
   hazard: HazardType | undefined;
   /** On level ground. Also defined for a closed way, which an imported route can follow. */
   speedMps: number;
@@ -101,27 +104,22 @@ function getScenicFactor({ mode, scenic }: ActivityProfile, way: WayAttributes):
   );
 }
 
-function isDirectionOpen(
-  profile: ActivityProfile,
-  way: WayAttributes,
-  isReversed: boolean,
-): boolean {
-  const descentGradient = (isReversed ? way.inclinePercent : -way.inclinePercent) / 100;
-  return (
-    allowsDirection(way.directions[profile.mode] ?? 'both', isReversed) &&
-    descentGradient <= (profile.safety.maxDescentGradient ?? Infinity)
-  );
-}
-
 export function createWayRule(profile: ActivityProfile, way: WayAttributes): WayRule {
   const hazard = findHazard(profile, way);
   const hazardMotion = hazard && HAZARD_MOTIONS[hazard];
   const safetyFactor = getSafetyFactor(profile, way, hazard);
+  const isOpen = safetyFactor !== CLOSED;
+  const directions = way.directions[profile.mode] ?? 'both';
+  const maxDescentPercent = 100 * (profile.safety.maxDescentGradient ?? Infinity);
   return {
     way,
-    isForwardOpen: safetyFactor !== CLOSED && isDirectionOpen(profile, way, false),
-    isBackwardOpen: safetyFactor !== CLOSED && isDirectionOpen(profile, way, true),
+    directions,
+    isForwardOpen:
+      isOpen && allowsDirection(directions, false) && -way.inclinePercent <= maxDescentPercent,
+    isBackwardOpen:
+      isOpen && allowsDirection(directions, true) && way.inclinePercent <= maxDescentPercent,
     isDestinationOnly: way.access[profile.mode] === 'destination',
+    isDismounted: way.access[profile.mode] === 'dismount',
     hazard,
     speedMps: (hazardMotion?.speedKph ?? getSpeedKph(profile, way)) / KPH_PER_MPS,
     paceCurve: (hazardMotion ?? profile.speed).paceCurve,
