@@ -1,3 +1,3 @@
-import type { HttpServer, ServerContext } from '../../shared/context';
-
-export function registerGeocoderEndpoints(_server: HttpServer, _context: ServerContext): void {}
+export { registerGeocoderEndpoints } from './geocoder.controller';
+export { createPlaceWriter } from './osm/placeWriter';
+export { loadWorldGazetteer } from './world/worldGazetteer.service';
