@@ -13,7 +13,8 @@ export const DOWNLOAD_MARGIN_M = 2000;
 const coverageModeSchema = z.enum(['bbox', 'corridor']);
 export type CoverageMode = z.infer<typeof coverageModeSchema>;
 
-export const downloadRequestSchema = z.object({ coverageMode: coverageModeSchema.default('bbox') });
+/** `coverageMode` defaults to `bbox`. */
+export const downloadRequestSchema = z.object({ coverageMode: coverageModeSchema.optional() });
 
 const downloadSizeSchema = z.object({ tileCount: z.int(), bytes: z.int() });
 export type DownloadSize = z.infer<typeof downloadSizeSchema>;

@@ -1,6 +1,12 @@
 import type { ModelStatic, Sequelize } from 'sequelize';
 
 import {
+  defineDownloadModel,
+  defineRouteArchiveModel,
+  type DownloadRecord,
+  type RouteArchiveRecord,
+} from './download.model';
+import {
   defineMapFeatureModel,
   defineMapTileModel,
   type MapFeatureRecord,
@@ -10,8 +16,16 @@ import {
 export interface OfflineModels {
   MapFeature: ModelStatic<MapFeatureRecord>;
   MapTile: ModelStatic<MapTileRecord>;
+  RouteArchive: ModelStatic<RouteArchiveRecord>;
+  Download: ModelStatic<DownloadRecord>;
 }
 
 export function defineOfflineModels(sequelize: Sequelize): OfflineModels {
-  return { MapFeature: defineMapFeatureModel(sequelize), MapTile: defineMapTileModel(sequelize) };
+  const RouteArchive = defineRouteArchiveModel(sequelize);
+  return {
+    MapFeature: defineMapFeatureModel(sequelize),
+    MapTile: defineMapTileModel(sequelize),
+    RouteArchive,
+    Download: defineDownloadModel(sequelize, RouteArchive),
+  };
 }
