@@ -30,3 +30,12 @@ export async function insertShareLink(database, routeId) {
   await database.models.ShareLink.create({ token, routeId, createdAt: new Date() });
   return token;
 }
+
+/** The code in the latest of `messages`, each `{ to, text }`, that went to `email`. */
+export function findSignInCode(messages, email) {
+  return messages.findLast(({ to }) => to === email)?.text.match(/code is (\d{6})/)[1];
+}
+
+export function getIncorrectCode(code) {
+  return code === '000000' ? '000001' : '000000';
+}

@@ -28,12 +28,15 @@ export async function createTestEnvironment() {
 
 /** A `ServerContext` whose mailer and logger record, and whose clock can be advanced. */
 export async function createTestContext(environmentOverrides = {}) {
-  const config = readServerConfig({ ...(await createTestEnvironment()), ...environmentOverrides });
+  const environment = { ...(await createTestEnvironment()), ...environmentOverrides };
+  const config = readServerConfig(environment);
   const database = await connectDatabase(config.databaseUrl);
   const sentMessages = [];
   const logLines = [];
   let clockOffsetMs = 0;
   return {
+    /** Starts a server process on the same database and data directory. */
+    environment,
     config,
     database,
     logLines,

@@ -7,7 +7,7 @@ import { MAX_SESSION_IDLE_MS } from './session.service';
 const CLEANUP_INTERVAL_MS = 10 * millisecondsInMinute;
 
 /** Reclaims storage only: every reader checks the expiry time itself. */
-async function deleteExpiredRows({ database, clock }: ServerContext): Promise<void> {
+export async function deleteExpiredRows({ database, clock }: ServerContext): Promise<void> {
   const { RateLimitCounter, Session, SignInCode } = database.models;
   const now = clock.getNow();
   const oldestLastUse = new Date(now.getTime() - MAX_SESSION_IDLE_MS);
