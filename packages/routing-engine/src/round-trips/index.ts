@@ -1,1 +1,1 @@
-export {};
+export { suggestRoundTrips } from './suggestRoundTrips';
