@@ -29,13 +29,22 @@ function toApiError(error: FastifyError): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
+/** Converts any failure to the error that the caller receives, and logs the server's own failures. */
+export function reportRequestError(
+  error: FastifyError,
+  request: Pick<FastifyRequest, 'log'>,
+): ApiError {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  return apiError;
+}
+
 export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const apiError = toApiError(error);
-  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+  const apiError = reportRequestError(error, request);
   if (apiError.details.retryAfterS !== undefined) {
     reply.header('retry-after', apiError.details.retryAfterS);
   }
