@@ -22,3 +22,26 @@ export function findInexactScores(database) {
        (SELECT coalesce(sum(stars), 0), count(*) FROM ratings WHERE route_id = id)`,
   );
 }
+
+const MEMBER_TABLE_NAMES = [
+  'users',
+  'sessions',
+  'routes',
+  'route_contents',
+  'share_links',
+  'used_share_tokens',
+  'ratings',
+  'bookmarks',
+  'follows',
+  'blocks',
+  'reports',
+  'downloads',
+];
+
+/** A value that changes whenever a row of the members' data is inserted, updated or deleted. */
+export function getRowVersions(database) {
+  const sums = MEMBER_TABLE_NAMES.map(
+    (name) => `(SELECT sum(xmin::text::bigint) FROM ${name}) AS ${name}`,
+  );
+  return queryRows(database, `SELECT ${sums.join()}`);
+}

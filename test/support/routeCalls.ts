@@ -3,6 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { createShareToken } from './members';
 import { buildGeometry } from './routeFixtures';
 
+/** Two points about 1 km apart in the `monaco` sample region. */
+export const MONACO_WAYPOINTS = [
+  { lat: 43.7325, lon: 7.4189 },
+  { lat: 43.7393, lon: 7.4272 },
+];
+
 /** A body for `POST /routes`. Its line, 500 m north from Vaduz, needs no imported region. */
 export function buildRouteRequest(overrides = {}) {
   return {

@@ -38,7 +38,10 @@ export const updateRouteRequestSchema = routeFieldsSchema
     activity: z.enum(ACTIVITIES),
     preference: z.enum(PREFERENCES),
     /** The empty list of a route that was not planned counts as omitted. */
-    waypoints: z.union([z.tuple([]), waypointsInputSchema]),
+    waypoints: z.union(
+      [z.tuple([]), waypointsInputSchema],
+      'Expected a list of { lat, lon } in degrees',
+    ),
     geometry: z.array(inputPointSchema).min(2).max(MAX_IMPORT_POINT_COUNT),
   })
   .partial();

@@ -14,6 +14,7 @@ import { EMPTY_RESPONSE } from '../../shared/emptyResponse';
 import { consumeRateLimit, type RateLimit, requireUser, TOKEN_REQUIRED } from '../accounts';
 import type { RoutingService } from '../planning';
 import { getMemberViewer, MEMBER_ROUTE_SCHEMA } from '../routes';
+import { rejectOversizedLists } from './listLimit';
 import { deleteRoute, listOwnRoutes } from './ownRoutes.service';
 import { copyRoute, createRoute } from './routeCreation.service';
 import { updateRoute } from './routeUpdate.service';
@@ -30,12 +31,16 @@ export function registerRouteEditingEndpoints(
 ): void {
   const countSave = (request: Pick<FastifyRequest, 'user'>): Promise<void> =>
     consumeRateLimit(context, SAVES_PER_ACCOUNT, requireUser(request).id);
+  const saveOptions = {
+    bodyLimit: MAX_IMPORT_BYTES,
+    onRequest: countSave,
+    preValidation: rejectOversizedLists,
+  };
 
   server.post(
     '/routes',
     {
-      bodyLimit: MAX_IMPORT_BYTES,
-      onRequest: countSave,
+      ...saveOptions,
       schema: {
         summary: 'Saves a new route from waypoints or a geometry',
         security: TOKEN_REQUIRED,
@@ -81,8 +86,7 @@ export function registerRouteEditingEndpoints(
   server.put(
     '/routes/:id',
     {
-      bodyLimit: MAX_IMPORT_BYTES,
-      onRequest: countSave,
+      ...saveOptions,
       schema: {
         ...MEMBER_ROUTE_SCHEMA,
         summary: 'Changes a route (owner only)',
