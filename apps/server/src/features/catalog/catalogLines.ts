@@ -1,0 +1,112 @@
+import {
+  type BoundingBox,
+  containsPosition,
+  expandBoundingBox,
+  getDistanceM,
+} from '@fernmile/geometry';
+import { E7_PER_DEGREE, getNodePosition, type RoadGraph } from '@fernmile/routing-engine';
+
+import { findMainLine, getExpectedLengthM, isClosedWalk } from './mainLine';
+import { type Arc, buildMemberNetwork, getWalkLengthM, splitIntoComponents } from './memberNetwork';
+import type { RouteRelation } from './RouteRelationCollector';
+import type { RoutePart } from './routeText';
+
+const MIN_ROUTE_LENGTH_M = 500;
+/** A component with this share of the members is the whole route; the rest are stray members. */
+const MIN_WHOLE_ROUTE_SHARE = 0.97;
+const BORDER_WIDTH_M = 500;
+
+/** A continuous line that becomes one catalog route. */
+export interface CatalogLine extends RoutePart {
+  directedEdges: number[];
+}
+
+export interface CatalogRegion {
+  graph: RoadGraph;
+  /**
+   * Set for an extract whose tool removed the outside members from its relations, so that cut routes
+   * look complete. A route that reaches a dead end outside this box is taken to be cut.
+   */
+  interiorBbox: BoundingBox | null;
+}
+
+function getRangeDeg(valuesE7: Int32Array): [min: number, max: number] {
+  return [
+    valuesE7.reduce((min, value) => Math.min(min, value), Infinity) / E7_PER_DEGREE,
+    valuesE7.reduce((max, value) => Math.max(max, value), -Infinity) / E7_PER_DEGREE,
+  ];
+}
+
+export function createCatalogRegion(graph: RoadGraph, relations: RouteRelation[]): CatalogRegion {
+  if (relations.some(({ isCut }) => isCut)) return { graph, interiorBbox: null };
+  const [west, east] = getRangeDeg(graph.nodeLonsE7);
+  const [south, north] = getRangeDeg(graph.nodeLatsE7);
+  return { graph, interiorBbox: expandBoundingBox([west, south, east, north], -BORDER_WIDTH_M) };
+}
+
+function isBorderNode({ graph, interiorBbox }: CatalogRegion, node: number): boolean {
+  const isDeadEnd = graph.nodeOutgoingOffsets[node + 1] - graph.nodeOutgoingOffsets[node] === 1;
+  return (
+    isDeadEnd &&
+    interiorBbox !== null &&
+    !containsPosition(interiorBbox, getNodePosition(graph, node))
+  );
+}
+
+function findMinimumIndex(values: number[]): number {
+  return values.reduce((best, value, index) => (value < values[best] ? index : best), 0);
+}
+
+/** Starts a loop at its `start` node or, without one, where its last member meets its first. */
+function rotateLoop(graph: RoadGraph, { startPosition }: RouteRelation, walk: Arc[]): Arc[] {
+  const ranks = walk.map(({ tailNode, edge }, index) => {
+    if (startPosition) return getDistanceM(startPosition, getNodePosition(graph, tailNode));
+    const previousEdge = walk[(index || walk.length) - 1].edge;
+    const isStemEnd = previousEdge === edge;
+    const isMemberStart = previousEdge.memberIndex !== edge.memberIndex;
+    return 3 * edge.memberIndex - (isStemEnd ? 2 : Number(isMemberStart));
+  });
+  const startIndex = findMinimumIndex(ranks);
+  return [...walk.slice(startIndex), ...walk.slice(0, startIndex)];
+}
+
+/** Splits a very long walk at junctions into stages of about equal length. */
+function splitIntoStages(walk: Arc[], stageLengthM: number): Arc[][] {
+  const lengthM = getWalkLengthM(walk);
+  if (lengthM <= 2 * stageLengthM) return [walk];
+  const stages = Array.from({ length: Math.round(lengthM / stageLengthM) }, (): Arc[] => []);
+  let startM = 0;
+  for (const arc of walk) {
+    const midpointShare = (startM + arc.edge.lengthM / 2) / lengthM;
+    stages[Math.min(Math.floor(midpointShare * stages.length), stages.length - 1)].push(arc);
+    startM += arc.edge.lengthM;
+  }
+  return stages.filter((stage) => stage.length > 0);
+}
+
+/**
+ * The lines that a relation gives: one for a whole route, one per section for a route that the
+ * extract's edge cuts, and none for a route with a gap of its own. Very long lines become stages.
+ */
+export function assembleCatalogLines(
+  region: CatalogRegion,
+  relation: RouteRelation,
+): CatalogLine[] {
+  const { graph } = region;
+  const { minSectionLengthM, stageLengthM } = relation.kind;
+  const network = buildMemberNetwork(graph, relation);
+  const isCut = relation.isCut || [...network.keys()].some((node) => isBorderNode(region, node));
+  const minComponentLengthM = isCut ? 0 : MIN_WHOLE_ROUTE_SHARE * getExpectedLengthM(network);
+  const walks = splitIntoComponents(network)
+    .filter((component) => getExpectedLengthM(component) >= minComponentLengthM)
+    .map((component) => findMainLine(component) ?? [])
+    .filter((walk) => getWalkLengthM(walk) >= (isCut ? minSectionLengthM : MIN_ROUTE_LENGTH_M))
+    .map((walk) => (isClosedWalk(walk) ? rotateLoop(graph, relation, walk) : walk));
+  return walks.flatMap((walk, sectionIndex) =>
+    splitIntoStages(walk, stageLengthM).map((stage, stageIndex, stages) => ({
+      directedEdges: stage.map(({ directedEdge }) => directedEdge),
+      section: isCut ? { number: sectionIndex + 1, count: walks.length } : undefined,
+      stage: stages.length > 1 ? { number: stageIndex + 1, count: stages.length } : undefined,
+    })),
+  );
+}

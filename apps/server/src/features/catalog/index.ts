@@ -1,0 +1,3 @@
+export { findRegionRelationIds, storeCatalogCandidates } from './candidate.service';
+export { type CatalogChanges, synchronizeCatalog } from './catalog.service';
+export { RouteRelationCollector } from './RouteRelationCollector';
