@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ACTIVITIES } from './enums';
+import { createOptionalParameter } from './queryParameters';
 import { routeAccessQuerySchema, routeDraftSchema, routeSectionSchema } from './route';
 
 export const importQuerySchema = z.object({ activity: z.enum(ACTIVITIES) });
@@ -25,4 +26,6 @@ export type InvalidFileReason =
 const exportFormatSchema = z.enum(['gpx', 'tcx']);
 export type ExportFormat = z.infer<typeof exportFormatSchema>;
 
-export const exportQuerySchema = routeAccessQuerySchema.extend({ format: exportFormatSchema });
+export const exportQuerySchema = routeAccessQuerySchema.extend({
+  format: createOptionalParameter(exportFormatSchema).default('gpx'),
+});

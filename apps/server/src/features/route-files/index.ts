@@ -1,8 +1,1 @@
-import type { HttpServer, ServerContext } from '../../shared/context';
-import type { RoutingService } from '../planning';
-
-export function registerRouteFileEndpoints(
-  _server: HttpServer,
-  _context: ServerContext,
-  _routingService: RoutingService,
-): void {}
+export { registerRouteFileEndpoints } from './routeFile.controller';

@@ -1,0 +1,73 @@
+import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH, type RoutePoint } from '@fernmile/contracts';
+import { getDistanceM } from '@fernmile/geometry';
+import { decodeBuffer } from 'encoding-sniffer';
+
+import { cleanText, truncateText } from '../../../shared/plainText';
+import type { FileContent } from './formatReaders';
+import { InvalidFileError, type RouteFile } from './routeFile';
+import { createUnsupportedFormatError, readXmlDocument } from './xmlDocument';
+
+const DEFAULT_TITLE = 'Imported route';
+/** A longer break between two segments is reported as a gap. */
+const MAX_SEGMENT_BREAK_M = 200;
+const MIN_ORIGIN_DISTANCE_M = 500_000;
+
+function chooseTitle({ documentName, lineNames }: FileContent): string {
+  const [lineName = ''] = lineNames;
+  const names = lineNames.length === 1 ? [lineName, documentName] : [documentName, lineName];
+  const title = names.map(cleanText).find(({ length }) => length >= MIN_TITLE_LENGTH);
+  return truncateText(title ?? DEFAULT_TITLE, MAX_TITLE_LENGTH);
+}
+
+function isOrigin([lon, lat]: RoutePoint): boolean {
+  return lon === 0 && lat === 0;
+}
+
+/** Some receivers record the position 0, 0 while they have no fix. */
+function removeEmptyFixes(segments: RoutePoint[][]): RoutePoint[][] {
+  const firstFix = segments.flat().find((point) => !isOrigin(point));
+  if (!firstFix || getDistanceM(firstFix, [0, 0]) < MIN_ORIGIN_DISTANCE_M) return segments;
+  return segments
+    .map((segment) => segment.filter((point) => !isOrigin(point)))
+    .filter((segment) => segment.length > 0);
+}
+
+/** Tools without elevation data write 0 for every point. */
+function removePlaceholderElevation(geometry: RoutePoint[]): RoutePoint[] {
+  const hasElevation = geometry.some(([, , elevationM]) => elevationM !== 0 && elevationM !== null);
+  return hasElevation ? geometry : geometry.map(([lon, lat]) => [lon, lat, null]);
+}
+
+function findGapIndexes(segments: RoutePoint[][]): number[] {
+  const gapIndexes: number[] = [];
+  let lastPointIndex = -1;
+  for (const [index, segment] of segments.slice(0, -1).entries()) {
+    lastPointIndex += segment.length;
+    const breakM = getDistanceM(segment[segment.length - 1], segments[index + 1][0]);
+    if (breakM > MAX_SEGMENT_BREAK_M) gapIndexes.push(lastPointIndex);
+  }
+  return gapIndexes;
+}
+
+/** Reads a GPX, TCX or KML file, or throws an `InvalidFileError` that names the cause. */
+export function parseRouteFile(fileBytes: Uint8Array): RouteFile {
+  const xmlText = decodeBuffer(Buffer.from(fileBytes), { defaultEncoding: 'utf-8' }).trim();
+  if (xmlText === '') throw new InvalidFileError('empty', 'The file is empty.');
+  if (!xmlText.startsWith('<')) {
+    throw createUnsupportedFormatError(
+      'Unpack a KMZ, ZIP or GZ file first, or export the route as GPX.',
+    );
+  }
+  const content = readXmlDocument(xmlText);
+  const segments = removeEmptyFixes(content.segments);
+  const geometry = removePlaceholderElevation(segments.flat());
+  if (!geometry.some((point) => getDistanceM(geometry[0], point) > 0)) {
+    throw new InvalidFileError(
+      'no_line',
+      content.hasWaypoints
+        ? 'The file has only waypoints, and no track or route line.'
+        : 'The file has no track or route line with two different points.',
+    );
+  }
+  return { title: chooseTitle(content), geometry, gapIndexes: findGapIndexes(segments) };
+}
