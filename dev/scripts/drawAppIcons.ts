@@ -67,7 +67,9 @@ function writeImage(fileName: string, content: string, width = CANVAS_SIZE): voi
   writeFileSync(new URL(fileName, OUTPUT_DIRECTORY), image.asPng());
 }
 
-writeImage('icon.png', drawBackground('#388E3C', '#1B5E20') + drawMark(COLORS_ON_GREEN, 0.96));
+const appIcon = drawBackground('#388E3C', '#1B5E20') + drawMark(COLORS_ON_GREEN, 0.96);
+writeImage('icon.png', appIcon);
+writeImage('../../server/src/features/sharing/templates/logo.png', appIcon, 96);
 writeImage('icon-dark.png', drawMark({ ...COLORS_ON_GREEN, frond: '#81C784' }, 0.96));
 // Android masks an adaptive icon and a splash icon to a circle of about 60% of the canvas.
 writeImage('adaptive-icon.png', drawMark(COLORS_ON_GREEN, 0.58));
