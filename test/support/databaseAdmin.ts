@@ -6,21 +6,24 @@ import {
 } from '../../apps/server/src/database/connectionOptions';
 
 /** URL of `databaseName` on the server that `DATABASE_URL` names, or on the local server. */
-export function getTestDatabaseUrl(databaseName) {
+export function getTestDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL || getLocalDatabaseUrl(databaseName));
   url.pathname = `/${databaseName}`;
   return url.href;
 }
 
-export async function runAdminQuery(sql, values = []) {
+export async function runAdminQuery<Row extends object>(
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
   const client = new pg.Client(parseDatabaseUrl(getTestDatabaseUrl('postgres')));
   await client.connect();
-  const { rows } = await client.query(sql, values).finally(() => client.end());
+  const { rows } = await client.query<Row>(sql, values).finally(() => client.end());
   return rows;
 }
 
-export async function dropDatabases(namePrefix) {
-  const databases = await runAdminQuery(
+export async function dropDatabases(namePrefix: string): Promise<void> {
+  const databases = await runAdminQuery<{ datname: string }>(
     'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
     [namePrefix],
   );
