@@ -34,6 +34,6 @@ export function registerFeatures(server: HttpServer, context: ServerContext): vo
   registerRouteEditingEndpoints(server, context, routingService);
   registerRouteFileEndpoints(server, context, routingService);
   registerTileEndpoints(server, tileService);
-  registerDownloadEndpoints(server, context, tileService);
+  registerDownloadEndpoints(server, context);
   registerDownloadWorker(server, context, tileService);
 }

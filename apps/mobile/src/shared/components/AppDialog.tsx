@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 
 import { createThemedStyles, radii, spacing } from '../design';
+import { Overlay } from './Overlay';
 
 interface AppDialogProps {
   isVisible: boolean;
@@ -10,22 +10,15 @@ interface AppDialogProps {
   children: ReactNode;
 }
 
-/** A centered card over a scrim. Android's back button dismisses it. */
+/** A centered card over a scrim. */
 export function AppDialog({ isVisible, onDismiss, children }: AppDialogProps): ReactNode {
   const styles = useStyles();
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={styles.card}
-      >
-        <ScrollView testID="dialog" bounces={false} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <Overlay visible={isVisible} onDismiss={onDismiss} contentContainerStyle={styles.card}>
+      <ScrollView testID="dialog" bounces={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </Overlay>
   );
 }
 

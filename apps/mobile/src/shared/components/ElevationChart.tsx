@@ -7,11 +7,11 @@ import {
   getRelativeHeight,
 } from '@fernmile/geometry';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { usePalette } from '../design';
-import { formatElevation } from '../format';
+import { formatDistance, formatElevation } from '../format';
 import { usePreference } from '../hooks';
 import { AppText } from './AppText';
 
@@ -23,6 +23,10 @@ interface ElevationChartProps {
   height: number;
   /** Marks this distance along the line. */
   positionM?: number;
+  /** Adds distance labels beneath `height`. */
+  showsDistanceAxis?: boolean;
+  /** Receives the distance along the line that the user touches. */
+  onScrub?: (positionM: number) => void;
 }
 
 function getChartY(profile: ElevationProfile, elevationM: number, height: number): number {
@@ -55,7 +59,21 @@ function buildPaths(
   };
 }
 
-export function ElevationChart({ geometry, height, positionM }: ElevationChartProps): ReactNode {
+function AxisLabel({ text }: { text: string }): ReactNode {
+  return (
+    <AppText variant="caption" color="textMuted" allowFontScaling={false}>
+      {text}
+    </AppText>
+  );
+}
+
+export function ElevationChart({
+  geometry,
+  height,
+  positionM,
+  showsDistanceAxis = false,
+  onScrub,
+}: ElevationChartProps): ReactNode {
   const palette = usePalette();
   const units = usePreference('units');
   const [width, setWidth] = useState(0);
@@ -67,26 +85,34 @@ export function ElevationChart({ geometry, height, positionM }: ElevationChartPr
   if (!profile || !paths)
     return <AppText color="textMuted">Elevation is unknown for this route</AppText>;
 
-  const positionFraction = clampNumber((positionM ?? 0) / profile.lengthM, 0, 1);
+  const { lengthM, lowestM, highestM, axisTopM } = profile;
+  const positionFraction = clampNumber((positionM ?? 0) / lengthM, 0, 1);
   const positionElevationM = getElevationAtFraction(profile, positionFraction);
   const positionX = positionFraction * width;
+
+  function handleTouch(event: GestureResponderEvent): void {
+    onScrub?.(clampNumber(event.nativeEvent.locationX / width, 0, 1) * lengthM);
+  }
+
   return (
     <View
       accessible
       role="img"
-      aria-label={`Elevation profile, between ${formatElevation(profile.lowestM, units)} and ${formatElevation(profile.highestM, units)}`}
+      aria-label={`Elevation profile, between ${formatElevation(lowestM, units)} and ${formatElevation(highestM, units)}`}
       testID="elevation-chart"
-      style={[styles.chart, { height }]}
+      style={styles.chart}
     >
-      <View style={styles.axis}>
-        <AppText variant="caption" color="textMuted" allowFontScaling={false}>
-          {formatElevation(profile.axisTopM, units)}
-        </AppText>
-        <AppText variant="caption" color="textMuted" allowFontScaling={false}>
-          {formatElevation(profile.lowestM, units)}
-        </AppText>
+      <View style={[styles.elevationAxis, { height }]}>
+        <AxisLabel text={formatElevation(axisTopM, units)} />
+        <AxisLabel text={formatElevation(lowestM, units)} />
       </View>
-      <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={styles.plot}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => onScrub !== undefined}
+        onResponderGrant={handleTouch}
+        onResponderMove={handleTouch}
+      >
         <Svg width={width} height={height}>
           <Path d={paths.area} fill={palette.chartFill} />
           <Path
@@ -117,6 +143,13 @@ export function ElevationChart({ geometry, height, positionM }: ElevationChartPr
             </>
           )}
         </Svg>
+        {showsDistanceAxis && (
+          <View style={styles.distanceAxis}>
+            <AxisLabel text="Start" />
+            <AxisLabel text={formatDistance(lengthM / 2, units)} />
+            <AxisLabel text={formatDistance(lengthM, units)} />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -124,6 +157,7 @@ export function ElevationChart({ geometry, height, positionM }: ElevationChartPr
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: 6 },
-  axis: { alignItems: 'flex-end', justifyContent: 'space-between' },
-  plot: { flex: 1, overflow: 'hidden' },
+  elevationAxis: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  plot: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only' },
+  distanceAxis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
 });

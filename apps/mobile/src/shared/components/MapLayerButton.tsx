@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useAppContext } from '../appContext';
 import { usePreference } from '../hooks';
 import type { Preferences } from '../store/preferencesStore';
-import { type Choice, ChoiceSheet } from './ChoiceSheet';
+import type { Choice } from './ChoiceList';
+import { ChoiceSheet } from './ChoiceSheet';
 import { MapButton } from './MapButton';
 
 const MAP_LAYERS: Choice<Preferences['mapLayer']>[] = [

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing } from '../design';
 import { AppIconButton } from './AppIconButton';
 import { AppText } from './AppText';
+import { Overlay } from './Overlay';
 
 interface ModalSheetProps {
   isVisible: boolean;
@@ -19,37 +19,31 @@ export function ModalSheet({ isVisible, title, onDismiss, children }: ModalSheet
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.wrapper}
-        contentContainerStyle={styles.sheet}
+    <Overlay
+      visible={isVisible}
+      onDismiss={onDismiss}
+      style={styles.wrapper}
+      contentContainerStyle={styles.sheet}
+    >
+      <View style={styles.header}>
+        <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
+          {title}
+        </AppText>
+        <AppIconButton
+          icon="close"
+          accessibilityLabel="Close"
+          fillColor="surfaceMuted"
+          onPress={onDismiss}
+        />
+      </View>
+      <ScrollView
+        testID="sheet"
+        bounces={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
       >
-        <View style={styles.header}>
-          <AppText variant="title" role="heading" numberOfLines={3} style={styles.title}>
-            {title}
-          </AppText>
-          <AppIconButton
-            icon="close"
-            accessibilityLabel="Close"
-            fillColor="surfaceMuted"
-            onPress={onDismiss}
-          />
-        </View>
-        <ScrollView
-          testID="sheet"
-          bounces={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom + spacing.gutter },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      </Modal>
-    </Portal>
+        {children}
+      </ScrollView>
+    </Overlay>
   );
 }
 

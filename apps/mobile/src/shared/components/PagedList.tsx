@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSync } from '../appContext';
 import { spacing } from '../design';
+import { usePullToRefresh } from '../hooks';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 import { QueryStatus } from './QueryStatus';
@@ -38,13 +38,7 @@ export function PagedList<Item>({
   bottomInset = 0,
   testID,
 }: PagedListProps<Item>): ReactNode {
-  const syncApp = useSync();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshList(): void {
-    setIsRefreshing(true);
-    void syncApp().then(() => setIsRefreshing(false));
-  }
+  const pullToRefresh = usePullToRefresh();
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
@@ -68,8 +62,7 @@ export function PagedList<Item>({
         </>
       }
       onEndReached={loadNextPage}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      {...pullToRefresh}
       // Otherwise a new first item would be inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

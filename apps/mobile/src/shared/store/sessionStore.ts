@@ -7,6 +7,8 @@ interface SessionState {
   session: Session | null;
   /** Tells the user what signing in is for. Set while the Sign-in screen is requested. */
   signInReason: string | null;
+  /** Lags behind `signInReason` while guidance is running. */
+  isSignInScreenShown: boolean;
   /** Resolves to the session, at once for a member, or to `null` when the user declines. */
   requestSignIn: (reason: string) => Promise<Session | null>;
   /** Resumes every action that waits for the Sign-in screen. */
@@ -26,6 +28,7 @@ export function createSessionStore(): SessionStore {
   return createStore<SessionState>((set, get) => ({
     session: null,
     signInReason: null,
+    isSignInScreenShown: false,
 
     requestSignIn: async (reason) => {
       if (!get().session) {
@@ -36,7 +39,7 @@ export function createSessionStore(): SessionStore {
     },
 
     completeSignInRequest: () => {
-      set({ signInReason: null });
+      set({ signInReason: null, isSignInScreenShown: false });
       for (const resumeAction of pendingCallbacks.splice(0)) resumeAction();
     },
 

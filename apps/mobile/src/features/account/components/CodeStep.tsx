@@ -1,5 +1,6 @@
 import {
   SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
   signInCodeSchema,
   type User,
   verifyRequestSchema,
@@ -13,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import {
   AppButton,
   ButtonRow,
+  FormIntroduction,
   FormScreen,
   FormTextField,
   Notice,
@@ -20,7 +22,6 @@ import {
 import { useDependencies } from '../../../shared/ports';
 import { useAccountService } from '../services/accountService';
 import { getSignInErrorMessage } from '../services/signInMessages';
-import { StepIntroduction } from './StepIntroduction';
 
 interface CodeStepProps {
   email: string;
@@ -74,10 +75,10 @@ export function CodeStep({ email, onVerified, onChangeEmail }: CodeStepProps): R
         />
       }
     >
-      <StepIntroduction
+      <FormIntroduction
         icon="email-check-outline"
         title="Check your email"
-        explanation={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}. It works for 10 minutes.`}
+        explanation={`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to ${email}. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
       />
       <FormTextField
         control={form.control}

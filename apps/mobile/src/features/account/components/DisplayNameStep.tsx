@@ -5,10 +5,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../shared/api';
-import { AppButton, FormScreen, FormTextField, Notice } from '../../../shared/components';
+import {
+  AppButton,
+  FormIntroduction,
+  FormScreen,
+  FormTextField,
+  Notice,
+} from '../../../shared/components';
 import { useCurrentUser } from '../../../shared/hooks';
 import { useAccountService } from '../services/accountService';
-import { StepIntroduction } from './StepIntroduction';
 
 const formSchema = updateUserRequestSchema.pick({ displayName: true }).required();
 
@@ -41,7 +46,7 @@ export function DisplayNameStep({ title, onSaved }: DisplayNameStepProps): React
         <AppButton label="Save name" isLarge isPending={update.isPending} onPress={submitName} />
       }
     >
-      <StepIntroduction
+      <FormIntroduction
         icon="account-outline"
         title="What should we call you?"
         explanation="This name appears on routes that you share or publish. Nobody sees your email address."

@@ -4,10 +4,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { AppButton, FormScreen, FormTextField, Notice } from '../../../shared/components';
+import {
+  AppButton,
+  FormIntroduction,
+  FormScreen,
+  FormTextField,
+  Notice,
+} from '../../../shared/components';
 import { useAccountService } from '../services/accountService';
 import { getSignInErrorMessage } from '../services/signInMessages';
-import { StepIntroduction } from './StepIntroduction';
 
 interface EmailStepProps {
   reason: string;
@@ -42,7 +47,7 @@ export function EmailStep({ reason, initialEmail, onCodeSent }: EmailStepProps):
         />
       }
     >
-      <StepIntroduction
+      <FormIntroduction
         icon="email-outline"
         title={reason}
         explanation="We email you a code, so there is no password. New here? This creates your free account."

@@ -12,8 +12,11 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>): 
   const [step, setStep] = useState<'email' | 'code' | 'name'>('email');
   const [email, setEmail] = useState('');
 
-  // However the screen closes, the actions that wait for it resume, signed in or not.
-  useEffect(() => sessionStore.getState().completeSignInRequest, [sessionStore]);
+  useEffect(() => {
+    sessionStore.setState({ isSignInScreenShown: true });
+    // However the screen closes, the actions that wait for it resume, signed in or not.
+    return sessionStore.getState().completeSignInRequest;
+  }, [sessionStore]);
 
   function handleCodeSent(recipient: string): void {
     setEmail(recipient);

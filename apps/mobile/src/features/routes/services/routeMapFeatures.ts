@@ -42,14 +42,14 @@ export function buildEndpointMarkers({
 
 /** The marker's id is the POI's. */
 export function buildPoiMarker(poi: Poi, kind: 'dot' | 'pin'): MapMarker {
+  const symbol = {
+    icon: POI_CATEGORY_ICONS[poi.category],
+    color: POI_CATEGORY_COLORS[poi.category],
+  };
   return {
     id: poi.id,
     position: toPosition(poi),
     accessibilityLabel: poi.name,
-    appearance: {
-      kind,
-      icon: POI_CATEGORY_ICONS[poi.category],
-      color: POI_CATEGORY_COLORS[poi.category],
-    },
+    appearance: kind === 'pin' ? { kind: 'pin', ...symbol } : { kind: 'dot', ...symbol },
   };
 }

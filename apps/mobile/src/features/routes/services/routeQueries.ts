@@ -26,3 +26,9 @@ export function cacheSavedRoute(queryClient: QueryClient, route: Route): void {
   queryClient.setQueryData(getRouteQueryKey({ routeId: route.id }), route);
   applyRouteChanges(queryClient, route.id, route);
 }
+
+/** Reloads a route that changed or was deleted on the server, and the lists that show it. */
+export function refreshRoute(queryClient: QueryClient, routeId: string): void {
+  void queryClient.invalidateQueries({ queryKey: ['route', routeId] });
+  void queryClient.invalidateQueries({ queryKey: ROUTE_LISTS_QUERY_KEY });
+}
