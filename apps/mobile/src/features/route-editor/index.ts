@@ -1,0 +1,2 @@
+export { DeleteRouteDialog } from './components/DeleteRouteDialog';
+export { RouteEditorScreen } from './screens/RouteEditorScreen';

@@ -1,0 +1,2 @@
+export { SharedRouteScreen } from './screens/SharedRouteScreen';
+export { ShareScreen } from './screens/ShareScreen';
