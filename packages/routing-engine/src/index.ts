@@ -1,5 +1,6 @@
 export * from './details';
 export * from './graph';
+export * from './graph-file';
 export * from './matching';
 export type * from './osmFeatures';
 export * from './planning';
