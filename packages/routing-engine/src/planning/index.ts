@@ -1,1 +1,2 @@
-export {};
+export * from './PlanningError';
+export * from './planRoute';
