@@ -1,0 +1,2 @@
+export { MakerListScreen } from './screens/MakerListScreen';
+export { MakerProfileScreen } from './screens/MakerProfileScreen';
