@@ -1,0 +1,23 @@
+/** The `directedEdge` of a step that follows the user's own line. */
+export const OFF_NETWORK = -1;
+
+/**
+ * A position on a possible match, linked to the positions before it. It is either a hidden state
+ * of an observation, or the start of an edge on the route between two such states.
+ */
+export interface Step {
+  directedEdge: number;
+  /** Distance from the tail node. */
+  offsetM: number;
+  /** The point of the line that this step belongs to, or leads to. */
+  pointIndex: number;
+  /** Negative log-likelihood of the match so far, scaled so that a meter of route costs 1. */
+  cost: number;
+  /** Distance along the route from the latest hidden state. */
+  routeM: number;
+  previous: Step | null;
+}
+
+export function findCheapestStep(steps: readonly Step[]): Step {
+  return steps.reduce((best, step) => (step.cost < best.cost ? step : best));
+}

@@ -1,0 +1,18 @@
+export const P = {
+  spacing: 1.5,
+  pause: 8,
+  slack: 6,
+  beta: 6,
+  nu: 6,
+  uturn: 40,
+  switchCost: 60,
+  offFactor: 2.5,
+  closedFactor: 1.6,
+  turn: 6,
+  beam: 80,
+  back: 2,
+  backFactor: 2,
+  radiusBase: 15,
+  radiusK: 4,
+  noiseScale: 1,
+};
