@@ -1,0 +1,2 @@
+export { createApp } from './createApp';
+export type { AppServices } from './createServices';
