@@ -1,0 +1,3 @@
+export * from './createTestPhone';
+export * from './launchApp';
+export * from './userActions';
