@@ -27,11 +27,15 @@ const WORD_PATTERN = new RegExp(
   'gu',
 );
 
+/** Most of the gazetteer's names are one word that needs no folding. */
+const PLAIN_WORD_PATTERN = new RegExp(`^[A-Za-z0-9]{1,${MAX_WORD_LENGTH}}$`);
+
 /**
  * Splits text into lower-case words without accents or ligatures. The words hold only letters and
  * digits. Stored words depend on this function, so a change requires a migration that rebuilds them.
  */
 export function tokenizeSearchText(text: string): string[] {
+  if (PLAIN_WORD_PATTERN.test(text)) return [text.toLowerCase()];
   const foldedText = text
     .replace(/[‘’ʻʼʹ`´]/g, "'")
     .normalize('NFKD')

@@ -35,6 +35,7 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
       place_id integer NOT NULL,
       area_id integer NOT NULL,
       importance real NOT NULL,
+      penalty real NOT NULL,
       lon real NOT NULL,
       lat real NOT NULL,
       search_key text COLLATE "C" NOT NULL,

@@ -42,6 +42,8 @@ interface PlaceNameRecord extends Model<InferAttributes<PlaceNameRecord>> {
   regionId: number | null;
   areaId: number;
   importance: number;
+  /** 0 for the main name; higher for an alternate, abbreviated or partial one. */
+  penalty: number;
   lon: number;
   lat: number;
 }
@@ -79,6 +81,7 @@ export function defineDiscoveryModels(sequelize: Sequelize): DiscoveryModels {
       regionId: DataTypes.INTEGER,
       areaId: DataTypes.INTEGER,
       importance: DataTypes.REAL,
+      penalty: DataTypes.REAL,
       lon: DataTypes.REAL,
       lat: DataTypes.REAL,
     }),

@@ -3,10 +3,11 @@ import { type BoundingBox, splitAtAntimeridian } from '@fernmile/geometry';
 import { Op, type Transaction } from 'sequelize';
 
 import { copyRows, type CopyValue, type Database, queryRows } from '../../database';
-import type { GazetteerArea, GazetteerPlace } from './gazetteer';
+import type { GazetteerPlace } from './gazetteer';
 import { getPenaltiesByKey } from './searchKeys';
 
 const COORDINATE_SCALE = 1e6;
+const GROUPING_PREFIX_LENGTH = 2;
 const TOWN_TYPES: PlaceType[] = ['city', 'town', 'village'];
 
 export interface GazetteerTarget {
@@ -64,21 +65,37 @@ function* generatePlaceRows(
   }
 }
 
-/** In key order, which makes the index fast to fill and a prefix fast to read. */
+/** Grouped by the start of the key, which makes the index fast to fill and a prefix fast to read. */
 function* generateNameRows(
   places: IdentifiedPlace[],
   regionId: number | null,
 ): Generator<CopyValue[]> {
-  const names: { key: string; penalty: number; owner: IdentifiedPlace }[] = [];
+  const namesByPrefix = new Map<
+    string,
+    { key: string; penalty: number; owner: IdentifiedPlace }[]
+  >();
   for (const owner of places) {
-    for (const [key, penalty] of getPenaltiesByKey(owner.place.names))
-      names.push({ key, penalty, owner });
+    for (const [key, penalty] of getPenaltiesByKey(owner.place)) {
+      const prefix = key.slice(0, GROUPING_PREFIX_LENGTH);
+      if (!namesByPrefix.has(prefix)) namesByPrefix.set(prefix, []);
+      namesByPrefix.get(prefix)?.push({ key, penalty, owner });
+    }
   }
-  names.sort((first, second) => (first.key < second.key ? -1 : 1));
-  for (const { key, penalty, owner } of names) {
-    const [lon, lat] = owner.place.position;
-    const importance = Math.round((owner.place.importance - penalty) * 100) / 100;
-    yield [key, owner.id, regionId, owner.areaId, importance, lon, lat];
+  for (const names of namesByPrefix.values()) {
+    for (const { key, penalty, owner } of names) {
+      const { importance, position } = owner.place;
+      const roundedImportance = Math.round(importance * 100) / 100;
+      yield [
+        key,
+        owner.id,
+        regionId,
+        owner.areaId,
+        roundedImportance,
+        penalty,
+        position[0],
+        position[1],
+      ];
+    }
   }
 }
 
@@ -109,7 +126,7 @@ export async function insertPlaces(
   );
   await copyRows(
     transaction,
-    'place_names (search_key, place_id, region_id, area_id, importance, lon, lat)',
+    'place_names (search_key, place_id, region_id, area_id, importance, penalty, lon, lat)',
     generateNameRows(identifiedPlaces, regionId),
   );
   // Until it is merged, every search would read the index's list of pending entries.

@@ -51,7 +51,8 @@ async function* generateLookups(database: Database, text: string): AsyncGenerato
   const typedQueries = await locateQueries(database, parsedQueries, (word) =>
     isUnfinished(word) ? [`${word}:*`] : listWholeSpellings(word),
   );
-  yield [...typedQueries.flatMap(listTypedLookups), ...typedQueries.flatMap(listTypoLookups)];
+  const nameFirstQueries = typedQueries.filter(({ isAreaFirst }) => !isAreaFirst);
+  yield [...typedQueries.flatMap(listTypedLookups), ...nameFirstQueries.flatMap(listTypoLookups)];
 
   const areaTypoQueries = await locateQueries(database, parsedQueries, (word) => [
     `${word}:*`,

@@ -5,18 +5,24 @@ import { type Database, queryRows } from '../../database';
 import type { StreetAddresses } from '../../database/models/discoveryModels';
 import { BindParameters, buildPrefixCondition } from '../../database/searchSql';
 
-/** The score that a place loses with each tenfold increase of its distance. */
-const DISTANCE_WEIGHT = 1.2;
 /** Within this distance, all places count as equally near. */
 const NEARBY_DISTANCE_M = 2000;
 /** A large city matches a short prefix with many of its names. */
 const NAMES_PER_CANDIDATE = 4;
 
+/** A match scores its place's importance plus `bonus`, minus the two weighted terms. */
+export interface Scoring {
+  bonus: number;
+  /** Multiplies the penalty of a key that is not the place's main name. */
+  penaltyWeight: number;
+  /** The loss with each tenfold increase of the distance. */
+  distanceWeight: number;
+}
+
 export interface KeyLookup {
   keys: string[];
   isPrefix: boolean;
-  /** Added to the score of every match. */
-  bonus: number;
+  scoring: Scoring;
   /** Only places in these areas match. */
   areaIds: number[] | null;
   houseNumberKey: string | null;
@@ -42,18 +48,21 @@ export async function findAreaIds(database: Database, textQueries: string[]): Pr
   return rows.map(({ areaIds }) => areaIds);
 }
 
-function buildDistancePenalty(origin: LatLon, bind: BindParameters): string {
+function buildLogDistance(origin: LatLon, bind: BindParameters): string {
   const lonDifference = `(180 - abs(180 - abs(lon - ${bind.add(origin.lon)}::float8)))`;
   const eastM = `${lonDifference} * ${bind.add(getMetersPerDegreeLon(origin.lat))}`;
   const northM = `(lat - ${bind.add(origin.lat)}::float8) * ${METERS_PER_DEGREE_LAT}`;
   const distanceM = `(point(${eastM}, ${northM}) <-> point(0, 0))`;
-  return `${DISTANCE_WEIGHT} * log(1 + ${distanceM} / ${NEARBY_DISTANCE_M})`;
+  return `log(1 + ${distanceM} / ${NEARBY_DISTANCE_M})`;
 }
 
 function buildLookupQuery(lookup: KeyLookup, bind: BindParameters): string {
+  const { bonus, penaltyWeight, distanceWeight } = lookup.scoring;
   const hasKey = lookup.isPrefix ? buildPrefixCondition('search_key', 'key') : 'search_key = key';
   // OFFSET 0 fixes the plan to one index scan per key.
-  return `SELECT place_id, search_key, lon, lat, importance + ${bind.add(lookup.bonus)}::float8 AS score,
+  return `SELECT place_id, search_key, lon, lat,
+      importance + ${bind.add(bonus)}::float8 - penalty * ${bind.add(penaltyWeight)} AS score,
+      ${bind.add(distanceWeight)}::float8 AS distance_weight,
       ${bind.add(lookup.houseNumberKey)}::text AS house_number_key
     FROM unnest(${bind.add(lookup.keys)}::text[]) AS key,
       LATERAL (SELECT * FROM place_names WHERE ${hasKey} OFFSET 0) name
@@ -72,7 +81,7 @@ export function findPlaceCandidates(
     database,
     `WITH best_names AS (
        SELECT place_id, search_key, house_number_key,
-         score - ${origin ? buildDistancePenalty(origin, bind) : '0'} AS score
+         score - distance_weight * ${origin ? buildLogDistance(origin, bind) : '0'} AS score
        FROM (${lookups.map((lookup) => buildLookupQuery(lookup, bind)).join(' UNION ALL ')}) names
        ORDER BY score DESC, place_id LIMIT ${bind.add(limit * NAMES_PER_CANDIDATE)}
      ), best_places AS (

@@ -14,6 +14,7 @@ export interface ParsedQuery {
   houseNumberKey: string | null;
   /** Words that must name the town, region or country. */
   areaWords: string[];
+  isAreaFirst: boolean;
 }
 
 /** Drops numbers, and the letters that accompany a postcode: "FL-9490", "3511 AB". */
@@ -45,6 +46,7 @@ function parseAroundName(words: string[], nameStart: number, nameEnd: number): P
     nameWords: words.slice(nameStart, nameEnd),
     houseNumberKey: numberWords.length > 0 ? getHouseNumberKey(numberWords) : null,
     areaWords: [...areaBefore, ...areaAfter],
+    isAreaFirst: areaBefore.length > 0,
   };
 }
 

@@ -6,6 +6,8 @@ import { tokenizeSearchText } from '../../shared/searchText';
 const ALTERNATE_NAME_PENALTY = 0.8;
 const ABBREVIATION_PENALTY = 0.3;
 const PARTIAL_NAME_PENALTY = 2.5;
+/** A less important place is found by the endings of its main name only. */
+const MIN_IMPORTANCE_FOR_ALL_ENDINGS = 5;
 
 const WORDS_BY_ABBREVIATION = {
   st: 'street saint sankt sint',
@@ -106,15 +108,20 @@ function addKeys(penaltiesByKey: Map<string, number>, words: string[], penalty: 
 }
 
 /** Every key of a place, with the importance that a match on that key loses. */
-export function getPenaltiesByKey(names: string[]): Map<string, number> {
+export function getPenaltiesByKey(place: {
+  names: string[];
+  importance: number;
+}): Map<string, number> {
   const penaltiesByKey = new Map<string, number>();
-  for (const name of names) {
-    const isMainName = name === names[0];
+  for (const name of new Set(place.names)) {
+    const isMainName = name === place.names[0];
+    const penalty = isMainName ? 0 : ALTERNATE_NAME_PENALTY;
     for (const words of listSpellings(name)) {
-      addKeys(penaltiesByKey, words, isMainName ? 0 : ALTERNATE_NAME_PENALTY);
-      if (!isMainName) continue;
-      for (const ending of listNameEndings(words))
-        addKeys(penaltiesByKey, ending, PARTIAL_NAME_PENALTY);
+      addKeys(penaltiesByKey, words, penalty);
+      if (!isMainName && place.importance < MIN_IMPORTANCE_FOR_ALL_ENDINGS) continue;
+      for (const ending of listNameEndings(words)) {
+        addKeys(penaltiesByKey, ending, penalty + PARTIAL_NAME_PENALTY);
+      }
     }
   }
   return penaltiesByKey;

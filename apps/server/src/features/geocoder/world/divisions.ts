@@ -1,13 +1,20 @@
-import { expandBoundingBox, getBoundingBoxCenter } from '@fernmile/geometry';
+import {
+  type BoundingBox,
+  expandBoundingBox,
+  getBoundingBoxCenter,
+  type Position,
+} from '@fernmile/geometry';
 
 import type { GazetteerArea, GazetteerPlace } from '../gazetteer';
 import { readPackageJson } from './packageFiles';
 import { getPointSetBox } from './pointSetBox';
 import { getTotalPopulation, type Town } from './towns';
 
-/** Ranks a division below the city that it is named after. */
-const DIVISION_PENALTY = 1.2;
-const TOWN_MARGIN_M = 5000;
+const DIVISION_PENALTY = 0.9;
+const MIN_NAMESAKE_POPULATION = 20_000;
+/** Cut from each side of a division: remote islands, and towns that have a wrong division code. */
+const OUTLIER_SHARE = 0.01;
+const TOWN_MARGIN_M = 8000;
 
 interface TranslatedState {
   /** GeoNames code within the country. */
@@ -50,20 +57,46 @@ export async function readDivisionNames(): Promise<Map<string, DivisionNames>> {
   return namesByCode;
 }
 
+function removeOutliers(positions: Position[], axis: 0 | 1): Position[] {
+  const outlierCount = Math.floor(positions.length * OUTLIER_SHARE);
+  return positions
+    .toSorted((first, second) => first[axis] - second[axis])
+    .slice(outlierCount, positions.length - outlierCount);
+}
+
 /** The data has no outlines of divisions, so the box encloses the division's towns. */
+function getDivisionBox(towns: Town[]): BoundingBox {
+  const positions = removeOutliers(
+    removeOutliers(
+      towns.map(({ position }) => position),
+      0,
+    ),
+    1,
+  );
+  return expandBoundingBox(getPointSetBox(positions), TOWN_MARGIN_M);
+}
+
+/** A division ranks below a city of the same name inside it. */
+function getDivisionImportance(name: string, towns: Town[]): number {
+  const namesakes = towns.filter(
+    ({ names, population }) =>
+      population >= MIN_NAMESAKE_POPULATION && names[0].startsWith(name) && names.includes(name),
+  );
+  return (
+    Math.log10(getTotalPopulation(namesakes.length > 0 ? namesakes : towns)) - DIVISION_PENALTY
+  );
+}
+
 export function buildDivisionPlace(
   names: string[],
   towns: Town[],
   area: GazetteerArea,
 ): GazetteerPlace {
-  const bbox = expandBoundingBox(
-    getPointSetBox(towns.map(({ position }) => position)),
-    TOWN_MARGIN_M,
-  );
+  const bbox = getDivisionBox(towns);
   return {
     names,
     featureType: 'region',
-    importance: Math.log10(getTotalPopulation(towns)) - DIVISION_PENALTY,
+    importance: getDivisionImportance(names[0], towns),
     position: getBoundingBoxCenter(bbox),
     bbox,
     area,
