@@ -7,14 +7,12 @@ import {
 } from '@fernmile/contracts';
 import { getCumulativeDistancesM, getDestination, toLatLon, toPosition } from '@fernmile/geometry';
 
-import { serializeGpx } from '../../../apps/server/src/features/route-files/writing/gpx.serializer';
-import { serializeTcx } from '../../../apps/server/src/features/route-files/writing/tcx.serializer';
-import { getVisibleRoute, serializeRoute } from '../routeAccess';
+import { getVisibleRoute } from '../routeAccess';
 import { buildLineDraft, planDraft } from '../routeDrafts';
 import { ApiError, CustomReply } from '../router';
 
 const ROUND_TRIP_BEARINGS_DEG = [0, 60, 120];
-const SERIALIZERS = { gpx: serializeGpx, tcx: serializeTcx };
+const ROOT_ELEMENT_NAMES = { gpx: 'gpx', tcx: 'TrainingCenterDatabase' };
 
 /** Each loop is an equilateral triangle. */
 function suggestRoundTrips({ state, body: { start, distanceM } }) {
@@ -58,11 +56,12 @@ function importRouteFile({ body }) {
   return { ...buildLineDraft(geometry), title, gaps };
 }
 
+/** The file has only its root element. */
 function exportRouteFile(request) {
-  const route = serializeRoute(request, getVisibleRoute(request));
+  const route = getVisibleRoute(request);
   return new CustomReply({
     headers: { 'content-type': 'application/xml' },
-    body: SERIALIZERS[request.query.format](route),
+    body: `<${ROOT_ELEMENT_NAMES[request.query.format]} id="${route.id}"/>`,
   });
 }
 
