@@ -1,3 +1,4 @@
+export * from './ActivityGrid';
 export * from './AppButton';
 export * from './AppDialog';
 export * from './AppIconButton';
