@@ -1,12 +1,14 @@
 import type {
   OsmFeatureHandler,
   OsmGeometryLookup,
+  OsmNode,
   OsmPosition,
   OsmRelation,
   OsmRelationMember,
   OsmTags,
 } from '@fernmile/routing-engine';
 
+import { LandmarkIndex, type NamedEnds } from './LandmarkIndex';
 import { ROUTE_KINDS_BY_TAG, type RouteKind } from './routeKinds';
 import { getRouteName } from './routeText';
 
@@ -43,6 +45,7 @@ interface CollectedRelation {
 /** A signposted route, with the ways of its child relations in their place among its own. */
 export interface RouteRelation extends Omit<CollectedRelation, 'name' | 'members'> {
   name: string;
+  namedEnds: NamedEnds;
   ways: Pick<OsmRelationMember, 'id' | 'role'>[];
   /** The extract lacks a part of the route. */
   isCut: boolean;
@@ -64,6 +67,11 @@ function isSignpostedRoute(tags: OsmTags): boolean {
 /** Collects the route relations that the catalog publishes. */
 export class RouteRelationCollector implements OsmFeatureHandler {
   private readonly relationsById = new Map<number, CollectedRelation>();
+  private readonly landmarks = new LandmarkIndex();
+
+  handleNode(node: OsmNode): void {
+    this.landmarks.addNode(node);
+  }
 
   handleRelation({ id, tags, members }: OsmRelation, geometry: OsmGeometryLookup): void {
     const kind = ROUTE_KINDS_BY_TAG.get(tags.route?.split(';')[0].trim());
@@ -94,10 +102,21 @@ export class RouteRelationCollector implements OsmFeatureHandler {
       return {
         ...fields,
         name,
+        namedEnds: this.findNamedEnds(relation.tags),
         ways: flatMembers.filter(({ type }) => type === 'way'),
         isCut: flatMembers.some(({ type, isCut }) => type === 'relation' || isCut),
       };
     });
+  }
+
+  /** The name comes first, because users read it: "Nendeln - Planken" must start in Nendeln. */
+  private findNamedEnds({ name = '', from, to }: OsmTags): NamedEnds {
+    const stops = name.split(/ [-–] /);
+    const [fromName, toName] = stops.length > 1 ? [stops[0], stops.at(-1)] : [from, to];
+    return {
+      from: this.landmarks.findPositions(fromName),
+      to: this.landmarks.findPositions(toName),
+    };
   }
 
   /** A relation that only groups routes which the catalog publishes by themselves. */

@@ -4,16 +4,31 @@ import {
   expandBoundingBox,
   getDistanceM,
 } from '@fernmile/geometry';
-import { E7_PER_DEGREE, getNodePosition, type RoadGraph } from '@fernmile/routing-engine';
+import {
+  E7_PER_DEGREE,
+  findWayEdges,
+  getNodePosition,
+  type RoadGraph,
+} from '@fernmile/routing-engine';
 
+import { isAgainstNamedEnds } from './LandmarkIndex';
 import { findMainLine, getExpectedLengthM, isClosedWalk } from './mainLine';
-import { type Arc, buildMemberNetwork, getWalkLengthM, splitIntoComponents } from './memberNetwork';
+import {
+  type Arc,
+  buildMemberNetwork,
+  getWalkLengthM,
+  type MemberNetwork,
+  reverseWalk,
+  splitIntoComponents,
+} from './memberNetwork';
 import type { RouteRelation } from './RouteRelationCollector';
 import type { RoutePart } from './routeText';
 
-const MIN_ROUTE_LENGTH_M = 500;
+/** A section must be this many times as long as a whole route, to be worth a trip. */
+const SECTION_LENGTH_FACTOR = 4;
 /** A component with this share of the members is the whole route; the rest are stray members. */
 const MIN_WHOLE_ROUTE_SHARE = 0.97;
+const MIN_MAIN_PART_SHARE = 0.8;
 const BORDER_WIDTH_M = 500;
 
 /** A continuous line that becomes one catalog route. */
@@ -84,28 +99,56 @@ function splitIntoStages(walk: Arc[], stageLengthM: number): Arc[][] {
   return stages.filter((stage) => stage.length > 0);
 }
 
+/** Member order is often the reverse of the name. A line with a one-way edge has no choice. */
+function orientLine(graph: RoadGraph, { namedEnds }: RouteRelation, walk: Arc[]): Arc[] {
+  const start = getNodePosition(graph, walk[0].tailNode);
+  const end = getNodePosition(graph, walk[walk.length - 1].headNode);
+  const isReversible = walk.every(({ edge }) => !edge.isOneWay);
+  return isReversible && isAgainstNamedEnds(namedEnds, start, end) ? reverseWalk(walk) : walk;
+}
+
+function isCutByExtract(
+  region: CatalogRegion,
+  relation: RouteRelation,
+  network: MemberNetwork,
+): boolean {
+  if (!region.interiorBbox) return relation.isCut;
+  // Clipping can also leave a way with a single node, which gives no edge.
+  return (
+    relation.ways.some(({ id }) => findWayEdges(region.graph, id).length === 0) ||
+    [...network.keys()].some((node) => isBorderNode(region, node))
+  );
+}
+
 /**
- * The lines that a relation gives: one for a whole route, one per section for a route that the
- * extract's edge cuts, and none for a route with a gap of its own. Very long lines become stages.
+ * The continuous lines of a relation. A route that the extract's edge cuts gives one per section. A
+ * route with a gap of its own gives its main part as a section, or nothing. No gap is ever bridged.
  */
 export function assembleCatalogLines(
   region: CatalogRegion,
   relation: RouteRelation,
 ): CatalogLine[] {
   const { graph } = region;
-  const { minSectionLengthM, stageLengthM } = relation.kind;
+  const { minLengthM, stageLengthM } = relation.kind;
   const network = buildMemberNetwork(graph, relation);
-  const isCut = relation.isCut || [...network.keys()].some((node) => isBorderNode(region, node));
-  const minComponentLengthM = isCut ? 0 : MIN_WHOLE_ROUTE_SHARE * getExpectedLengthM(network);
-  const walks = splitIntoComponents(network)
-    .filter((component) => getExpectedLengthM(component) >= minComponentLengthM)
-    .map((component) => findMainLine(component) ?? [])
-    .filter((walk) => getWalkLengthM(walk) >= (isCut ? minSectionLengthM : MIN_ROUTE_LENGTH_M))
-    .map((walk) => (isClosedWalk(walk) ? rotateLoop(graph, relation, walk) : walk));
+  const networkLengthM = getExpectedLengthM(network);
+  const components = splitIntoComponents(network).map((component) => ({
+    component,
+    share: getExpectedLengthM(component) / networkLengthM,
+  }));
+  const isCut = isCutByExtract(region, relation, network);
+  const isSection = isCut || components.every(({ share }) => share < MIN_WHOLE_ROUTE_SHARE);
+  const walks = components
+    .filter(({ share }) => isCut || share >= MIN_MAIN_PART_SHARE)
+    .map(({ component }) => findMainLine(component) ?? [])
+    .filter((walk) => getWalkLengthM(walk) >= minLengthM * (isSection ? SECTION_LENGTH_FACTOR : 1))
+    .map((walk) =>
+      isClosedWalk(walk) ? rotateLoop(graph, relation, walk) : orientLine(graph, relation, walk),
+    );
   return walks.flatMap((walk, sectionIndex) =>
     splitIntoStages(walk, stageLengthM).map((stage, stageIndex, stages) => ({
       directedEdges: stage.map(({ directedEdge }) => directedEdge),
-      section: isCut ? { number: sectionIndex + 1, count: walks.length } : undefined,
+      section: isSection ? { number: sectionIndex + 1, count: walks.length } : undefined,
       stage: stages.length > 1 ? { number: stageIndex + 1, count: stages.length } : undefined,
     })),
   );
