@@ -73,6 +73,11 @@ function isInsideRing([lon, lat]: OsmPosition, { positions }: OsmRing): boolean 
   return isInside;
 }
 
+/** Tests two nodes, because a hole may touch its outer ring in one. */
+function containsHole(outerRing: OsmRing, hole: OsmRing): boolean {
+  return hole.positions.slice(0, 2).some((position) => isInsideRing(position, outerRing));
+}
+
 function getLatSpanDeg([, south, , north]: BoundingBox): number {
   return north - south;
 }
@@ -93,10 +98,12 @@ export function assemblePolygons(relation: OsmRelation, geometry: OsmGeometryLoo
     .sort((first, second) => getLatSpanDeg(first.bbox) - getLatSpanDeg(second.bbox));
   if (polygons.length === 0) return [];
   for (const hole of findRings(relation, ['inner'], geometry)) {
-    const polygon = polygons.find(
-      ({ rings, bbox }) =>
-        hole.positions.every((position) => containsPosition(bbox, position)) &&
-        hole.positions.some((position) => isInsideRing(position, rings[0])),
+    const enclosingPolygons = polygons.filter(({ bbox }) =>
+      hole.positions.every((position) => containsPosition(bbox, position)),
+    );
+    // The largest needs no test, which for a sea with thousands of islands would take seconds.
+    const polygon = enclosingPolygons.find(
+      ({ rings }, index) => index === enclosingPolygons.length - 1 || containsHole(rings[0], hole),
     );
     polygon?.rings.push(hole);
   }
