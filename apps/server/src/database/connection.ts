@@ -1,3 +1,4 @@
+import type { Client } from 'pg';
 import { ConnectionError, Sequelize } from 'sequelize';
 
 import { parseDatabaseUrl } from './connectionOptions';
@@ -31,6 +32,12 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     },
     logging: false,
     pool: { max: MAX_POOL_SIZE, acquire: POOL_ACQUIRE_TIMEOUT_MS },
+    hooks: {
+      // JIT compilation adds hundreds of milliseconds to spatial statements that run in a few.
+      async afterConnect(connection) {
+        await (connection as Client).query('SET jit = off');
+      },
+    },
     // Timestamps come from the injected clock.
     define: { underscored: true, timestamps: false },
   });
