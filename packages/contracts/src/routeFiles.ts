@@ -6,6 +6,9 @@ import { routeAccessQuerySchema, routeDraftSchema, routeSectionSchema } from './
 
 export const importQuerySchema = z.object({ activity: z.enum(ACTIVITIES) });
 
+/** The title of a draft whose file names no route. */
+export const DEFAULT_IMPORT_TITLE = 'Imported route';
+
 export const importedDraftSchema = routeDraftSchema.extend({
   title: z.string(),
   /** Each break over 200 m between segments, joined straight and counted in `distanceM`. */

@@ -1,4 +1,9 @@
-import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH, type RoutePoint } from '@fernmile/contracts';
+import {
+  DEFAULT_IMPORT_TITLE,
+  MAX_TITLE_LENGTH,
+  MIN_TITLE_LENGTH,
+  type RoutePoint,
+} from '@fernmile/contracts';
 import { getDistanceM } from '@fernmile/geometry';
 import { decodeBuffer } from 'encoding-sniffer';
 
@@ -7,7 +12,6 @@ import type { FileContent } from './formatReaders';
 import { InvalidFileError, type RouteFile } from './routeFile';
 import { createUnsupportedFormatError, readXmlDocument } from './xmlDocument';
 
-const DEFAULT_TITLE = 'Imported route';
 /** A longer break between two segments is reported as a gap. */
 const MAX_SEGMENT_BREAK_M = 200;
 const MIN_ORIGIN_DISTANCE_M = 500_000;
@@ -16,7 +20,7 @@ function chooseTitle({ documentName, lineNames }: FileContent): string {
   const [lineName = ''] = lineNames;
   const names = lineNames.length === 1 ? [lineName, documentName] : [documentName, lineName];
   const title = names.map(cleanText).find(({ length }) => length >= MIN_TITLE_LENGTH);
-  return truncateText(title ?? DEFAULT_TITLE, MAX_TITLE_LENGTH);
+  return truncateText(title ?? DEFAULT_IMPORT_TITLE, MAX_TITLE_LENGTH);
 }
 
 function isOrigin([lon, lat]: RoutePoint): boolean {
