@@ -1,9 +1,2 @@
-import type { RouteSummary } from '@fernmile/contracts';
-
-export const ImportRouteScreen = (): null => null;
-export const ExportSheet = (_props: {
-  route: RouteSummary;
-  shareToken?: string;
-  isVisible: boolean;
-  onDismiss: () => void;
-}): null => null;
+export { ExportSheet } from './components/ExportSheet';
+export { ImportRouteScreen } from './screens/ImportRouteScreen';
