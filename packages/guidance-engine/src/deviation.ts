@@ -1,6 +1,6 @@
 export const OFF_ROUTE_DISTANCE_M = 40;
 const OFF_ROUTE_DELAY_MS = 10_000;
-const BACK_ON_ROUTE_DISTANCE_M = 25;
+export const BACK_ON_ROUTE_DISTANCE_M = 25;
 /** An offset below this multiple of a fix's error radius may be the error alone. */
 const MIN_OFFSET_ACCURACY_RATIO = 1.5;
 

@@ -11,9 +11,11 @@ export {
 } from './phrases/composePhrase';
 export type { Maneuver } from './phrases/phrasebook';
 export { roundDistance } from './phrases/roundDistance';
+export { reduceFixBatch } from './reduceFixBatch';
 export { type GuidanceEvent, RECENTER_DELAY_MS, reduceGuidance } from './reduceGuidance';
 export { replayFixes, type ReplayStep } from './replayFixes';
 export {
+  getNominalDurationS,
   type GuidanceInstruction,
   type GuidanceRoute,
   type NavigableRoute,
@@ -21,4 +23,5 @@ export {
   toRouteDistanceM,
 } from './route/guidanceRoute';
 export { reverseRoute } from './route/reverseRoute';
+export { getLinePosition, sliceLine } from './route/routeLine';
 export { estimateRemainingS, type Trip } from './trip';

@@ -2,6 +2,7 @@ import { type Position, toPosition } from '@fernmile/geometry';
 
 import type { Announcement } from './announcements/announcement';
 import { rearmCues, scheduleArrival, scheduleCues } from './announcements/scheduleCues';
+import { hasTraveledEnough, isAtFinish } from './arrival';
 import { OFF_ROUTE_DISTANCE_M, updateDeviation } from './deviation';
 import { isAccurateFix, isValidFix, type LocationFix } from './fixes/locationFix';
 import { type MotionSample, screenFix } from './fixes/motion';
@@ -11,7 +12,7 @@ import { isFollowingRoute } from './matching/routeMatch';
 import type { GuidanceRoute } from './route/guidanceRoute';
 import { findNearestPass, findPasses, selectNearestPass } from './route/routeLine';
 import { type NearbyPasses, trackLocation, trackProgress } from './trackPosition';
-import { createTrip, hasTraveledEnough, isAtFinish } from './trip';
+import { createTrip } from './trip';
 
 const MATCH_RADIUS_M = 60;
 const MIN_ANNOUNCED_SKIP_M = 250;
@@ -69,42 +70,52 @@ function detectAlert(
     : null;
 }
 
+function finishTrip(route: GuidanceRoute, state: GuidanceState): GuidanceResult {
+  const { trip, cueHistory } = state;
+  const coveredM = trip.coveredM + trip.finishM - trip.progressM;
+  return {
+    state: { ...state, status: 'finished', trip: { ...trip, progressM: trip.finishM, coveredM } },
+    effects: scheduleArrival(route, trip, cueHistory).announcements,
+  };
+}
+
 function announceCues(
+  route: GuidanceRoute,
+  previous: GuidanceState,
+  state: GuidanceState,
+): GuidanceResult {
+  const { trip, match, motion } = state;
+  if (state.status !== 'active' || !isFollowingRoute(match)) return { state, effects: [] };
+  const mayHaveGoneBack =
+    previous.match?.isWrongWay || previous.match?.leader.entryM !== match?.leader.entryM;
+  const cueHistory = mayHaveGoneBack
+    ? rearmCues(state.cueHistory, trip.progressM, motion.averageSpeedMps)
+    : state.cueHistory;
+  // An arrival that would be refused is not announced.
+  const finishM = hasTraveledEnough(route, trip) ? trip.finishM : Infinity;
+  const { announcements, history } = scheduleCues(
+    route,
+    { ...trip, finishM },
+    motion.averageSpeedMps,
+    cueHistory,
+  );
+  return { state: { ...state, cueHistory: history }, effects: announcements };
+}
+
+function advanceTrip(
   route: GuidanceRoute,
   previous: GuidanceState,
   state: GuidanceState,
   sample: MotionSample,
 ): GuidanceResult {
-  if (state.status !== 'active' || !isFollowingRoute(state.match)) return { state, effects: [] };
-  const { trip } = state;
-  const speedMps = state.motion.averageSpeedMps;
-  const canArrive = hasTraveledEnough(route, trip);
-
-  if (isAtFinish(trip, sample, speedMps)) {
-    if (canArrive) {
-      const { announcements } = scheduleArrival(route, trip, state.cueHistory);
-      const coveredM = trip.coveredM + trip.finishM - trip.progressM;
-      const finishedTrip = { ...trip, progressM: trip.finishM, coveredM };
-      return {
-        state: { ...state, status: 'finished', trip: finishedTrip },
-        effects: announcements,
-      };
-    }
-    // The user is back at the start of a loop that they have hardly begun.
-    if (route.loopPeriodM !== null) {
-      const restarted = { trip: createTrip(route), match: null, odometer: null, cueHistory: [] };
-      return { state: { ...state, ...restarted }, effects: [] };
-    }
-  }
-
-  const hasGoneBack =
-    previous.match?.isWrongWay || previous.match?.leader.entryM !== state.match?.leader.entryM;
-  const cueHistory = hasGoneBack
-    ? rearmCues(state.cueHistory, trip.progressM, speedMps)
-    : state.cueHistory;
-  const scheduledTrip = canArrive ? trip : { ...trip, finishM: Infinity };
-  const { announcements, history } = scheduleCues(route, scheduledTrip, speedMps, cueHistory);
-  return { state: { ...state, cueHistory: history }, effects: announcements };
+  if (!isAtFinish(route, previous, state, sample)) return announceCues(route, previous, state);
+  if (hasTraveledEnough(route, state.trip)) return finishTrip(route, state);
+  if (route.loopPeriodM === null) return { state, effects: [] };
+  // The user is back at the start of a loop that they have hardly begun.
+  return {
+    state: { ...state, trip: createTrip(route), match: null, odometer: null, cueHistory: [] },
+    effects: [],
+  };
 }
 
 export function reduceFix(
@@ -143,6 +154,6 @@ export function reduceFix(
   };
 
   const alert = detectAlert(previous, state, offsetM);
-  const result = sample ? announceCues(route, previous, state, sample) : { state, effects: [] };
+  const result = sample ? advanceTrip(route, previous, state, sample) : { state, effects: [] };
   return alert ? { state: result.state, effects: [alert, ...result.effects] } : result;
 }

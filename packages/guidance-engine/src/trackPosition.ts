@@ -1,4 +1,4 @@
-import { clampNumber, getBearingDeg } from '@fernmile/geometry';
+import { clampNumber } from '@fernmile/geometry';
 
 import {
   addMotionSample,
@@ -8,15 +8,9 @@ import {
   type MotionSample,
 } from './fixes/motion';
 import type { GuidanceState } from './guidanceState';
-import {
-  getMatchedProgressM,
-  isFollowingRoute,
-  joinRoute,
-  type RouteMatch,
-  updateMatch,
-} from './matching/routeMatch';
+import { isFollowingRoute, joinRoute, type RouteMatch, updateMatch } from './matching/routeMatch';
 import type { GuidanceRoute } from './route/guidanceRoute';
-import { getLinePosition, type LinePass } from './route/routeLine';
+import { getLineBearingDeg, type LinePass } from './route/routeLine';
 import { recordTravel, updateJoiningPoint } from './trip';
 
 /** The line's direction is measured over this distance to each side, which rounds its corners. */
@@ -37,11 +31,8 @@ function estimateHeadingDeg(
   if (!match || !isFollowingRoute(match) || match.leader.pass.offsetM > MAX_LINE_BEARING_OFFSET_M) {
     return motion.averageSpeedMps < MIN_MOVING_SPEED_MPS ? null : getCourseDeg(motion);
   }
-  const progressM = getMatchedProgressM(match);
-  return getBearingDeg(
-    getLinePosition(line, progressM - LINE_BEARING_SPAN_M),
-    getLinePosition(line, progressM + LINE_BEARING_SPAN_M),
-  );
+  const { progressM } = match;
+  return getLineBearingDeg(line, progressM - LINE_BEARING_SPAN_M, progressM + LINE_BEARING_SPAN_M);
 }
 
 /** Updates the speed average and the position on the map. `match` is `null` during a pause. */
@@ -52,7 +43,7 @@ export function trackLocation(
   match: RouteMatch | null,
 ): Pick<GuidanceState, 'motion' | 'location'> {
   const isAlongLine = match?.isOnSection && state.match?.isOnSection;
-  const motion = addMotionSample(state.motion, sample, isAlongLine ? match.leader.lineStepM : null);
+  const motion = addMotionSample(state.motion, sample, isAlongLine ? match.lineStepM : null);
   const speedMps = sample.speedMps ?? motion.averageSpeedMps;
   const previousHeadingDeg = state.location?.headingDeg ?? null;
   const keepsHeading = previousHeadingDeg !== null && speedMps < MIN_MOVING_SPEED_MPS;
@@ -69,13 +60,14 @@ export function trackProgress(
   sample: MotionSample,
   passes: readonly LinePass[],
 ): Pick<GuidanceState, 'match' | 'trip' | 'odometer'> {
+  const observation = { sample, passes, averageSpeedMps: state.motion.averageSpeedMps };
   const match = state.match
-    ? updateMatch(route.line, state.match, passes, sample)
-    : joinRoute(route.line, passes, sample, state.trip.progressM);
+    ? updateMatch(route.line, state.match, observation)
+    : joinRoute(route.line, observation, state.trip.progressM);
   if (!match) return { match, trip: state.trip, odometer: null };
 
   const joinedTrip = updateJoiningPoint(route, state.trip, match.leader.entryM);
-  const progressM = clampNumber(getMatchedProgressM(match), 0, joinedTrip.finishM);
+  const progressM = clampNumber(match.progressM, 0, joinedTrip.finishM);
   const isAfterJump = state.motion.samples.length === 0;
   const isSameEntry = !state.match || state.match.leader.entryM === match.leader.entryM;
   const { trip, odometer } = recordTravel(

@@ -18,9 +18,6 @@ const PACE_MEMORY_S = 3600;
 /** Time beyond this multiple of the expected time is a stop, not a slow pace. */
 const MAX_SLOWDOWN_RATIO = 3;
 
-const ARRIVAL_RADIUS = { baseM: 10, accuracyRatio: 2, maxM: 30, leadTimeS: 0.5 };
-const MIN_COVERED_FOR_ARRIVAL_M = { loop: 1000, oneWay: 50 };
-
 /** What a trip needs to continue in another process. Distances are along `GuidanceRoute.line`. */
 export interface Trip {
   progressM: number;
@@ -117,18 +114,4 @@ export function recordTravel(
 
 export function estimateRemainingS(route: GuidanceRoute, trip: Trip): number {
   return getNominalDurationS(route, trip.progressM, trip.finishM) * getPaceRatio(trip);
-}
-
-export function isAtFinish(trip: Trip, sample: MotionSample, speedMps: number): boolean {
-  const { baseM, accuracyRatio, maxM, leadTimeS } = ARRIVAL_RADIUS;
-  const radiusM = Math.min(maxM, baseM + accuracyRatio * sample.accuracyM) + speedMps * leadTimeS;
-  return trip.finishM - trip.progressM <= radiusM;
-}
-
-/** False for a user who stands at the finish, or returns to a loop's start just after leaving it. */
-export function hasTraveledEnough(route: GuidanceRoute, trip: Trip): boolean {
-  const { loop, oneWay } = MIN_COVERED_FOR_ARRIVAL_M;
-  const minimumM = Math.min(oneWay, route.lengthM / 2);
-  const loopMinimumM = Math.min(loop, (trip.finishM - trip.joinM) / 2);
-  return trip.coveredM >= Math.max(minimumM, route.loopPeriodM === null ? 0 : loopMinimumM);
 }

@@ -59,6 +59,14 @@ function isReachable(from: MotionSample, to: MotionSample, speedMps: number): bo
   return getDistanceM(from.position, to.position) <= noiseM + speedMps * getIntervalS(from, to);
 }
 
+function getSpeedLimitMps(
+  { samples, averageSpeedMps }: Motion,
+  { speedMps }: MotionSample,
+): number {
+  if (samples.length < 2 && speedMps === null) return MAX_SPEED_MPS;
+  return Math.max(averageSpeedMps, speedMps ?? 0) + OUTLIER_SPEED_MARGIN_MPS;
+}
+
 /** Returns no sample for a fix that the user cannot have reached in the time since the last ones. */
 export function screenFix(
   motion: Motion,
@@ -66,8 +74,7 @@ export function screenFix(
 ): { motion: Motion; sample: MotionSample | null } {
   const previous = motion.samples.at(-1);
   const sample = createSample(fix, previous);
-  const speedLimitMps =
-    Math.max(motion.averageSpeedMps, sample.speedMps ?? 0) + OUTLIER_SPEED_MARGIN_MPS;
+  const speedLimitMps = getSpeedLimitMps(motion, sample);
   if (!previous || isReachable(previous, sample, speedLimitMps)) return { motion, sample };
 
   // After a gap an outlier is within reach, and only the next fix reveals it.

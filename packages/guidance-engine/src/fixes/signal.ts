@@ -1,6 +1,7 @@
 import { getIntervalS, isAccurateFix, type LocationFix } from './locationFix';
 
-const MAX_REGULAR_INTERVAL_S = 5;
+/** A longer time between two fixes is a gap. */
+export const MAX_REGULAR_INTERVAL_S = 5;
 const WEAK_SIGNAL_DELAY_S = 5;
 /** A fix that is this much older than the last one follows a clock change, and is not a late one. */
 const CLOCK_CHANGE_MS = 24 * 3600 * 1000;

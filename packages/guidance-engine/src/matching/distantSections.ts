@@ -1,4 +1,6 @@
-import { OFF_ROUTE_DISTANCE_M } from '../deviation';
+import { getDistanceM } from '@fernmile/geometry';
+
+import { BACK_ON_ROUTE_DISTANCE_M, OFF_ROUTE_DISTANCE_M } from '../deviation';
 import { getIntervalS } from '../fixes/locationFix';
 import type { MotionSample } from '../fixes/motion';
 import type { LinePass } from '../route/routeLine';
@@ -14,14 +16,13 @@ const MAX_SECTION_COUNT = 6;
 /** Movement that proves a distant section, when the current section is out of range and in range. */
 const UNCONTESTED_EVIDENCE = { distanceM: 40, durationS: 4 };
 const CONTESTED_EVIDENCE = { distanceM: 100, durationS: 15 };
-/** A path that crosses the line also advances along it, but changes its offset as it does. */
-const MAX_DIVERGENCE_RATIO = 0.5;
+/** A path that crosses the line also advances along it, but by a smaller share of its length. */
+const MIN_ALIGNMENT_RATIO = 0.85;
 
 /** A pass outside the search window, observed while the current section does not fit the fixes. */
 export interface DistantSection {
   pass: LinePass;
-  /** When the observation started. */
-  timestampMs: number;
+  firstSample: MotionSample;
   advanceM: number;
   wrongWayScore: number;
 }
@@ -54,26 +55,36 @@ function findContinuedSection(
   return nearest;
 }
 
+function observePass(
+  sections: readonly DistantSection[],
+  pass: LinePass,
+  { sample, hasLeftLine }: SectionObservation,
+): DistantSection | null {
+  const previous = findContinuedSection(sections, pass, sample);
+  if (!previous) {
+    const isOnSection = pass.offsetM <= BACK_ON_ROUTE_DISTANCE_M;
+    return isOnSection ? { pass, firstSample: sample, advanceM: 0, wrongWayScore: 0 } : null;
+  }
+  const lineStepM = getLineStepM(previous.pass.progressM, pass.progressM, sample);
+  const advanceM = previous.advanceM + lineStepM;
+  const isRestarted = hasLeftLine && advanceM < 0;
+  return {
+    pass,
+    firstSample: isRestarted ? sample : previous.firstSample,
+    advanceM: isRestarted ? 0 : advanceM,
+    wrongWayScore: updateWrongWayScore(previous.wrongWayScore, lineStepM, sample.accuracyM),
+  };
+}
+
 export function observeDistantSections(
   sections: readonly DistantSection[],
-  { passes, sample, currentProgressM, hasLeftLine }: SectionObservation,
+  observation: SectionObservation,
 ): DistantSection[] {
-  const nearbyPasses = passes.filter(({ offsetM }) => offsetM <= OFF_ROUTE_DISTANCE_M);
-  return sortByProximity(nearbyPasses, currentProgressM)
+  const nearbyPasses = observation.passes.filter(({ offsetM }) => offsetM <= OFF_ROUTE_DISTANCE_M);
+  return sortByProximity(nearbyPasses, observation.currentProgressM)
     .slice(0, MAX_SECTION_COUNT)
-    .map((pass) => {
-      const previous = findContinuedSection(sections, pass, sample);
-      if (!previous)
-        return { pass, timestampMs: sample.timestampMs, advanceM: 0, wrongWayScore: 0 };
-      const lineStepM = getLineStepM(previous.pass.progressM, pass.progressM, sample);
-      const advanceM = previous.advanceM + lineStepM;
-      return {
-        pass,
-        timestampMs: previous.timestampMs,
-        advanceM: hasLeftLine ? Math.max(0, advanceM) : advanceM,
-        wrongWayScore: updateWrongWayScore(previous.wrongWayScore, lineStepM, sample.accuracyM),
-      };
-    });
+    .map((pass) => observePass(sections, pass, observation))
+    .filter((section) => section !== null);
 }
 
 /** The first section along which the user has moved forward for long enough. */
@@ -86,8 +97,9 @@ export function findFollowedSection(
   const isProven = sections.some(
     (section) =>
       section.advanceM >= evidence.distanceM &&
-      section.pass.offsetM <= section.advanceM * MAX_DIVERGENCE_RATIO &&
-      getIntervalS(section, sample) >= evidence.durationS,
+      section.advanceM >=
+        getDistanceM(section.firstSample.position, sample.position) * MIN_ALIGNMENT_RATIO &&
+      getIntervalS(section.firstSample, sample) >= evidence.durationS,
   );
   // Repeated laps gather almost the same evidence. The order of `sections` decides between them.
   return isProven ? sections.find(({ advanceM }) => advanceM >= evidence.distanceM / 2) : undefined;

@@ -2,13 +2,9 @@ import { getDistanceM, RADIANS_PER_DEGREE } from '@fernmile/geometry';
 
 import { getIntervalS } from '../fixes/locationFix';
 import type { MotionSample } from '../fixes/motion';
+import { MAX_REGULAR_INTERVAL_S } from '../fixes/signal';
 import { getSegmentBearingDeg, type LinePass, type RouteLine } from '../route/routeLine';
-import {
-  getLineStepM,
-  MAX_DETOUR_RATIO,
-  SEARCH_WINDOW_M,
-  updateWrongWayScore,
-} from './lineMovement';
+import { MAX_DETOUR_RATIO, SEARCH_WINDOW_M } from './lineMovement';
 import {
   correctProgress,
   createProgressFilter,
@@ -21,9 +17,13 @@ import {
 export const MAX_HYPOTHESIS_COUNT = 5;
 const MAX_RELATIVE_COST = 40;
 const MIN_NOISE_M = 6;
+const NOISE_TO_JITTER_RATIO = 2;
 /** GPS error persists for many seconds, so consecutive offsets are not independent evidence. */
-const OFFSET_COST_WEIGHT = 0.3;
+const OFFSET_COST_WEIGHT = 0.2;
 const OPPOSITE_HEADING_COST = 3;
+const BACKWARD_COST_PER_M = 0.5;
+/** A speed that differs from the 10 s average by this share of the noise per second has changed. */
+const SPEED_CHANGE_NOISE_RATIO = 0.5;
 /** During a gap the user may have traveled this many times faster than before it. */
 const MAX_SPEED_RATIO = 2;
 
@@ -34,8 +34,6 @@ export interface Hypothesis {
   cost: number;
   /** Where this explanation started to follow the line. */
   entryM: number;
-  lineStepM: number;
-  wrongWayScore: number;
 }
 
 export interface Transition {
@@ -45,14 +43,22 @@ export interface Transition {
   sample: MotionSample;
   /** Time since the last good fix, whether it matched or not. */
   gapS: number;
+  noiseM: number;
+  averageSpeedMps: number;
 }
 
-function getNoiseM(sample: MotionSample): number {
-  return Math.max(MIN_NOISE_M, sample.accuracyM);
+/** Receivers can overstate their accuracy, so the observed jitter sets a second lower bound. */
+export function estimateNoiseM(sample: MotionSample, jitterM: number): number {
+  return Math.max(MIN_NOISE_M, sample.accuracyM, jitterM * NOISE_TO_JITTER_RATIO);
 }
 
-function getObservationCost(line: RouteLine, pass: LinePass, sample: MotionSample): number {
-  const offsetCost = (OFFSET_COST_WEIGHT * (pass.offsetM / getNoiseM(sample)) ** 2) / 2;
+function getObservationCost(
+  line: RouteLine,
+  pass: LinePass,
+  sample: MotionSample,
+  noiseM: number,
+): number {
+  const offsetCost = (OFFSET_COST_WEIGHT * (pass.offsetM / noiseM) ** 2) / 2;
   if (sample.headingDeg === null) return offsetCost;
   const angleDeg = sample.headingDeg - getSegmentBearingDeg(line, pass.segmentIndex);
   return offsetCost + (OPPOSITE_HEADING_COST * (1 - Math.cos(angleDeg * RADIANS_PER_DEGREE))) / 2;
@@ -67,10 +73,8 @@ export function createHypothesis(
   return {
     pass,
     filter: createProgressFilter(pass.progressM, sample.speedMps),
-    cost: priorCost + getObservationCost(line, pass, sample),
+    cost: priorCost + getObservationCost(line, pass, sample, estimateNoiseM(sample, 0)),
     entryM: pass.progressM,
-    lineStepM: 0,
-    wrongWayScore: 0,
   };
 }
 
@@ -84,9 +88,8 @@ interface Prediction {
 function extendToPass(
   predictions: readonly Prediction[],
   pass: LinePass,
-  { line, sample }: Transition,
+  { line, sample, noiseM }: Transition,
 ): Hypothesis | null {
-  const noiseM = getNoiseM(sample);
   let best: Prediction | null = null;
   let bestCost = Infinity;
   for (const prediction of predictions) {
@@ -100,14 +103,40 @@ function extendToPass(
     }
   }
   if (!best) return null;
-  const lineStepM = getLineStepM(best.parent.pass.progressM, pass.progressM, sample);
+  const filter = correctProgress(best.filter, pass.progressM, noiseM);
+  const backwardM = Math.max(0, best.parent.filter.progressM - filter.progressM);
   return {
     pass,
-    filter: correctProgress(best.filter, pass.progressM, noiseM),
-    cost: bestCost + getObservationCost(line, pass, sample),
+    filter,
+    cost:
+      bestCost + backwardM * BACKWARD_COST_PER_M + getObservationCost(line, pass, sample, noiseM),
     entryM: best.parent.entryM,
-    lineStepM,
-    wrongWayScore: updateWrongWayScore(best.parent.wrongWayScore, lineStepM, sample.accuracyM),
+  };
+}
+
+function predictHypothesis(parent: Hypothesis, transition: Transition): Prediction {
+  const { matchedSample, sample, gapS, noiseM, averageSpeedMps } = transition;
+  // The filter's speed is too steady to follow a hard stop or start.
+  const hasSpeedChanged =
+    Math.abs(averageSpeedMps - parent.filter.speedMps) > noiseM * SPEED_CHANGE_NOISE_RATIO;
+  const filter = hasSpeedChanged ? { ...parent.filter, speedMps: averageSpeedMps } : parent.filter;
+  const displacementM = getDistanceM(matchedSample.position, sample.position);
+  const intervalS = getIntervalS(matchedSample, sample);
+  const predicted = predictProgress(filter, intervalS, sample.speedMps);
+  // A prediction that ran on while the user stands would carry them round a nearby hairpin.
+  const maxAdvanceM =
+    intervalS > MAX_REGULAR_INTERVAL_S
+      ? Infinity
+      : Math.max(displacementM, matchedSample.stepM) * MAX_DETOUR_RATIO;
+  return {
+    parent,
+    filter: {
+      ...predicted,
+      progressM: Math.min(predicted.progressM, filter.progressM + maxAdvanceM),
+    },
+    windowM:
+      SEARCH_WINDOW_M +
+      Math.max(displacementM * MAX_DETOUR_RATIO, filter.speedMps * MAX_SPEED_RATIO * gapS),
   };
 }
 
@@ -117,16 +146,7 @@ export function extendHypotheses(
   passes: readonly LinePass[],
   transition: Transition,
 ): Hypothesis[] {
-  const { matchedSample, sample, gapS } = transition;
-  const intervalS = getIntervalS(matchedSample, sample);
-  const displacementM = getDistanceM(matchedSample.position, sample.position);
-  const predictions = hypotheses.map((parent) => ({
-    parent,
-    filter: predictProgress(parent.filter, intervalS, sample.speedMps),
-    windowM:
-      SEARCH_WINDOW_M +
-      Math.max(displacementM * MAX_DETOUR_RATIO, parent.filter.speedMps * MAX_SPEED_RATIO * gapS),
-  }));
+  const predictions = hypotheses.map((parent) => predictHypothesis(parent, transition));
   const extended = passes
     .map((pass) => extendToPass(predictions, pass, transition))
     .filter((hypothesis) => hypothesis !== null)

@@ -7,12 +7,15 @@ const INITIAL_PROGRESS_VARIANCE = 25;
 const INITIAL_SPEED_VARIANCE = 25;
 const REPORTED_SPEED_VARIANCE = 0.25;
 /** The speed may drift by this much in a second: a constant part, and a share of the speed. */
-const SPEED_DRIFT = { baseMps: 0.05, speedRatio: 0.06 };
+const SPEED_DRIFT = { baseMps: 0.005, speedRatio: 0.03 };
 /** Cut corners and an imprecise line change the distance without changing the speed. */
-const PROGRESS_VARIANCE_PER_S = 0.5;
+const PROGRESS_VARIANCE_PER_S = 0.25;
 /** Beyond this interval the user is as likely to have stopped as to have continued. */
 const MAX_EXTRAPOLATION_S = 180;
-const MAX_LAG_SIGMA_COUNT = 4;
+/** Without a floor, a few noisy fixes would stop the filter, and backward travel would cost little. */
+const MIN_ESTIMATED_SPEED_MPS = 1;
+/** Lets the filter catch up at once after a cut corner or a change of pass. */
+const MAX_LAG_SIGMA_COUNT = 2;
 
 export interface ProgressFilter {
   progressM: number;
@@ -69,7 +72,7 @@ export function correctProgress(
   const maxLagM = MAX_LAG_SIGMA_COUNT * noiseM;
   return {
     progressM: measuredM - clampNumber((1 - progressGain) * residualM, -maxLagM, maxLagM),
-    speedMps: Math.max(0, predicted.speedMps + speedGain * residualM),
+    speedMps: Math.max(MIN_ESTIMATED_SPEED_MPS, predicted.speedMps + speedGain * residualM),
     progressVariance: (1 - progressGain) * predicted.progressVariance,
     speedVariance: predicted.speedVariance - speedGain * predicted.covariance,
     covariance: (1 - progressGain) * predicted.covariance,

@@ -11,11 +11,17 @@ import {
 } from './distantSections';
 import {
   createHypothesis,
+  estimateNoiseM,
   extendHypotheses,
   type Hypothesis,
   MAX_HYPOTHESIS_COUNT,
 } from './hypotheses';
-import { SEARCH_WINDOW_M, sortByProximity } from './lineMovement';
+import {
+  getLineStepM,
+  SEARCH_WINDOW_M,
+  sortByProximity,
+  updateWrongWayScore,
+} from './lineMovement';
 
 const UNEXPECTED_PASS_COST = 2;
 /** A rival outside the search window must be better by this cost before it takes the lead. */
@@ -42,6 +48,17 @@ export interface RouteMatch {
   distantSections: readonly DistantSection[];
   /** Mean change of the offset between fixes: the part of the noise that smoothing can remove. */
   jitterM: number;
+  progressM: number;
+  /** Signed movement along the line since the previous sample. */
+  lineStepM: number;
+  wrongWayScore: number;
+}
+
+export interface Observation {
+  sample: MotionSample;
+  passes: readonly LinePass[];
+  /** Up to the previous sample. */
+  averageSpeedMps: number;
 }
 
 function createMatch(hypotheses: Hypothesis[], sample: MotionSample): RouteMatch {
@@ -55,14 +72,16 @@ function createMatch(hypotheses: Hypothesis[], sample: MotionSample): RouteMatch
     hasLeftLine: false,
     distantSections: [],
     jitterM: 0,
+    progressM: hypotheses[0].pass.progressM,
+    lineStepM: 0,
+    wrongWayScore: 0,
   };
 }
 
 /** Starts matching, favoring the pass nearest to `expectedM`. `null` while far from the line. */
 export function joinRoute(
   line: RouteLine,
-  passes: readonly LinePass[],
-  sample: MotionSample,
+  { sample, passes }: Observation,
   expectedM: number,
 ): RouteMatch | null {
   if (passes.every(({ offsetM }) => offsetM > OFF_ROUTE_DISTANCE_M)) return null;
@@ -88,24 +107,36 @@ function selectLeader(hypotheses: readonly Hypothesis[], previousLeader: Hypothe
   return successor && successor.cost - best.cost < LEADER_CHANGE_COST ? successor : best;
 }
 
+/** The projected position, smoothed only as far as the fixes jitter, so that clean ones never lag. */
+function smoothProgressM({ pass, filter }: Hypothesis, jitterM: number): number {
+  const maxShiftM = jitterM * MAX_SMOOTHING_JITTER_COUNT;
+  return pass.progressM + clampNumber(filter.progressM - pass.progressM, -maxShiftM, maxShiftM);
+}
+
 function followCurrentSection(
   line: RouteLine,
   match: RouteMatch,
-  passes: readonly LinePass[],
-  sample: MotionSample,
+  { sample, passes, averageSpeedMps }: Observation,
 ): RouteMatch {
   const { timestampMs } = sample;
+  const noiseM = estimateNoiseM(sample, match.jitterM);
   const extended = extendHypotheses(match.hypotheses, passes, {
     line,
     matchedSample: match.matchedSample,
     sample,
     gapS: getIntervalS(match, sample),
+    noiseM,
+    averageSpeedMps,
   });
   if (extended.length === 0) return { ...match, timestampMs, isOnSection: false };
 
   const leader = selectLeader(extended, match.leader);
-  const rivalCost = leader.wrongWayScore === 0 ? leader.lineStepM * RIVAL_COST_PER_M : 0;
   const offsetChangeM = Math.abs(leader.pass.offsetM - match.leader.pass.offsetM);
+  const jitterM = match.jitterM + (offsetChangeM - match.jitterM) * JITTER_SMOOTHING_RATIO;
+  const progressM = smoothProgressM(leader, jitterM);
+  const lineStepM = getLineStepM(match.progressM, progressM, sample);
+  const wrongWayScore = updateWrongWayScore(match.wrongWayScore, lineStepM, noiseM);
+  const rivalCost = wrongWayScore === 0 ? lineStepM * RIVAL_COST_PER_M : 0;
   return {
     ...match,
     timestampMs,
@@ -117,7 +148,10 @@ function followCurrentSection(
     ),
     matchedSample: sample,
     isOnSection: leader.pass.offsetM <= OFF_ROUTE_DISTANCE_M,
-    jitterM: match.jitterM + (offsetChangeM - match.jitterM) * JITTER_SMOOTHING_RATIO,
+    jitterM,
+    progressM,
+    lineStepM,
+    wrongWayScore,
   };
 }
 
@@ -129,17 +163,17 @@ function listCompetingPasses(match: RouteMatch, passes: readonly LinePass[]): re
 }
 
 function getWrongWayScore(match: RouteMatch, sections: readonly DistantSection[]): number {
-  if (match.isOnSection) return match.leader.wrongWayScore;
+  if (match.isOnSection) return match.wrongWayScore;
   return sections.length > 0 ? Math.min(...sections.map((section) => section.wrongWayScore)) : 0;
 }
 
 export function updateMatch(
   line: RouteLine,
   previousMatch: RouteMatch,
-  passes: readonly LinePass[],
-  sample: MotionSample,
+  observation: Observation,
 ): RouteMatch {
-  const match = followCurrentSection(line, previousMatch, passes, sample);
+  const { sample, passes } = observation;
+  const match = followCurrentSection(line, previousMatch, observation);
   const isOffLine = passes.every(({ offsetM }) => offsetM > OFF_ROUTE_DISTANCE_M);
   const hasLeftLine = !match.isOnSection && (match.hasLeftLine || isOffLine);
   const distantSections = observeDistantSections(match.distantSections, {
@@ -157,13 +191,6 @@ export function updateMatch(
   const score = getWrongWayScore(match, distantSections);
   const isWrongWay = match.isWrongWay ? score > WRONG_WAY_CLEAR_SCORE : score === 1;
   return { ...match, hasLeftLine, distantSections, isWrongWay };
-}
-
-/** The projected position, smoothed only as far as the fixes jitter, so that clean ones never lag. */
-export function getMatchedProgressM({ leader, jitterM }: RouteMatch): number {
-  const maxShiftM = jitterM * MAX_SMOOTHING_JITTER_COUNT;
-  const shiftM = leader.filter.progressM - leader.pass.progressM;
-  return leader.pass.progressM + clampNumber(shiftM, -maxShiftM, maxShiftM);
 }
 
 export function isFollowingRoute(match: RouteMatch | null): boolean {

@@ -33,7 +33,7 @@ export const ENGLISH: Phrasebook = {
     exitNumber <= ORDINALS.length
       ? `take the ${ORDINALS[exitNumber - 1]} exit`
       : `take exit ${exitNumber}`,
-  addRoundabout: (clause) => `${clause} at the roundabout`,
+  addRoundabout: (clause) => `at the roundabout, ${clause}`,
   addStreet: (clause, streetName) => `${clause} onto ${streetName}`,
   addNode: (clause, nodeRef) => `at ${nodeRef} ${clause}`,
   addNextNode: (clause, nextNodeRef) => `${clause}, toward ${nextNodeRef}`,

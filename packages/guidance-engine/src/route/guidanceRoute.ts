@@ -1,7 +1,12 @@
 import type { Hazard, Instruction, Route, RoutePoint } from '@fernmile/contracts';
-import { getCumulativeDistancesM, getDistanceM, getLineLengthM } from '@fernmile/geometry';
+import {
+  getCumulativeDistancesM,
+  getDistanceM,
+  getLineLengthM,
+  getTurnAngleDeg,
+} from '@fernmile/geometry';
 
-import { createRouteLine, type RouteLine } from './routeLine';
+import { createRouteLine, getLineBearingDeg, type RouteLine } from './routeLine';
 import { getCumulativeDurationsS, interpolateDurationS } from './travelTime';
 
 const MIN_SEGMENT_LENGTH_M = 0.01;
@@ -9,6 +14,9 @@ const MIN_SEGMENT_LENGTH_M = 0.01;
 const MAX_LOOP_GAP_RATIO = 0.15;
 const MAX_LENGTH_CORRECTION_RATIO = 0.01;
 const MIN_HAZARD_SPACING_M = 100;
+const SEAM_SPAN_M = 20;
+const MIN_SEAM_TURN_DEG = 40;
+const MIN_SEAM_U_TURN_DEG = 160;
 
 export interface GuidanceInstruction extends Omit<Instruction, 'text'> {
   /** Marks a roundabout whose exit number is unknown. */
@@ -51,11 +59,33 @@ function appendSecondLap(points: RoutePoint[]): RoutePoint[] {
   return points.concat(isClosed ? points.slice(1) : points);
 }
 
+function compareDistances(first: { atDistanceM: number }, second: { atDistanceM: number }): number {
+  return first.atDistanceM - second.atDistanceM;
+}
+
+/** The route has no instruction where a loop's end meets its start, so the shape supplies one. */
+function listSeamTurns(
+  line: RouteLine,
+  lengthM: number,
+  loopPeriodM: number | null,
+): GuidanceInstruction[] {
+  if (loopPeriodM === null) return [];
+  const angleDeg = getTurnAngleDeg(
+    getLineBearingDeg(line, lengthM - SEAM_SPAN_M, lengthM),
+    getLineBearingDeg(line, loopPeriodM, loopPeriodM + SEAM_SPAN_M),
+  );
+  if (Math.abs(angleDeg) < MIN_SEAM_TURN_DEG) return [];
+  const side = angleDeg > 0 ? 'right' : 'left';
+  const type = Math.abs(angleDeg) < MIN_SEAM_U_TURN_DEG ? side : 'u_turn';
+  // One meter into the second lap, so that a trip that ends with the first does not reach it.
+  return [{ index: 0, type, atDistanceM: loopPeriodM + 1 }];
+}
+
 function listForEachLap<Item extends { atDistanceM: number }>(
   items: readonly Item[],
   loopPeriodM: number | null,
 ): Item[] {
-  const firstLap = [...items].sort((first, second) => first.atDistanceM - second.atDistanceM);
+  const firstLap = [...items].sort(compareDistances);
   if (loopPeriodM === null) return firstLap;
   return firstLap.concat(
     firstLap.map((item) => ({ ...item, atDistanceM: item.atDistanceM + loopPeriodM })),
@@ -97,13 +127,17 @@ export function prepareGuidanceRoute(route: NavigableRoute): GuidanceRoute {
   const durationsS = getCumulativeDurationsS(route.activity, points, distancesM);
   const durationScale = route.durationS ? route.durationS / durationsS[lastIndex] : 1;
 
+  const line = createRouteLine(points, distancesM);
   const { instructions } = route;
   const turns = instructions.filter(({ type }) => type !== 'start' && type !== 'arrive');
   return {
-    line: createRouteLine(points, distancesM),
+    line,
     lengthM,
     loopPeriodM,
-    turns: listForEachLap(turns, loopPeriodM),
+    turns: [
+      ...listForEachLap(turns, loopPeriodM),
+      ...listSeamTurns(line, lengthM, loopPeriodM),
+    ].sort(compareDistances),
     arrivalIndex:
       instructions.findLast(({ type }) => type === 'arrive')?.index ?? instructions.length,
     hazards: removeRepeatedHazards(listForEachLap(route.hazards, loopPeriodM)),

@@ -1,5 +1,6 @@
 import type { RoutePoint } from '@fernmile/contracts';
 import {
+  findSegmentIndex,
   getBearingDeg,
   getMetersPerDegreeLon,
   getPositionAtDistance,
@@ -57,6 +58,18 @@ export function createRouteLine(
 
 export function getLinePosition(line: RouteLine, progressM: number): Position {
   return getPositionAtDistance(line.points, line.cumulativeDistancesM, progressM);
+}
+
+export function getLineBearingDeg(line: RouteLine, fromM: number, toM: number): number {
+  return getBearingDeg(getLinePosition(line, fromM), getLinePosition(line, toM));
+}
+
+export function sliceLine(line: RouteLine, fromM: number, toM: number): Position[] {
+  const innerPoints = line.points.slice(
+    findSegmentIndex(line.cumulativeDistancesM, fromM) + 1,
+    findSegmentIndex(line.cumulativeDistancesM, toM) + 1,
+  );
+  return [getLinePosition(line, fromM), ...innerPoints, getLinePosition(line, toM)];
 }
 
 export function getSegmentBearingDeg({ points }: RouteLine, segmentIndex: number): number {

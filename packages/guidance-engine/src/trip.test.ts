@@ -1,0 +1,247 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildPlanarRoute,
+  L_SHAPE,
+  OUT_AND_BACK,
+  SQUARE_LOOP,
+  startTrip,
+} from './testing/planarRoutes';
+import { estimateRemainingS } from './trip';
+
+describe('arrival', () => {
+  it('starts a loop at 0 when the first fix is nearer to its end', () => {
+    const trip = startTrip(SQUARE_LOOP);
+
+    trip.holdPosition([9, 0], 30);
+
+    expect(trip.progressM).toBeCloseTo(0, 0);
+    expect(trip.announcements).toEqual([]);
+  });
+
+  it('finishes a loop only after going round', () => {
+    const trip = startTrip(SQUARE_LOOP);
+
+    trip.followPath([[9, 0], ...SQUARE_LOOP]);
+
+    expect(trip.steps.find(({ status }) => status === 'finished').fix.traveledM).toBeGreaterThan(
+      1970,
+    );
+  });
+
+  it('runs a loop that is joined midway round to the joining point', () => {
+    const trip = startTrip(SQUARE_LOOP);
+
+    trip.followPath([
+      [250, 500],
+      [500, 500],
+      [500, 0],
+      [0, 0],
+      [0, 500],
+      [250, 500],
+    ]);
+
+    expect(trip.steps.find(({ status }) => status === 'finished').fix.traveledM).toBeGreaterThan(
+      1970,
+    );
+    expect(trip.progressM).toBeCloseTo(750, 0);
+  });
+
+  it('announces the turns before the joining point on the way round', () => {
+    const trip = startTrip(SQUARE_LOOP);
+
+    trip.followPath([
+      [250, 500],
+      [500, 500],
+      [500, 0],
+      [0, 0],
+      [0, 500],
+      [250, 500],
+    ]);
+
+    const imminentCues = trip.announcements.filter(({ stage }) => stage === 'imminent');
+    expect(imminentCues.map(({ instruction }) => [instruction.index, instruction.type])).toEqual([
+      [2, 'right'],
+      [3, 'right'],
+      [0, 'right'],
+      [1, 'right'],
+      [4, 'arrive'],
+    ]);
+  });
+
+  it('does not finish for a user who starts at the end', () => {
+    const trip = startTrip(L_SHAPE);
+
+    trip.holdPosition([1000, 1000], 30);
+
+    expect(trip.state.status).toBe('active');
+    expect(trip.announcements).toEqual([]);
+  });
+
+  it('does not finish where the route only passes its end', () => {
+    const trip = startTrip([
+      [0, 0],
+      [0, 600],
+      [300, 600],
+      [300, 300],
+      [5, 300],
+    ]);
+
+    trip.followPath([
+      [3, 0],
+      [3, 500],
+    ]);
+
+    expect(trip.state.status).toBe('active');
+  });
+
+  it('starts again for a user who returns to the start soon after leaving it', () => {
+    const trip = startTrip(OUT_AND_BACK);
+
+    trip.followPath([
+      [0, 0],
+      [0, 300],
+      [0, 0],
+      [0, 400],
+    ]);
+
+    expect(trip.state.status).toBe('active');
+    expect(trip.progressM).toBeCloseTo(400, 0);
+  });
+
+  it('finishes when the end is passed between two fixes', () => {
+    const trip = startTrip(L_SHAPE);
+
+    trip.followPath(
+      [
+        [0, 0],
+        [0, 1000],
+        [1500, 1000],
+      ],
+      { speedKmh: 58, intervalS: 8 },
+    );
+
+    expect(trip.state.status).toBe('finished');
+    expect(trip.listAlertTypes()).toEqual([]);
+  });
+
+  it('finishes a route of 30 m', () => {
+    const points = [
+      [0, 0],
+      [0, 30],
+    ];
+    const trip = startTrip(points);
+
+    trip.followPath(points);
+
+    expect(trip.steps[0].status).toBe('active');
+    expect(trip.state.status).toBe('finished');
+  });
+
+  it('ignores fixes after the arrival', () => {
+    const trip = startTrip(L_SHAPE);
+    trip.followPath(L_SHAPE, { speedKmh: 30 });
+    const finishedState = trip.state;
+
+    trip.followPath([
+      [1000, 1000],
+      [1000, 1200],
+    ]);
+
+    expect(trip.state).toBe(finishedState);
+  });
+});
+
+describe('distance covered', () => {
+  it('is not inflated by noise', () => {
+    const trip = startTrip(L_SHAPE);
+
+    trip.followPath(L_SHAPE, { noiseM: 8 });
+
+    expect(Math.abs(trip.state.trip.coveredM - 2000)).toBeLessThan(30);
+  });
+
+  it('counts a detour in place of the stretch that it skips', () => {
+    const trip = startTrip(L_SHAPE);
+
+    trip.followPath(
+      [
+        [0, 0],
+        [0, 700],
+        [400, 1000],
+        [1000, 1000],
+      ],
+      { speedKmh: 15 },
+    );
+
+    expect(Math.abs(trip.state.trip.coveredM - 1800)).toBeLessThan(50);
+  });
+});
+
+describe('time estimate', () => {
+  const getRemainingS = ({ route, state }) => estimateRemainingS(route, state.trip);
+  const LONG_LINE = [
+    [0, 0],
+    [0, 10_000],
+  ];
+
+  it('starts at the duration of the route', () => {
+    expect(getRemainingS(startTrip(buildPlanarRoute(L_SHAPE, { durationS: 1234 })))).toBeCloseTo(
+      1234,
+    );
+  });
+
+  it('leaves more time for the half that climbs', () => {
+    const route = buildPlanarRoute(
+      [
+        [0, 0, 500],
+        [0, 1000, 500],
+        [0, 2000, 700],
+      ],
+      { durationS: 3000 },
+    );
+    const trip = startTrip(route);
+
+    trip.reportPosition([0, 1000]);
+
+    expect(getRemainingS(trip)).toBeGreaterThan(2000);
+  });
+
+  it('approaches the pace at which the user moves', () => {
+    const trip = startTrip(LONG_LINE);
+
+    trip.followPath(
+      [
+        [0, 0],
+        [0, 5000],
+      ],
+      { speedKmh: 9, intervalS: 5 },
+    );
+
+    expect(getRemainingS(trip) / 2000).toBeGreaterThan(1);
+    expect(getRemainingS(trip) / 2000).toBeLessThan(1.15);
+  });
+
+  it('is not changed by a 20 minute stop', () => {
+    const trip = startTrip(LONG_LINE);
+    trip.followPath([
+      [0, 0],
+      [0, 1000],
+    ]);
+    const remainingBeforeStopS = getRemainingS(trip);
+
+    trip.followPath(
+      [
+        [0, 1000],
+        [0, 1001],
+      ],
+      { speedKmh: 0.003, noiseM: 4, noiseCorrelationS: 20 },
+    );
+    trip.followPath([
+      [0, 1001],
+      [0, 1020],
+    ]);
+
+    expect(getRemainingS(trip) / remainingBeforeStopS).toBeCloseTo(1, 1);
+  });
+});
