@@ -1,5 +1,7 @@
 import {
+  getBearingDeg,
   getCumulativeDistancesM,
+  getDestination,
   getPositionAtDistance,
   type LatLon,
   type Position,
@@ -12,31 +14,60 @@ import type {
   TrackingOptions,
 } from '@fernmile/mobile/src/shared/ports';
 
+/** The heading is measured over this distance to each side. */
+const HEADING_SPAN_M = 5;
+
+/** A GPS receiver that travels along a line. Tests and the simulation panel set its public fields. */
 export class SimulatedLocationSource implements LocationSource {
   access: LocationAccess = 'precise';
   /** What the user answers in the permission dialog. */
   accessAfterRequest: LocationAccess = 'precise';
+  trackingMode: TrackingMode = 'background';
   position: LatLon;
+  /** A negative speed travels backward along the line. */
   speedKmh = 15;
+  /** To the right of the line. */
   offsetM = 0;
-  /** Supplies the line to follow while tracking. */
-  getGuidedLine: () => readonly Position[] | undefined = () => undefined;
+  accuracyM = 5;
+  /** Distance along the line of the next fix. */
+  distanceM = 0;
   private tracking: TrackingOptions | null = null;
-  private distanceM = 0;
+  private line: { points: readonly Position[]; distancesM: Float64Array } | null = null;
 
   constructor(position: LatLon) {
     this.position = position;
   }
 
-  /** Moves one second along the guided line and reports a fix. Call it once a second. */
+  get isTracking(): boolean {
+    return this.tracking !== null;
+  }
+
+  followLine(points: readonly Position[], startM: number): void {
+    this.line = { points, distancesM: getCumulativeDistancesM(points) };
+    this.distanceM = startM;
+  }
+
+  /** Reports a fix and moves one second along the line. Call it once a second. */
   emitNextFix(): void {
-    const line = this.getGuidedLine();
-    if (!this.tracking || !line) return;
-    this.position = toLatLon(
-      getPositionAtDistance(line, getCumulativeDistancesM(line), this.distanceM),
+    if (!this.tracking || !this.line) return;
+    const { points, distancesM } = this.line;
+    const lineBearingDeg = getBearingDeg(
+      getPositionAtDistance(points, distancesM, this.distanceM - HEADING_SPAN_M),
+      getPositionAtDistance(points, distancesM, this.distanceM + HEADING_SPAN_M),
     );
-    this.distanceM += this.speedKmh / 3.6;
-    this.tracking.onFixes([{ ...this.position, timestampMs: Date.now(), accuracyM: 5 }]);
+    const linePosition = getPositionAtDistance(points, distancesM, this.distanceM);
+    this.position = toLatLon(getDestination(linePosition, lineBearingDeg + 90, this.offsetM));
+    const velocityMps = this.speedKmh / 3.6;
+    this.distanceM += velocityMps;
+    this.tracking.onFixes([
+      {
+        ...this.position,
+        timestampMs: Date.now(),
+        accuracyM: this.accuracyM,
+        speedMps: Math.abs(velocityMps),
+        headingDeg: velocityMps < 0 ? (lineBearingDeg + 180) % 360 : lineBearingDeg,
+      },
+    ]);
   }
 
   getAccess(): Promise<LocationAccess> {
@@ -44,7 +75,8 @@ export class SimulatedLocationSource implements LocationSource {
   }
 
   requestAccess(): Promise<LocationAccess> {
-    if (this.access === 'undetermined') this.access = this.accessAfterRequest;
+    if (this.access === 'undetermined' || this.access === 'denied')
+      this.access = this.accessAfterRequest;
     return this.getAccess();
   }
 
@@ -56,8 +88,7 @@ export class SimulatedLocationSource implements LocationSource {
 
   startTracking(options: TrackingOptions): Promise<TrackingMode> {
     this.tracking = options;
-    this.distanceM = 0;
-    return Promise.resolve('background');
+    return Promise.resolve(this.trackingMode);
   }
 
   stopTracking(): Promise<void> {

@@ -1,15 +1,5 @@
-import type { AppContext, FeatureService } from '../../shared/appContext';
-import { createServiceContext } from '../../shared/hooks';
-import type { DownloadService } from '../downloads';
-
-export type GuidanceService = FeatureService;
-export const createGuidanceService = (
-  _context: AppContext,
-  _downloadService: DownloadService,
-): GuidanceService => ({ restoreState: () => Promise.resolve() });
-export const [GuidanceServiceContext] =
-  createServiceContext<GuidanceService>('GuidanceServiceContext');
-export const useIsGuiding = (): boolean => false;
-export const NavigationScreen = (): null => null;
-export const TripSummaryScreen = (): null => null;
-export const ResumeGuidancePrompt = (): null => null;
+export { ResumeGuidancePrompt } from './components/ResumeGuidancePrompt';
+export { GuidanceServiceContext, useIsGuiding } from './hooks/useGuidanceService';
+export { NavigationScreen } from './screens/NavigationScreen';
+export { TripSummaryScreen } from './screens/TripSummaryScreen';
+export { createGuidanceService, type GuidanceService } from './services/guidanceService';
