@@ -21,12 +21,12 @@ export function getInSeasonTags(tags: OsmTags): OsmTags {
 
 /** The operating period of a ferry as mapped, or `undefined` if none is. */
 export function parseFerrySeason(tags: OsmTags): string | undefined {
+  if (tags.seasonal === 'no') return undefined;
   const conditions = listConditionalPermissions(tags).map(([, condition]) => condition);
   const openingRules = (tags.opening_hours ?? '')
     .split(';')
     .filter((rule) => !/\b(off|closed)\b/.test(rule));
   const monthRanges = [...conditions, ...openingRules].join(';').match(MONTH_RANGE_PATTERN);
   if (monthRanges) return [...new Set(monthRanges)].join(', ');
-  if (tags.seasonal === 'no') return undefined;
   return tags.seasonal === 'yes' ? 'seasonal' : tags.seasonal?.replaceAll(';', ', ');
 }

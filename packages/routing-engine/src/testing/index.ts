@@ -1,1 +1,3 @@
 export * from './buildTestNetwork';
+export * from './findNodePath';
+export * from './shortcutNetworks';

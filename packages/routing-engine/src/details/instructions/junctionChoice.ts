@@ -109,7 +109,10 @@ function describeWayAhead(
       hasForkOnLeft ||= branch.angleDeg <= taken.angleDeg;
       hasForkOnRight ||= branch.angleDeg >= taken.angleDeg;
     }
-    leavesMainWay ||= taken.prominence < fromProminence && branch.prominence === fromProminence;
+    leavesMainWay ||=
+      branch.prominence === fromProminence &&
+      (taken.prominence < fromProminence ||
+        (branch.isSameStreet && fromProminence >= PROMINENCE.road));
   }
   if (hasForkOnLeft && hasForkOnRight) return STRAIGHT;
   if (hasForkOnLeft) return { type: 'slight_right', turnModifier: 'keep' };

@@ -87,7 +87,8 @@ export function addTurnTable(
     const originalToEdge = getOriginalDirectedEdge(graph, toEdge);
     const keys = listSuffixKeys([...(historiesByCopy.get(fromEdge) ?? [fromEdge]), originalToEdge]);
     const [requiredEdge = originalToEdge] = keys.flatMap((key) => copiesByKey.get(key) ?? []);
-    if (toEdge !== requiredEdge) return ALL_RESTRICTED_MODES;
+    const isReversal = originalToEdge === reverseEdge(getOriginalDirectedEdge(graph, fromEdge));
+    if (isReversal || toEdge !== requiredEdge) return ALL_RESTRICTED_MODES;
     return keys.reduce((modeMask, key) => modeMask | (modeMasksByKey.get(key) ?? 0), 0);
   }
 

@@ -1,0 +1,49 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildTestNetwork, listTurns, STREET } from '../../testing';
+
+function buildNodeNetwork(nodes, route = 'bicycle', signpostedWays = ['AXC', 'XYZ', 'ZB']) {
+  return buildTestNetwork({
+    diagram: `
+          B
+          Z
+          |
+          Y
+      A---X-C`,
+    ways: { AXC: STREET, XYZ: STREET, ZB: STREET },
+    nodes,
+    relations: [
+      { tags: { type: 'route', route }, members: signpostedWays.map((name) => ['way', name]) },
+    ],
+  });
+}
+
+function listTexts(network, activity = 'cycle') {
+  return listTurns(network, 'AXYZB', activity).map(({ text }) => text);
+}
+
+const CYCLING_NODES = { X: { rcn_ref: '52' }, Z: { rcn_ref: '47' } };
+
+describe('node networks', () => {
+  it('name each numbered junction and the next one', () => {
+    expect(listTurns(buildNodeNetwork(CYCLING_NODES), 'AXYZB')).toMatchObject([
+      { nodeRef: '52', nextNodeRef: '47', text: 'At 52 turn left, toward 47' },
+      { nodeRef: '47', text: 'At 47 continue straight' },
+    ]);
+  });
+
+  it('give a walker the walking numbers only', () => {
+    const network = buildNodeNetwork({ ...CYCLING_NODES, Y: { rwn_ref: '8' } }, 'hiking');
+    expect(listTexts(network, 'walk')).toEqual(['Turn left', 'At 8 continue straight']);
+  });
+
+  it('announce a junction that is mapped as several nodes once', () => {
+    const network = buildNodeNetwork({ ...CYCLING_NODES, Y: { rcn_ref: '52' } });
+    expect(listTurns(network, 'AXYZB').map(({ nodeRef }) => nodeRef)).toEqual(['52', '47']);
+  });
+
+  it('name no next junction where the route leaves the signposted ways', () => {
+    const network = buildNodeNetwork(CYCLING_NODES, 'bicycle', ['AXC', 'ZB']);
+    expect(listTexts(network)[0]).toBe('At 52 turn left');
+  });
+});

@@ -1,0 +1,36 @@
+import { describe, expect, it } from 'vitest';
+
+import { isWayPassable, STREET } from '../../testing';
+
+describe('rollerblade', () => {
+  it.each([{ highway: 'cycleway' }, { highway: 'footway', surface: 'asphalt' }])(
+    'uses %j',
+    (tags) => {
+      expect(isWayPassable('rollerblade', tags)).toBe(true);
+    },
+  );
+
+  it.each([
+    { highway: 'steps' },
+    { highway: 'path' },
+    { ...STREET, surface: 'sett' },
+    { ...STREET, surface: 'fine_gravel' },
+    { ...STREET, smoothness: 'bad' },
+    { ...STREET, incline: '-12%' },
+    { ...STREET, inline_skates: 'no' },
+  ])('never uses %j', (tags) => {
+    expect(isWayPassable('rollerblade', tags)).toBe(false);
+  });
+
+  it('does not descend a 12% slope', () => {
+    expect(isWayPassable('rollerblade', STREET, { elevations: { A: 220, B: 100 } })).toBe(false);
+  });
+
+  it('climbs a 12% slope', () => {
+    expect(isWayPassable('rollerblade', STREET, { elevations: { A: 100, B: 220 } })).toBe(true);
+  });
+
+  it('descends a 4% slope', () => {
+    expect(isWayPassable('rollerblade', STREET, { elevations: { A: 140, B: 100 } })).toBe(true);
+  });
+});

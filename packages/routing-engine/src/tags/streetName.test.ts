@@ -1,0 +1,13 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseStreetName } from './streetName';
+
+describe('parseStreetName', () => {
+  it.each([
+    [{ name: 'Städtle', ref: '28' }, 'Städtle'],
+    [{ ref: 'N229;E35' }, 'N229'],
+    [{}, ''],
+  ])('reads %j as %j', (tags, expected) => {
+    expect(parseStreetName(tags)).toEqual(expected);
+  });
+});

@@ -1,0 +1,22 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseSurface } from './surface';
+
+describe('parseSurface', () => {
+  it.each([
+    [{ surface: 'sett' }, 'residential', 'cobblestones'],
+    [{ surface: 'cobblestone:flattened' }, 'residential', 'cobblestones'],
+    [{ surface: 'concrete:plates' }, 'track', 'pavers'],
+    [{ surface: 'gravel;grass' }, 'track', 'gravel'],
+    [{ surface: 'sand', tracktype: 'grade1' }, 'track', 'sand'],
+    [{ tracktype: 'grade2' }, 'track', 'compacted'],
+    [{}, 'tertiary', 'asphalt'],
+    [{}, 'ferry', 'water'],
+  ])('reads %j on a %s as %s', (tags, roadClass, surface) => {
+    expect(parseSurface(tags, roadClass)).toEqual({ surface, isSurfaceGuessed: false });
+  });
+
+  it('marks the surface of an untagged path as a guess', () => {
+    expect(parseSurface({}, 'path')).toEqual({ surface: 'ground', isSurfaceGuessed: true });
+  });
+});
