@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefAttributes } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design';
@@ -22,6 +22,8 @@ interface PagedListProps<Item> {
   /** The safe area inset, for a list that reaches the bottom of the screen. */
   bottomInset?: number;
   testID?: string;
+  /** Overrides of the underlying list's props. */
+  listProps?: Partial<FlashListProps<Item>> & RefAttributes<FlashListRef<Item>>;
 }
 
 function ItemSeparator(): ReactNode {
@@ -37,6 +39,7 @@ export function PagedList<Item>({
   header,
   bottomInset = 0,
   testID,
+  listProps,
 }: PagedListProps<Item>): ReactNode {
   const pullToRefresh = usePullToRefresh();
 
@@ -69,6 +72,7 @@ export function PagedList<Item>({
         padding: spacing.gutter,
         paddingBottom: spacing.gutter + bottomInset,
       }}
+      {...listProps}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@fernmile/contracts';
 import {
+  keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -13,6 +14,8 @@ interface PagedQueryOptions {
   path: string;
   query?: RequestOptions['query'];
   isEnabled?: boolean;
+  /** Keeps the previous key's items while a new key loads. */
+  keepsPreviousData?: boolean;
 }
 
 function getLoadedItems<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
@@ -25,6 +28,7 @@ export function usePagedQuery<Item>({
   path,
   query,
   isEnabled = true,
+  keepsPreviousData = false,
 }: PagedQueryOptions): UseInfiniteQueryResult<Item[]> {
   const apiClient = useApiClient();
   return useInfiniteQuery({
@@ -38,5 +42,6 @@ export function usePagedQuery<Item>({
     getNextPageParam: (page) => page.nextCursor,
     select: getLoadedItems<Item>,
     enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }
