@@ -11,6 +11,7 @@ import {
   numberParameterSchema,
   pageQuerySchema,
 } from './queryParameters';
+import { routeSummarySchema } from './route';
 
 const searchTextSchema = userTextSchema.max(MAX_QUERY_LENGTH);
 
@@ -59,9 +60,19 @@ export const routeListQuerySchema = routeFilterSchema
     ...pageQuerySchema.shape,
     ...originShape,
     sort: createOptionalParameter(z.enum(ROUTE_SORTS)),
+    /** Adds `outline` to each route. */
+    outline: createOptionalParameter(booleanParameterSchema),
   })
   .superRefine(checkOrigin);
 export type RouteListQuery = z.infer<typeof routeListQuerySchema>;
+
+const listedRouteSchema = routeSummarySchema.extend({
+  /** `[lon, lat]` points of the line, simplified to the detail of a thumbnail. */
+  outline: z.array(z.tuple([lonSchema, latSchema])).optional(),
+});
+export type ListedRoute = z.infer<typeof listedRouteSchema>;
+
+export const listedRoutePageSchema = createPageSchema(listedRouteSchema);
 
 export const routeCountSchema = z.object({ routeCount: z.int() });
 export type RouteCount = z.infer<typeof routeCountSchema>;

@@ -1,10 +1,10 @@
 import {
+  listedRoutePageSchema,
   routeClusterPageSchema,
   routeClusterQuerySchema,
   routeCountSchema,
   routeFilterSchema,
   routeListQuerySchema,
-  routeSummaryPageSchema,
 } from '@fernmile/contracts';
 
 import type { HttpServer, ServerContext } from '../../shared/context';
@@ -18,7 +18,7 @@ export function registerDiscoveryEndpoints(server: HttpServer, context: ServerCo
       schema: {
         summary: 'Lists the public routes that match the filters',
         querystring: routeListQuerySchema,
-        response: { 200: routeSummaryPageSchema },
+        response: { 200: listedRoutePageSchema },
       },
     },
     ({ query, user }) => listRoutes(context, query, user),

@@ -8,6 +8,9 @@ import { PUBLIC_ROUTE_SQL, type RouteSummaryRow } from '../routes';
 import { buildFilterCondition, buildViewConditions } from './listingConditions';
 import type { RouteSearch } from './routeSearch';
 
+/** An outline deviates from the line by at most this share of the route's diagonal. */
+const OUTLINE_TOLERANCE_SHARE = 0.01;
+
 export type ListOrder =
   { sort: Exclude<RouteSort, 'proximity'> } | { sort: 'proximity'; origin: LatLon };
 
@@ -90,14 +93,22 @@ export function findListEntries(
   );
 }
 
+const OUTLINE_PARTS_SQL = `ST_AsGeoJSON(
+  ST_Simplify(line, ST_Length(ST_BoundingDiagonal(line)) * ${OUTLINE_TOLERANCE_SHARE}, true), 5
+)::json -> 'coordinates'`;
+
 /** In no particular order. Omits a route that has become hidden since its listing was read. */
 export function findPublicRoutes(
   database: Database,
   routeIds: string[],
-): Promise<RouteSummaryRow[]> {
+  includesOutline: boolean,
+): Promise<(RouteSummaryRow & { outlineParts?: [lon: number, lat: number][][] })[]> {
   return database.models.Route.findAll({
     where: { [Op.and]: [{ id: routeIds }, literal(PUBLIC_ROUTE_SQL)] },
-    attributes: { exclude: ['description'] },
+    attributes: {
+      exclude: ['description'],
+      include: includesOutline ? [[literal(OUTLINE_PARTS_SQL), 'outlineParts']] : [],
+    },
     raw: true,
     nest: true,
   });

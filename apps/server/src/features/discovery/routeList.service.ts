@@ -1,9 +1,9 @@
 import {
   idSchema,
+  type ListedRoute,
   type Page,
   type RouteListQuery,
   type RouteSort,
-  type RouteSummary,
 } from '@fernmile/contracts';
 import { getBoundingBoxCenter, toLatLon } from '@fernmile/geometry';
 import { z } from 'zod';
@@ -72,7 +72,7 @@ export async function listRoutes(
   context: ServerContext,
   query: RouteListQuery,
   user: AuthenticatedUser | null,
-): Promise<Page<RouteSummary>> {
+): Promise<Page<ListedRoute>> {
   const { database } = context;
   const order = getListOrder(query);
   const after = query.cursor ? parseCursor(order.sort, query.cursor) : undefined;
@@ -82,12 +82,15 @@ export async function listRoutes(
   const entries = await findPageEntries(database, { search, order, after, limit: query.limit + 1 });
   if (entries.length === 0) return { items: [], nextCursor: null };
   const routeIds = entries.slice(0, query.limit).map(({ routeId }) => routeId);
-  const routes = await findPublicRoutes(database, routeIds);
+  const routes = await findPublicRoutes(database, routeIds, query.outline ?? false);
   routes.sort((first, second) => routeIds.indexOf(first.id) - routeIds.indexOf(second.id));
 
   const hasNextPage = entries.length > query.limit;
   return {
-    items: routes.map(serializeRouteSummary),
+    items: routes.map((route) => ({
+      ...serializeRouteSummary(route),
+      outline: route.outlineParts?.flat(),
+    })),
     nextCursor: hasNextPage ? formatCursor(order.sort, entries[query.limit - 1]) : null,
   };
 }
