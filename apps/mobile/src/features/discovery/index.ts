@@ -1,12 +1,12 @@
-import type { AppContext, FeatureService } from '../../shared/appContext';
-import { createServiceContext } from '../../shared/hooks';
-
-export type DiscoveryService = FeatureService;
-export const createDiscoveryService = (_context: AppContext): DiscoveryService => ({
-  restoreState: () => Promise.resolve(),
-});
-export const [DiscoveryServiceContext] =
-  createServiceContext<DiscoveryService>('DiscoveryServiceContext');
-export const DiscoverScreen = (): null => null;
-export const SearchScreen = (): null => null;
-export const FiltersScreen = (): null => null;
+export { PlaceResults } from './components/PlaceResults';
+export { SearchField } from './components/SearchField';
+export { useRegions } from './hooks/useDiscoveryQueries';
+export { useDiscoverViewport } from './hooks/useDiscoveryState';
+export { DiscoverScreen } from './screens/DiscoverScreen';
+export { FiltersScreen } from './screens/FiltersScreen';
+export { SearchScreen } from './screens/SearchScreen';
+export {
+  createDiscoveryService,
+  type DiscoveryService,
+  DiscoveryServiceContext,
+} from './services/discoveryService';
