@@ -21,6 +21,8 @@ export const SHARE_TOKEN_LENGTH = 21;
 
 export const MAX_IMPORT_BYTES = 10_000_000;
 export const MAX_IMPORT_POINT_COUNT = 100_000;
+/** The work of deriving a route grows with its length, however few points it has. */
+export const MAX_IMPORT_DISTANCE_M = 20_000_000;
 
 export const MAX_DOWNLOAD_BYTES = 200_000_000;
 export const MAX_DOWNLOAD_COUNT = 50;

@@ -12,7 +12,8 @@ import {
 
 const WIDTH_PX = 480;
 const HEIGHT_PX = 380;
-const MARGIN_PX = 32;
+/** Keeps the line clear of the map credit. */
+const MARGIN_PX = 42;
 const TILE_SIZE_PX = 256;
 /** A route that needs more tiles of the lowest zoom is drawn without a map. */
 const MAX_TILE_COUNT = 100;
