@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import type { AppButtonProps } from '../../../shared/components';
+import { removeWaypoint } from '../services/plan';
+import type { PlanFailure } from '../services/planFailure';
+import { usePlannerService } from '../services/plannerService';
+import { MapCard } from './MapCard';
+
+interface FailureCardProps {
+  failure: PlanFailure;
+  isRetrying: boolean;
+  onRetry: () => void;
+}
+
+export function FailureCard({ failure, isRetrying, onRetry }: FailureCardProps): ReactNode {
+  const { editPlan } = usePlannerService();
+  const { reason, waypointIndex } = failure;
+  const button: AppButtonProps =
+    waypointIndex === undefined
+      ? { label: 'Try again', variant: 'neutral', isPending: isRetrying, onPress: onRetry }
+      : {
+          label: `Remove waypoint ${waypointIndex + 1}`,
+          variant: 'destructiveTint',
+          onPress: () => editPlan((plan) => removeWaypoint(plan, waypointIndex)),
+        };
+  return (
+    <MapCard title="Could not calculate this section" message={reason} isError buttons={[button]} />
+  );
+}

@@ -1,0 +1,97 @@
+import { getCumulativeDistancesM, getPositionAtDistance, type Position } from '@fernmile/geometry';
+import { type ReactNode, useMemo } from 'react';
+
+import { AppMap } from '../../../shared/components';
+import { mapColors } from '../../../shared/design';
+import { useShowToast } from '../../../shared/hooks';
+import type { MapMarker, MapViewProps } from '../../../shared/ports';
+import { buildRouteLine } from '../../routes';
+import type { CalculatedLine } from '../hooks/useCalculatedLine';
+import type { PlanSelection } from '../hooks/usePlanSelection';
+import type { WaypointDrag } from '../hooks/useWaypointDrag';
+import { addWaypoint } from '../services/plan';
+import {
+  buildHazardMarkers,
+  buildUncalculatedLegLines,
+  buildWaypointMarkers,
+} from '../services/planMapFeatures';
+import { usePlan, usePlannerService } from '../services/plannerService';
+import { locateOnLine } from '../services/waypointDistances';
+
+const INSERTION_MARKER: Omit<MapMarker, 'position'> = {
+  id: 'insertion',
+  accessibilityLabel: 'New waypoint',
+  appearance: { kind: 'pin', icon: 'plus', color: mapColors.insertion },
+};
+const PROFILE_MARKER: Omit<MapMarker, 'position'> = {
+  id: 'profile-position',
+  accessibilityLabel: 'Position on the elevation profile',
+  appearance: { kind: 'dot', icon: 'image-filter-hdr', color: mapColors.selectedPin },
+};
+
+interface PlanMapProps extends Pick<
+  MapViewProps,
+  'ref' | 'initialView' | 'padding' | 'userPosition' | 'onViewportChange'
+> {
+  line: CalculatedLine;
+  drag: WaypointDrag;
+  selection: PlanSelection | null;
+  onSelect: (selection: PlanSelection | null) => void;
+}
+
+export function PlanMap({
+  line: { draft, isCurrent, failure },
+  drag,
+  selection,
+  onSelect,
+  ...mapProps
+}: PlanMapProps): ReactNode {
+  const plan = usePlan();
+  const { editPlan } = usePlannerService();
+  const showToast = useShowToast();
+  const routeLine = useMemo(() => draft && buildRouteLine(draft.geometry), [draft]);
+  const hazardMarkers = useMemo(() => (draft ? buildHazardMarkers(draft) : []), [draft]);
+  const distancesM = useMemo(() => getCumulativeDistancesM(draft?.geometry ?? []), [draft]);
+
+  const lines = drag.draggedPlan ? [] : buildUncalculatedLegLines(plan, draft, failure?.legIndex);
+  // The legs of an outdated line do not correspond to the plan's waypoints.
+  if (routeLine) lines.unshift({ ...routeLine, isPressable: isCurrent });
+
+  const selectedIndex = selection?.kind === 'waypoint' ? selection.index : null;
+  const markers = [...hazardMarkers, ...buildWaypointMarkers(plan, selectedIndex)];
+  if (selection?.kind === 'line') {
+    markers.push({ ...INSERTION_MARKER, position: selection.position });
+  }
+  if (draft && selection?.kind === 'profile') {
+    const position = getPositionAtDistance(draft.geometry, distancesM, selection.distanceM);
+    markers.push({ ...PROFILE_MARKER, position });
+  }
+
+  function handlePress(position: Position): void {
+    if (selection && selection.kind !== 'profile') onSelect(null);
+    else editPlan((currentPlan) => addWaypoint(currentPlan, position));
+  }
+
+  function handleLinePress(_lineId: string, position: Position): void {
+    if (draft) onSelect({ kind: 'line', ...locateOnLine(draft, position) });
+  }
+
+  function handleMarkerPress(markerId: string): void {
+    const marker = markers.find(({ id }) => id === markerId);
+    if (marker?.isDraggable) onSelect({ kind: 'waypoint', index: Number(markerId) });
+    else if (marker && hazardMarkers.includes(marker)) showToast(marker.accessibilityLabel);
+  }
+
+  return (
+    <AppMap
+      {...mapProps}
+      {...drag.mapHandlers}
+      accessibilityLabel="Planner map"
+      lines={lines}
+      markers={markers}
+      onPress={handlePress}
+      onLinePress={handleLinePress}
+      onMarkerPress={handleMarkerPress}
+    />
+  );
+}

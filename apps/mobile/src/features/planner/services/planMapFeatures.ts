@@ -1,0 +1,89 @@
+import type { RouteDraft } from '@fernmile/contracts';
+import {
+  getCumulativeDistancesM,
+  getPositionAtDistance,
+  type LatLon,
+  toPosition,
+} from '@fernmile/geometry';
+
+import { HAZARD_ICONS, lightPalette, mapColors } from '../../../shared/design';
+import { HAZARD_LABELS } from '../../../shared/format';
+import type { MapLine, MapMarker } from '../../../shared/ports';
+import { listVisitedWaypoints, type Plan } from './plan';
+
+/** More would hide the line in a town with many flights of steps. */
+const MAX_HAZARD_MARKER_COUNT = 12;
+
+type WaypointRole = 'start' | 'via' | 'end';
+
+function getWaypointRole(plan: Plan, index: number): WaypointRole {
+  if (index === 0) return 'start';
+  return index === plan.waypoints.length - 1 && !plan.isLoop ? 'end' : 'via';
+}
+
+export function getWaypointColor(plan: Plan, index: number): string {
+  return mapColors[getWaypointRole(plan, index)];
+}
+
+export function getWaypointName(plan: Plan, index: number): string {
+  const names = {
+    start: plan.isLoop ? 'Start and finish' : 'Start',
+    via: `Waypoint ${index + 1}`,
+    end: 'Finish',
+  };
+  return names[getWaypointRole(plan, index)];
+}
+
+/** A marker's id is its waypoint's index. */
+export function buildWaypointMarkers(plan: Plan, selectedIndex: number | null): MapMarker[] {
+  return plan.waypoints.map((waypoint, index) => ({
+    id: String(index),
+    position: toPosition(waypoint),
+    accessibilityLabel: getWaypointName(plan, index),
+    isDraggable: true,
+    appearance: {
+      kind: 'waypoint',
+      label: String(index + 1),
+      color: index === selectedIndex ? mapColors.insertion : getWaypointColor(plan, index),
+    },
+  }));
+}
+
+export function buildHazardMarkers({ geometry, hazards }: RouteDraft): MapMarker[] {
+  const distancesM = getCumulativeDistancesM(geometry);
+  const shownHazards =
+    hazards.length > MAX_HAZARD_MARKER_COUNT
+      ? hazards.filter(({ type }) => type !== 'steps' && type !== 'dismount')
+      : hazards;
+  return shownHazards.map(({ type, atDistanceM, lengthM }, index) => ({
+    id: `hazard-${index}`,
+    position: getPositionAtDistance(geometry, distancesM, atDistanceM + lengthM / 2),
+    accessibilityLabel: HAZARD_LABELS[type],
+    appearance: { kind: 'dot', icon: HAZARD_ICONS[type], color: lightPalette.caution },
+  }));
+}
+
+function listLegKeys(waypoints: readonly LatLon[]): string[] {
+  return waypoints.slice(1).map((end, index) => [waypoints[index], end].map(toPosition).join());
+}
+
+/** Straight dashed lines for the legs of `plan` that `draft` does not cover yet. */
+export function buildUncalculatedLegLines(
+  plan: Plan,
+  draft: RouteDraft | null,
+  failedLegIndex: number | undefined,
+): MapLine[] {
+  const waypoints = listVisitedWaypoints(plan);
+  const calculatedLegKeys = new Set(listLegKeys(draft?.waypoints ?? []));
+  return listLegKeys(waypoints).flatMap((legKey, legIndex) => {
+    const hasFailed = legIndex === failedLegIndex;
+    if (calculatedLegKeys.has(legKey) && !hasFailed) return [];
+    return {
+      id: hasFailed ? 'failed-leg' : `pending-leg-${legIndex}`,
+      positions: waypoints.slice(legIndex, legIndex + 2).map(toPosition),
+      color: hasFailed ? mapColors.failure : mapColors.inactiveRoute,
+      width: hasFailed ? 4 : 3,
+      isDashed: true,
+    };
+  });
+}
