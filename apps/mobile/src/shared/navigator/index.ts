@@ -45,7 +45,8 @@ export type MainTabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<MainTabParams> | undefined;
   Search: undefined;
-  Filters: undefined;
+  /** Opened from Search, the live count is that of the search instead of the map view. */
+  Filters: { q?: string; maker?: string } | undefined;
   RouteDetail: RouteReference;
   RouteMap: RouteReference & { poiId?: string };
   Directions: RouteReference;
