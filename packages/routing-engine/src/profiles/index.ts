@@ -1,2 +1,2 @@
 export { getPathDurationS, isEdgeOpen } from './activityGraph';
-export { type CostModel, createCostModel } from './costModel';
+export { COST_PER_M, type CostModel, createCostModel } from './costModel';

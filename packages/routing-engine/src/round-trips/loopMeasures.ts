@@ -9,7 +9,7 @@ import {
   type RoadGraph,
   toEdge,
 } from '../graph';
-import { COST_PER_M, type CostModel } from '../profiles/costModel';
+import { COST_PER_M, type CostModel } from '../profiles';
 
 export interface LoopMeasures {
   distanceM: number;

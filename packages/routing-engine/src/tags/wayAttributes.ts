@@ -82,14 +82,19 @@ export function parseWayAttributes(
   };
 }
 
-/** A canoe route confirms that a stream can be paddled, and marks its land ways as portages. */
+/**
+ * Signposts also fill gaps in the tags. A canoe route confirms that a stream can be paddled, and
+ * marks its land ways as portages. A cycling route implies that an untagged surface is firm.
+ */
 export function addSignposts(way: WayAttributes, signposts: SignpostType[]): WayAttributes {
   const access = { ...way.access };
   if (signposts.includes('paddling')) {
     if (access.canoe === 'unconfirmed') access.canoe = 'yes';
     else if (access.foot && way.roadClass !== 'ferry') access.canoe = 'dismount';
   }
-  return { ...way, access, signposts };
+  const isGuessedUnpaved = way.isSurfaceGuessed && ['ground', 'gravel'].includes(way.surface);
+  const surface = isGuessedUnpaved && signposts.includes('cycling') ? 'compacted' : way.surface;
+  return { ...way, access, surface, signposts };
 }
 
 /** Whether a terrain model gives the height of the way. Over water, such a model is mostly noise. */

@@ -15,10 +15,10 @@ const BICYCLE_PENALTIES = {
 const SAFE_ROAD_FACTORS: WayFactors['roadClass'] = { via_ferrata: CLOSED };
 
 const SCENIC_ROAD_FACTORS: WayFactors['roadClass'] = {
-  trunk: 7,
-  primary: 5,
-  secondary: 4,
-  tertiary: 1.55,
+  trunk: 4.8,
+  primary: 3.6,
+  secondary: 3.2,
+  tertiary: 1.4,
   unclassified: 1.1,
   residential: 1.2,
   living_street: 1.25,
@@ -77,7 +77,13 @@ export const RACE_BIKE: ActivityProfile = {
   },
   scenic: {
     factors: {
-      roadClass: { ...SCENIC_ROAD_FACTORS, secondary: 2.6, tertiary: 1.25, unclassified: 1 },
+      roadClass: {
+        ...SCENIC_ROAD_FACTORS,
+        primary: 2.8,
+        secondary: 2,
+        tertiary: 1.25,
+        unclassified: 1,
+      },
     },
     signpostFactors: { cycling: 0.88 },
   },

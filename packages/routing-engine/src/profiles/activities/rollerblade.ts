@@ -33,10 +33,10 @@ export const ROLLERBLADE: ActivityProfile = {
   scenic: {
     factors: {
       roadClass: {
-        trunk: 5,
-        primary: 5,
-        secondary: 5,
-        tertiary: 2,
+        trunk: 2.5,
+        primary: 2.5,
+        secondary: 3,
+        tertiary: 1.7,
         unclassified: 1.2,
         residential: 1.3,
         living_street: 1.3,

@@ -22,10 +22,10 @@ export const WALK: ActivityProfile = {
   scenic: {
     factors: {
       roadClass: {
-        trunk: 8,
-        primary: 6,
-        secondary: 5,
-        tertiary: 1.9,
+        trunk: 3.6,
+        primary: 2.9,
+        secondary: 2.6,
+        tertiary: 1.65,
         unclassified: 1.25,
         residential: 1.2,
         living_street: 1.1,
