@@ -45,3 +45,12 @@ describe('simplifyLine', () => {
     expect(simplifyLine(points, 5)).toEqual([points[0], points[2], points[3]]);
   });
 });
+
+it('simplifies a long sawtooth without exhausting the stack', () => {
+  const sawtooth = Array.from({ length: 30_000 }, (_, index) => [
+    4 + index * 1e-4,
+    51 + (index % 2) * 0.0004,
+  ]);
+
+  expect(simplifyLine(sawtooth, 1)).toHaveLength(sawtooth.length);
+});

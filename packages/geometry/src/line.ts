@@ -9,6 +9,9 @@ import {
 } from './coordinates';
 import { getDistanceM } from './distance';
 
+/** Douglas-Peucker is recursive, and quadratic on a sawtooth. Chunks bound its depth and time. */
+const SIMPLIFICATION_CHUNK_LENGTH = 1000;
+
 /** Element `i` is the distance from the start of `line` to its point `i`. */
 export function getCumulativeDistancesM(line: readonly Position[]): Float64Array {
   const distancesM = new Float64Array(line.length);
@@ -61,12 +64,10 @@ export function getPositionAtDistance(
   return interpolatePosition(line[index], line[index + 1], clampNumber(fraction, 0, 1));
 }
 
-/** Douglas-Peucker simplification. The result holds the original point objects. */
-export function simplifyLine<Point extends Position>(
+function simplifyChunk<Point extends Position>(
   line: readonly Point[],
   toleranceM: number,
 ): Point[] {
-  if (line.length <= 2) return [...line];
   const [originLon, originLat] = line[0];
   const metersPerDegreeLon = getMetersPerDegreeLon(originLat);
   const planarPoints = line.map((point) => ({
@@ -76,4 +77,17 @@ export function simplifyLine<Point extends Position>(
   }));
   const keptPoints = simplify(planarPoints, toleranceM, true) as typeof planarPoints;
   return keptPoints.map(({ point }) => point);
+}
+
+/** Douglas-Peucker simplification. The result holds the original point objects. */
+export function simplifyLine<Point extends Position>(
+  line: readonly Point[],
+  toleranceM: number,
+): Point[] {
+  const keptPoints = line.slice(0, 1);
+  for (let start = 0; start < line.length - 1; start += SIMPLIFICATION_CHUNK_LENGTH) {
+    const chunk = line.slice(start, start + SIMPLIFICATION_CHUNK_LENGTH + 1);
+    keptPoints.push(...simplifyChunk(chunk, toleranceM).slice(1));
+  }
+  return keptPoints;
 }
