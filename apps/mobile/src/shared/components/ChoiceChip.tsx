@@ -28,6 +28,7 @@ export function ChoiceChip({
 }: ChoiceChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'selection' : 'text';
+  const shownIcon = isSelected && role === 'checkbox' ? 'check' : icon;
   return (
     <Touchable
       role={role}
@@ -37,11 +38,10 @@ export function ChoiceChip({
       style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill, isFloating && shadows.card]}>
-        {icon && <Icon name={icon} size={18} color={color} />}
+        {shownIcon && <Icon name={shownIcon} size={18} color={color} />}
         <AppText variant="label" color={color} maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
-        {isSelected && role === 'checkbox' && <Icon name="check" size={16} color={color} />}
       </View>
     </Touchable>
   );

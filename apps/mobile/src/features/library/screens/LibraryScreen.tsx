@@ -41,25 +41,21 @@ export function LibraryScreen({ navigation }: MainTabScreenProps<'Library'>): Re
           onPress={() => navigation.navigate('ImportRoute')}
         />
       </ScreenHeader>
-      {isSignedIn || hasDownloads ? (
-        <Tab.Navigator
-          tabBar={renderTabBar}
-          backBehavior="none"
-          screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
-        >
-          <Tab.Screen
-            name="Bookmarks"
-            component={isSignedIn ? BookmarksScreen : LibrarySignInPrompt}
-          />
-          <Tab.Screen name="Downloads" component={DownloadsScreen} />
-          <Tab.Screen
-            name="MyRoutes"
-            component={isSignedIn ? MyRoutesScreen : LibrarySignInPrompt}
-          />
-        </Tab.Navigator>
-      ) : (
-        <LibrarySignInPrompt />
-      )}
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        backBehavior="none"
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+      >
+        <Tab.Screen
+          name="Bookmarks"
+          component={isSignedIn ? BookmarksScreen : LibrarySignInPrompt}
+        />
+        <Tab.Screen
+          name="Downloads"
+          component={isSignedIn || hasDownloads ? DownloadsScreen : LibrarySignInPrompt}
+        />
+        <Tab.Screen name="MyRoutes" component={isSignedIn ? MyRoutesScreen : LibrarySignInPrompt} />
+      </Tab.Navigator>
     </>
   );
 }

@@ -54,7 +54,7 @@ function RouteMap({ route, initialPoiId }: { route: Route; initialPoiId?: string
         initialView={
           selectedPoi ? { center: toPosition(selectedPoi), zoom: POI_ZOOM } : { bbox: route.bbox }
         }
-        padding={{ top: insets.top, right: 0, bottom: 0, left: 0 }}
+        padding={{ top: insets.top, right: spacing.section, bottom: 0, left: 0 }}
         lines={lines}
         markers={markers}
         tileSource={tileSource}

@@ -16,7 +16,7 @@ import { ROUTE_TAG_LABELS, VISIBILITY_LABELS } from '../../../shared/format';
 import { EndpointDisclosure } from '../../routes';
 
 const VISIBILITY_EXPLANATIONS: Record<Visibility, string> = {
-  private: 'Only you can see this route. Any share link stops working.',
+  private: 'Only you can see this route. No share link works.',
   shared: 'You and anyone with your share link can see this route.',
   public: 'Everyone can find this route on the map and in search.',
 };

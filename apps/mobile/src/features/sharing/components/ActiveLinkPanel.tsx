@@ -74,5 +74,5 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.card,
     backgroundColor: palette.selectionTint,
   },
-  url: { flex: 1 },
+  url: { flex: 1, minWidth: 0 },
 }));

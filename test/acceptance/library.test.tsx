@@ -1,0 +1,292 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createTestPhone,
+  launchApp,
+  launchAsMember,
+  openLibraryTab,
+  openMainTab,
+  openRouteCard,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  pullToRefresh,
+  settleApp,
+  storeSession,
+  submitSignIn,
+  typeText,
+} from './support';
+
+const NO_BOOKMARKS_TEXT = 'No bookmarks yet — tap the bookmark on any route';
+
+async function openOwnRoute() {
+  const phone = createTestPhone();
+  phone.user = await storeSession(phone);
+  phone.ownRoute = phone.api.addRoute({
+    title: 'Evening stroll',
+    ownerId: phone.user.id,
+    makerName: phone.user.displayName,
+    visibility: 'private',
+  });
+  await launchApp(phone);
+  await openLibraryTab('My Routes');
+  await openRouteCard('Evening stroll');
+  return phone;
+}
+
+async function openEditor() {
+  const phone = await openOwnRoute();
+  await pressButton('More');
+  await pressButton('Edit details');
+  return phone;
+}
+
+async function shareOwnRoute() {
+  const ownerPhone = await openOwnRoute();
+  await pressButton('Share');
+  await pressButton('Create link');
+  await pressButton('Send link');
+  const [url] = /https:\S+/.exec(ownerPhone.shareSheet.sharedTexts[0]);
+  return { ownerPhone, recipientPhone: createTestPhone({ api: ownerPhone.api }), url };
+}
+
+async function revokeLink(ownerPhone) {
+  await launchApp(ownerPhone);
+  await openLibraryTab('My Routes');
+  await openRouteCard('Evening stroll');
+  await pressButton('Share');
+  await pressButton('Revoke link');
+  await pressDialogButton('Revoke');
+}
+
+describe('bookmarks', () => {
+  it('acceptance check 4: a bookmarked route appears in Library, and a second tap removes it', async () => {
+    await launchAsMember();
+    await openRouteCard('Castle walk');
+
+    await pressButton('Bookmark');
+    await pressButton('Back');
+    await openLibraryTab('Bookmarks');
+    expect(screen.getByTestId('bookmark-list')).toHaveTextContent(/Castle walk/);
+
+    await openRouteCard('Castle walk');
+    await pressButton(/Remove bookmark/);
+    await pressButton('Back');
+    expect(screen.getByText(NO_BOOKMARKS_TEXT)).toBeOnTheScreen();
+  });
+
+  it('are completed after a signed-out user signs in', async () => {
+    const phone = await launchApp();
+    await openRouteCard('Castle walk');
+
+    await pressButton('Bookmark');
+    await submitSignIn(phone, phone.api.addUser().email);
+
+    expect(screen.getByText('Bookmarked')).toBeOnTheScreen();
+  });
+
+  it('are not made when the user closes Sign-in', async () => {
+    await launchApp();
+    await openRouteCard('Castle walk');
+
+    await pressButton('Bookmark');
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Bookmark' })).toBeOnTheScreen();
+  });
+
+  describe('after a 401', () => {
+    let phone;
+
+    beforeEach(async () => {
+      phone = await launchAsMember();
+      await openRouteCard('Castle walk');
+      phone.api.state.sessions.clear();
+      await pressButton('Bookmark');
+    });
+
+    it('are completed when the same member signs in', async () => {
+      await submitSignIn(phone, phone.user.email);
+
+      expect(screen.getByText('Bookmarked')).toBeOnTheScreen();
+    });
+
+    it('are not repeated for another member', async () => {
+      await submitSignIn(phone, phone.api.addUser().email);
+
+      expect(phone.api.state.bookmarks).toEqual([]);
+    });
+  });
+});
+
+describe('My Routes', () => {
+  it('invites a new member to plan', async () => {
+    await launchAsMember();
+
+    await openLibraryTab('My Routes');
+
+    expect(screen.getByText('Plan your first route')).toBeOnTheScreen();
+  });
+
+  it('shows nothing of the previous member after a change of account', async () => {
+    const phone = await openOwnRoute();
+    await pressButton('Back');
+    phone.api.state.sessions.clear();
+    await pullToRefresh('own-route-list');
+    phone.network.interceptRequest = ({ url }) =>
+      url.includes('/me/routes') ? { status: 502 } : undefined;
+
+    await submitSignIn(phone, phone.api.addUser().email);
+
+    expect(screen.getByTestId('own-route-list')).not.toHaveTextContent(/Evening stroll/);
+  });
+});
+
+describe('Route Editor', () => {
+  it('shows a saved title in My Routes', async () => {
+    await openEditor();
+
+    await typeText('Title', 'Sunset stroll');
+    await pressButton('Save route');
+    await pressButton('Back');
+
+    expect(screen.getByTestId('own-route-list')).toHaveTextContent(/Sunset stroll/);
+  });
+
+  it('requires a title', async () => {
+    await openEditor();
+
+    await typeText('Title', '  ');
+    await pressButton('Save route');
+
+    expect(screen.getByText('Enter a title of at least 3 characters')).toBeOnTheScreen();
+  });
+
+  it('keeps the typed text when saving fails', async () => {
+    const phone = await openEditor();
+    await typeText('Description', 'Best after rain');
+    await settleApp(() => phone.networkMonitor.setConnected(false));
+
+    await pressButton('Save route');
+
+    expect(screen.getByText(/The route was not saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Best after rain');
+  });
+
+  it('asks before discarding typed text', async () => {
+    await openEditor();
+    await typeText('Description', 'Best after rain');
+
+    await pressButton('Close');
+    await pressDialogButton('Keep editing');
+
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Best after rain');
+  });
+
+  it('shows the start and finish before a route becomes public', async () => {
+    await openEditor();
+
+    await pressControl('radio', 'Public');
+
+    expect(screen.getByText(/Others will see where this route starts and ends/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Finish')).toBeOnTheScreen();
+  });
+
+  it('deletes a route after confirmation', async () => {
+    await openEditor();
+
+    await pressButton('Delete route');
+    await pressDialogButton('Delete');
+
+    expect(screen.getByText('Plan your first route')).toBeOnTheScreen();
+  });
+});
+
+describe('a share link', () => {
+  it('makes a private route shared', async () => {
+    await shareOwnRoute();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Shared')).toBeOnTheScreen();
+  });
+
+  it('opens the route on a cold start, without an account', async () => {
+    const { recipientPhone, url } = await shareOwnRoute();
+    recipientPhone.linkSource.initialUrl = url;
+
+    await launchApp(recipientPhone);
+
+    expect(await screen.findByRole('heading', { name: 'Evening stroll' })).toBeOnTheScreen();
+  });
+
+  it('opens the route in a running app, through the app’s own scheme', async () => {
+    const { recipientPhone, url } = await shareOwnRoute();
+    await launchApp(recipientPhone);
+
+    await settleApp(() => recipientPhone.linkSource.openUrl(`fernmile:/${new URL(url).pathname}`));
+
+    expect(screen.getByRole('heading', { name: 'Evening stroll' })).toBeOnTheScreen();
+  });
+
+  it('says "No longer available" once revoked', async () => {
+    const { ownerPhone, recipientPhone, url } = await shareOwnRoute();
+    await revokeLink(ownerPhone);
+    await launchApp(recipientPhone);
+
+    await settleApp(() => recipientPhone.linkSource.openUrl(url));
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  });
+
+  it('leaves an unavailable bookmark at the next sync once revoked', async () => {
+    const { recipientPhone, url } = await shareOwnRoute();
+    await launchAsMember(recipientPhone);
+    await settleApp(() => recipientPhone.linkSource.openUrl(url));
+    await pressButton('Bookmark');
+    await pressButton('Back');
+    await openLibraryTab('Bookmarks');
+    recipientPhone.api.state.shareTokens.clear();
+
+    await settleApp(() => recipientPhone.appLifecycle.setForeground(true));
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+    expect(screen.queryByText('Evening stroll')).toBeNull();
+  });
+});
+
+describe('Settings', () => {
+  it('deletes the account after confirmation', async () => {
+    const phone = await launchAsMember();
+    await openMainTab('Settings');
+
+    await pressButton('Delete account');
+    await pressDialogButton('Delete');
+
+    expect(phone.api.state.users.has(phone.user.id)).toBe(false);
+    expect([...phone.keyValueStore.items.values()].join()).not.toContain(phone.user.email);
+  });
+
+  it('sends units that were changed offline once the connection returns', async () => {
+    const phone = await launchAsMember();
+    await openMainTab('Settings');
+    await settleApp(() => phone.networkMonitor.setConnected(false));
+    await pressControl('radio', 'Miles');
+
+    await settleApp(() => phone.networkMonitor.setConnected(true));
+
+    expect(phone.api.state.users.get(phone.user.id).units).toBe('mi');
+  });
+
+  it('keeps the voice language across a restart', async () => {
+    const phone = await launchApp();
+    await openMainTab('Settings');
+    await pressButton('Voice language');
+    await pressControl('radio', 'Nederlands');
+
+    await launchApp(phone);
+    await openMainTab('Settings');
+
+    expect(screen.getByText('Nederlands')).toBeOnTheScreen();
+  });
+});
