@@ -7,11 +7,14 @@ import { createLogger } from './shared/logger';
 import { createSmtpMailer } from './shared/mailer';
 import { exitWithError } from './shared/OperatorError';
 
+/** Frees the connections to a database host that vanished without closing them. */
+const QUERY_TIMEOUT_MS = 60_000;
+
 async function main(): Promise<void> {
   const config = readServerConfig(process.env);
   const context: ServerContext = {
     config,
-    database: await openMigratedDatabase(config.databaseUrl),
+    database: await openMigratedDatabase(config.databaseUrl, QUERY_TIMEOUT_MS),
     mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
     clock: systemClock,
     logger: createLogger(config.logLevel),

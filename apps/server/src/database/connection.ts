@@ -15,7 +15,11 @@ export interface Database {
   models: Models;
 }
 
-export async function connectDatabase(databaseUrl: string): Promise<Database> {
+/** Without `queryTimeoutMs`, a query may run for any time, as those of an import do. */
+export async function connectDatabase(
+  databaseUrl: string,
+  queryTimeoutMs?: number,
+): Promise<Database> {
   const options = parseDatabaseUrl(databaseUrl);
   const { host, port, database, user, password, ...dialectOptions } = options;
   const sequelize = new Sequelize({
@@ -27,6 +31,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     password,
     dialectOptions: {
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      query_timeout: queryTimeoutMs,
       keepAlive: true,
       ...dialectOptions,
     },

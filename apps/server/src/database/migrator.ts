@@ -94,8 +94,11 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 }
 
 /** Connects, and refuses a database whose schema is older than this release. */
-export async function openMigratedDatabase(databaseUrl: string): Promise<Database> {
-  const database = await connectDatabase(databaseUrl);
+export async function openMigratedDatabase(
+  databaseUrl: string,
+  queryTimeoutMs?: number,
+): Promise<Database> {
+  const database = await connectDatabase(databaseUrl, queryTimeoutMs);
   const pendingMigrations = await createMigrator(database.sequelize).pending();
   if (pendingMigrations.length === 0) return database;
   await database.sequelize.close();
