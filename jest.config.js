@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@mapbox',
+  'd3-random',
   'flatbush',
   'flatqueue',
 ];
