@@ -1,5 +1,4 @@
 import type { MultiPolygon } from 'geojson';
-import type { Transaction } from 'sequelize';
 
 import { type Database, queryRows } from '../../database';
 import { type CellRun, CELLS_PER_DEGREE, MARGIN_CELLS, MAX_GAP_CELLS } from './CoverageGrid';
@@ -15,7 +14,7 @@ export function runWithImportLock<Result>(
   reportWaiting: () => void,
   action: () => Promise<Result>,
 ): Promise<Result> {
-  return database.sequelize.transaction(async (transaction: Transaction) => {
+  return database.sequelize.transaction(async (transaction) => {
     const [{ isAcquired }] = await queryRows<{ isAcquired: boolean }>(
       database,
       `SELECT pg_try_advisory_xact_lock(${LOCK_KEY_SQL}) AS "isAcquired",
@@ -60,6 +59,11 @@ export async function buildCoverage(database: Database, runs: CellRun[]): Promis
 }
 
 /** Without this, queries on the new rows get poor plans until autovacuum reaches their tables. */
-export async function updateTableStatistics({ sequelize }: Database): Promise<void> {
-  await sequelize.query('ANALYZE');
+export async function updateTableStatistics(database: Database): Promise<void> {
+  const [{ tableNames }] = await queryRows<{ tableNames: string }>(
+    database,
+    `SELECT string_agg(conrelid::regclass::text, ', ') AS "tableNames"
+     FROM pg_constraint WHERE confrelid = 'regions'::regclass`,
+  );
+  await database.sequelize.query(`ANALYZE ${tableNames}`);
 }

@@ -3,6 +3,7 @@ import type { OsmGeometryLookup, OsmPosition, OsmWayGeometry } from '@fernmile/r
 import { COORDINATE_UNITS_PER_DEGREE } from './primitiveBlock';
 
 const INITIAL_CAPACITY = 1 << 12;
+const NEARBY_ID_COUNT = 512;
 
 /** An append-only typed array. A `Map` holds at most 2^24 entries, fewer than a country's nodes. */
 class NumberColumn {
@@ -23,49 +24,46 @@ class NumberColumn {
   }
 }
 
-/** Maps element ids to the order in which they were added, by binary search. */
+/** Maps element ids to the order in which they were added. Add every id before the first lookup. */
 class IdIndex {
   private readonly ids = new NumberColumn(Float64Array);
-  private isAscending = true;
-  /** Row indexes by ascending id; built on demand, and only for a file that is not sorted. */
-  private sortedRows = new Uint32Array(0);
-  private previousRow = 0;
+  private isSorted = true;
+  /** The row of each id, for a file whose ids had to be sorted. */
+  private rows: Uint32Array | null = null;
+  private previousIndex = 0;
 
   addId(id: number): void {
     const { values, length } = this.ids;
-    if (length > 0 && id < values[length - 1]) this.isAscending = false;
+    if (length > 0 && id < values[length - 1]) this.isSorted = false;
     this.ids.push(id);
   }
 
-  /** Returns -1 for an unknown id. */
+  /** Binary search; returns -1 for an unknown id. */
   findRow(id: number): number {
-    // Consecutive nodes of a way often have consecutive rows.
-    const nextRow = this.previousRow + 1;
-    const isNextRow = nextRow < this.ids.length && this.ids.values[nextRow] === id;
-    this.previousRow = isNextRow ? nextRow : this.searchRow(id);
-    return this.previousRow;
-  }
-
-  private searchRow(id: number): number {
+    if (!this.isSorted) this.sortIds();
     const { values, length } = this.ids;
-    if (!this.isAscending && this.sortedRows.length < length) this.sortRows();
-    let low = 0;
-    let high = length - 1;
-    while (low <= high) {
-      const middle = (low + high) >>> 1;
-      const row = this.isAscending ? middle : this.sortedRows[middle];
-      if (values[row] === id) return row;
-      if (values[row] < id) low = middle + 1;
-      else high = middle - 1;
+    // The nodes of a way mostly have nearby ids, so the previous result narrows the search.
+    let low = Math.max(0, this.previousIndex - NEARBY_ID_COUNT);
+    let high = Math.min(length - 1, this.previousIndex + NEARBY_ID_COUNT);
+    if (id < values[low] || id > values[high]) {
+      low = 0;
+      high = length - 1;
     }
-    return -1;
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (values[middle] < id) low = middle + 1;
+      else high = middle;
+    }
+    if (length === 0 || values[low] !== id) return -1;
+    this.previousIndex = low;
+    return this.rows ? this.rows[low] : low;
   }
 
-  private sortRows(): void {
-    const { values, length } = this.ids;
-    this.sortedRows = new Uint32Array(length)
-      .map((_value, row) => row)
-      .sort((first, second) => values[first] - values[second]);
+  private sortIds(): void {
+    const ids = this.ids.values.subarray(0, this.ids.length);
+    this.rows = Uint32Array.from(ids.keys()).sort((first, second) => ids[first] - ids[second]);
+    ids.sort();
+    this.isSorted = true;
   }
 }
 
