@@ -30,6 +30,8 @@ const LINK_LABEL_PATTERN = /^[a-z]?\d{1,3}[a-z]?\s*[-–]\s*[a-z]?\d{1,3}[a-z]?$
 interface Member extends OsmRelationMember {
   /** A way that the extract lacks, wholly or in part. */
   isCut: boolean;
+  /** A way of which clipping left a single node. */
+  isClipped: boolean;
 }
 
 interface CollectedRelation {
@@ -49,6 +51,7 @@ export interface RouteRelation extends Omit<CollectedRelation, 'name' | 'members
   ways: Pick<OsmRelationMember, 'id' | 'role'>[];
   /** The extract lacks a part of the route. */
   isCut: boolean;
+  hasClippedWay: boolean;
 }
 
 function isNetworkLink(tags: OsmTags): boolean {
@@ -62,6 +65,13 @@ function isNetworkLink(tags: OsmTags): boolean {
 function isSignpostedRoute(tags: OsmTags): boolean {
   const isUnsigned = tags.signed === 'no' || tags.unsigned === 'yes';
   return !isUnsigned && !INACTIVE_STATES.has(tags.state ?? '') && !isNetworkLink(tags);
+}
+
+function inspectMember(member: OsmRelationMember, geometry: OsmGeometryLookup): Member {
+  if (member.type !== 'way') return { ...member, isCut: false, isClipped: false };
+  const positions = geometry.findWayGeometry(member.id)?.positions ?? [];
+  const isCut = positions.length < 2 || positions.includes(null);
+  return { ...member, isCut, isClipped: positions.length === 1 };
 }
 
 /** Collects the route relations that the catalog publishes. */
@@ -85,12 +95,7 @@ export class RouteRelationCollector implements OsmFeatureHandler {
       startPosition: startNode ? geometry.findNodePosition(startNode.id) : null,
       members: members
         .filter(({ type, role }) => type !== 'node' && !SIDE_ROLE_PATTERN.test(role))
-        .map((member) => ({
-          ...member,
-          isCut:
-            member.type === 'way' &&
-            (geometry.findWayGeometry(member.id)?.positions.includes(null) ?? true),
-        })),
+        .map((member) => inspectMember(member, geometry)),
     });
   }
 
@@ -105,6 +110,7 @@ export class RouteRelationCollector implements OsmFeatureHandler {
         namedEnds: this.findNamedEnds(relation.tags),
         ways: flatMembers.filter(({ type }) => type === 'way'),
         isCut: flatMembers.some(({ type, isCut }) => type === 'relation' || isCut),
+        hasClippedWay: flatMembers.some(({ isClipped }) => isClipped),
       };
     });
   }
@@ -119,11 +125,12 @@ export class RouteRelationCollector implements OsmFeatureHandler {
     };
   }
 
-  /** A relation that only groups routes which the catalog publishes by themselves. */
+  /** A relation that only groups named routes, which the catalog publishes by themselves. */
   private isCollection({ members }: CollectedRelation): boolean {
-    return members.every(
-      ({ type, id }) => type === 'relation' && this.relationsById.get(id)?.name !== null,
-    );
+    return members.every(({ type, id }) => {
+      const child = this.relationsById.get(id);
+      return type === 'relation' && (!child || Boolean(child.name && child.tags.name));
+    });
   }
 
   /** A child relation that the extract lacks stays in the result. */

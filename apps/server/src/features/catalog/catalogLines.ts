@@ -1,26 +1,9 @@
-import {
-  type BoundingBox,
-  containsPosition,
-  expandBoundingBox,
-  getDistanceM,
-} from '@fernmile/geometry';
-import {
-  E7_PER_DEGREE,
-  findWayEdges,
-  getNodePosition,
-  type RoadGraph,
-} from '@fernmile/routing-engine';
+import { type BoundingBox, containsPosition, expandBoundingBox } from '@fernmile/geometry';
+import { E7_PER_DEGREE, getNodePosition, type RoadGraph } from '@fernmile/routing-engine';
 
-import { isAgainstNamedEnds } from './LandmarkIndex';
-import { findMainLine, getExpectedLengthM, isClosedWalk } from './mainLine';
-import {
-  type Arc,
-  buildMemberNetwork,
-  getWalkLengthM,
-  type MemberNetwork,
-  reverseWalk,
-  splitIntoComponents,
-} from './memberNetwork';
+import { findMainLine, getExpectedLengthM } from './mainLine';
+import { type Arc, buildMemberNetwork, getWalkLengthM, splitIntoComponents } from './memberNetwork';
+import { orientWalk } from './orientation';
 import type { RouteRelation } from './RouteRelationCollector';
 import type { RoutePart } from './routeText';
 
@@ -39,7 +22,7 @@ export interface CatalogLine extends RoutePart {
 export interface CatalogRegion {
   graph: RoadGraph;
   /**
-   * Set for an extract whose tool removed the outside members from its relations, so that cut routes
+   * Set for a clipped extract. Clipping removes the outside members from relations, so that cut routes
    * look complete. A route that reaches a dead end outside this box is taken to be cut.
    */
   interiorBbox: BoundingBox | null;
@@ -53,7 +36,7 @@ function getRangeDeg(valuesE7: Int32Array): [min: number, max: number] {
 }
 
 export function createCatalogRegion(graph: RoadGraph, relations: RouteRelation[]): CatalogRegion {
-  if (relations.some(({ isCut }) => isCut)) return { graph, interiorBbox: null };
+  if (!relations.some(({ hasClippedWay }) => hasClippedWay)) return { graph, interiorBbox: null };
   const [west, east] = getRangeDeg(graph.nodeLonsE7);
   const [south, north] = getRangeDeg(graph.nodeLatsE7);
   return { graph, interiorBbox: expandBoundingBox([west, south, east, north], -BORDER_WIDTH_M) };
@@ -68,23 +51,6 @@ function isBorderNode({ graph, interiorBbox }: CatalogRegion, node: number): boo
   );
 }
 
-function findMinimumIndex(values: number[]): number {
-  return values.reduce((best, value, index) => (value < values[best] ? index : best), 0);
-}
-
-/** Starts a loop at its `start` node or, without one, where its last member meets its first. */
-function rotateLoop(graph: RoadGraph, { startPosition }: RouteRelation, walk: Arc[]): Arc[] {
-  const ranks = walk.map(({ tailNode, edge }, index) => {
-    if (startPosition) return getDistanceM(startPosition, getNodePosition(graph, tailNode));
-    const previousEdge = walk[(index || walk.length) - 1].edge;
-    const isStemEnd = previousEdge === edge;
-    const isMemberStart = previousEdge.memberIndex !== edge.memberIndex;
-    return 3 * edge.memberIndex - (isStemEnd ? 2 : Number(isMemberStart));
-  });
-  const startIndex = findMinimumIndex(ranks);
-  return [...walk.slice(startIndex), ...walk.slice(0, startIndex)];
-}
-
 /** Splits a very long walk at junctions into stages of about equal length. */
 function splitIntoStages(walk: Arc[], stageLengthM: number): Arc[][] {
   const lengthM = getWalkLengthM(walk);
@@ -97,27 +63,6 @@ function splitIntoStages(walk: Arc[], stageLengthM: number): Arc[][] {
     startM += arc.edge.lengthM;
   }
   return stages.filter((stage) => stage.length > 0);
-}
-
-/** Member order is often the reverse of the name. A line with a one-way edge has no choice. */
-function orientLine(graph: RoadGraph, { namedEnds }: RouteRelation, walk: Arc[]): Arc[] {
-  const start = getNodePosition(graph, walk[0].tailNode);
-  const end = getNodePosition(graph, walk[walk.length - 1].headNode);
-  const isReversible = walk.every(({ edge }) => !edge.isOneWay);
-  return isReversible && isAgainstNamedEnds(namedEnds, start, end) ? reverseWalk(walk) : walk;
-}
-
-function isCutByExtract(
-  region: CatalogRegion,
-  relation: RouteRelation,
-  network: MemberNetwork,
-): boolean {
-  if (!region.interiorBbox) return relation.isCut;
-  // Clipping can also leave a way with a single node, which gives no edge.
-  return (
-    relation.ways.some(({ id }) => findWayEdges(region.graph, id).length === 0) ||
-    [...network.keys()].some((node) => isBorderNode(region, node))
-  );
 }
 
 /**
@@ -136,15 +81,13 @@ export function assembleCatalogLines(
     component,
     share: getExpectedLengthM(component) / networkLengthM,
   }));
-  const isCut = isCutByExtract(region, relation, network);
+  const isCut = relation.isCut || [...network.keys()].some((node) => isBorderNode(region, node));
   const isSection = isCut || components.every(({ share }) => share < MIN_WHOLE_ROUTE_SHARE);
   const walks = components
     .filter(({ share }) => isCut || share >= MIN_MAIN_PART_SHARE)
     .map(({ component }) => findMainLine(component) ?? [])
     .filter((walk) => getWalkLengthM(walk) >= minLengthM * (isSection ? SECTION_LENGTH_FACTOR : 1))
-    .map((walk) =>
-      isClosedWalk(walk) ? rotateLoop(graph, relation, walk) : orientLine(graph, relation, walk),
-    );
+    .map((walk) => orientWalk(graph, relation, walk));
   return walks.flatMap((walk, sectionIndex) =>
     splitIntoStages(walk, stageLengthM).map((stage, stageIndex, stages) => ({
       directedEdges: stage.map(({ directedEdge }) => directedEdge),

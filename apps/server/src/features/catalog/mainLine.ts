@@ -2,6 +2,8 @@
 // direction, or overshoot a junction, so the line comes from their topology: a path between the
 // ends, or a cycle, with every further cycle spliced in as in Hierholzer's algorithm.
 
+import { isReversedEdge } from '@fernmile/routing-engine';
+
 import {
   type Arc,
   buildPathTree,
@@ -121,6 +123,10 @@ function getOrderAgreement(walk: Arc[]): number {
     );
 }
 
+function countReversedArcs(walk: Arc[]): number {
+  return walk.filter(({ directedEdge }) => isReversedEdge(directedEdge)).length;
+}
+
 export function isClosedWalk(walk: Arc[]): boolean {
   return walk.length > 0 && walk[0].tailNode === walk[walk.length - 1].headNode;
 }
@@ -146,7 +152,8 @@ export function findMainLine(network: MemberNetwork): Arc[] | null {
       (first, second) =>
         first.wrongWayM - second.wrongWayM ||
         Number(isClosedWalk(second.walk)) - Number(isClosedWalk(first.walk)) ||
-        getOrderAgreement(second.walk) - getOrderAgreement(first.walk),
+        getOrderAgreement(second.walk) - getOrderAgreement(first.walk) ||
+        countReversedArcs(first.walk) - countReversedArcs(second.walk),
     );
   return best.walk;
 }

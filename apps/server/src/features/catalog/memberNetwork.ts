@@ -144,13 +144,3 @@ export function sumLengthsM(edges: MemberEdge[]): number {
 export function getWalkLengthM(walk: Arc[]): number {
   return sumLengthsM(walk.map(({ edge }) => edge));
 }
-
-/** For a walk without one-way edges. */
-export function reverseWalk(walk: Arc[]): Arc[] {
-  return walk.toReversed().map((arc) => ({
-    ...arc,
-    directedEdge: reverseEdge(arc.directedEdge),
-    tailNode: arc.headNode,
-    headNode: arc.tailNode,
-  }));
-}

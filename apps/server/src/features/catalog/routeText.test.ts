@@ -1,0 +1,41 @@
+import { MAX_TITLE_LENGTH } from '@fernmile/contracts';
+import { expect, it } from 'vitest';
+
+import { ROUTE_KINDS_BY_TAG } from './routeKinds';
+import { formatRouteDescription, formatRouteTitle, getRouteName } from './routeText';
+
+const CYCLING = ROUTE_KINDS_BY_TAG.get('bicycle');
+
+it.each([
+  [{ name: ' Rhine  Route ', ref: '2' }, 'Rhine Route'],
+  [{ from: 'Vaduz', to: 'Balzers' }, 'Vaduz – Balzers'],
+  [{ from: 'Vaduz', to: 'Vaduz' }, 'Vaduz loop'],
+  [{ ref: 'KU 13' }, 'Cycle route KU 13'],
+  [{ name: '7' }, 'Cycle route 7'],
+  [{ name: 'Vaduz - fixme' }, null],
+])('names a route with the tags %j %j', (tags, expectedName) => {
+  expect(getRouteName(tags, CYCLING)).toBe(expectedName);
+});
+
+it('keeps the section label when it shortens a title', () => {
+  const title = formatRouteTitle('x'.repeat(300), { section: { number: 1, count: 1 } });
+
+  expect(title).toHaveLength(MAX_TITLE_LENGTH);
+  expect(title).toMatch(/x… \(section\)$/);
+});
+
+it('describes a route from its tags', () => {
+  const tags = {
+    description: 'Along the dike.',
+    network: 'rcn',
+    ref: '35',
+    from: 'Ruggell',
+    to: 'Balzers',
+    via: 'Schaan;Vaduz',
+    symbol: 'red arrow',
+  };
+
+  expect(formatRouteDescription(tags, CYCLING, {})).toBe(
+    'Along the dike.\n\nSignposted regional cycle route 35 from Ruggell to Balzers, via Schaan, Vaduz. Waymark: red arrow.',
+  );
+});
