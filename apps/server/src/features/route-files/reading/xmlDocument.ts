@@ -59,6 +59,7 @@ export function readXmlDocument(xmlText: string): FileContent {
     if (element) reader?.readElement(element);
   });
   parser.on('error', ({ message }) => {
+    if (!reader) throw createUnsupportedFormatError();
     const cause = message.replace(/^[\d:]+ /, '');
     throw new InvalidFileError(
       'malformed_xml',
