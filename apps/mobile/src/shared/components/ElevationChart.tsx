@@ -14,6 +14,7 @@ import { usePalette } from '../design';
 import { formatDistance, formatElevation } from '../format';
 import { usePreference } from '../hooks';
 import { AppText } from './AppText';
+import { Badge } from './Badge';
 
 /** Room for the position dot above the highest and below the lowest point. */
 const VERTICAL_MARGIN = 8;
@@ -143,6 +144,15 @@ export function ElevationChart({
             </>
           )}
         </Svg>
+        {onScrub && positionM !== undefined && (
+          // On the side that the finger does not cover.
+          <View style={[styles.readout, positionFraction < 0.5 ? { right: 0 } : { left: 0 }]}>
+            <Badge
+              tone="selection"
+              label={`${formatElevation(positionElevationM, units)} at ${formatDistance(positionM, units)}`}
+            />
+          </View>
+        )}
         {showsDistanceAxis && (
           <View style={styles.distanceAxis}>
             <AxisLabel text="Start" />
@@ -159,5 +169,6 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: 6 },
   elevationAxis: { alignItems: 'flex-end', justifyContent: 'space-between' },
   plot: { flex: 1, overflow: 'hidden', pointerEvents: 'box-only' },
+  readout: { position: 'absolute', top: 0 },
   distanceAxis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 2 },
 });

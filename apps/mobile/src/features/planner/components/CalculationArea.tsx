@@ -8,7 +8,6 @@ interface CalculationAreaProps {
   /** Reserved in every state, so that the map above does not shift under the user's finger. */
   minHeight: number;
   isCalculating: boolean;
-  isOutdated?: boolean;
   children: ReactNode;
 }
 
@@ -16,16 +15,13 @@ interface CalculationAreaProps {
 export function CalculationArea({
   minHeight,
   isCalculating,
-  isOutdated,
   children,
 }: CalculationAreaProps): ReactNode {
   const palette = usePalette();
   const isSlow = useIsSlow(isCalculating);
   return (
     <View>
-      <View style={[styles.content, { minHeight }, (isSlow || isOutdated) && styles.dimmed]}>
-        {children}
-      </View>
+      <View style={[styles.content, { minHeight }, isSlow && styles.dimmed]}>{children}</View>
       {isSlow && (
         <ActivityIndicator
           aria-label="Calculating"

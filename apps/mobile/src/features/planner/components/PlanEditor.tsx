@@ -19,9 +19,9 @@ import { addWaypoint, hasLine } from '../services/plan';
 import { usePlan, usePlannerService } from '../services/plannerService';
 import { BottomPanel, PANEL_OVERLAP } from './BottomPanel';
 import { CalculationArea } from './CalculationArea';
-import { CoverageCard } from './CoverageCard';
 import { EditedRouteNotice } from './EditedRouteNotice';
-import { FailureCard } from './FailureCard';
+import { FailurePrompt } from './FailurePrompt';
+import { PANEL_CONTENT_HEIGHT } from './PanelPrompt';
 import { PlacePicker } from './PlacePicker';
 import { PlanDetailsSheet } from './PlanDetailsSheet';
 import { PlanMap } from './PlanMap';
@@ -30,19 +30,15 @@ import { PlanProposalDialog } from './PlanProposalDialog';
 import { PlanStartPrompt } from './PlanStartPrompt';
 import { PlanSummary } from './PlanSummary';
 import { PlanToolbar } from './PlanToolbar';
-import { SelectionCard } from './SelectionCard';
-
-const SUMMARY_HEIGHT = 108;
-/** Keeps cards above the map's credits. */
-const CREDIT_HEIGHT = 32;
+import { SelectionPrompt } from './SelectionPrompt';
 
 export function PlanEditor(): ReactNode {
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const plan = usePlan();
   const { editPlan } = usePlannerService();
-  const camera = usePlannerCamera(plan);
   const drag = useWaypointDrag();
   const line = useCalculatedLine(plan, drag.draggedPlan);
+  const camera = usePlannerCamera(plan, line);
   const [selection, setSelection] = usePlanSelection(plan);
   const [openSheet, setOpenSheet] = useState<'details' | 'search' | null>(null);
 
@@ -62,19 +58,30 @@ export function PlanEditor(): ReactNode {
     camera.showPlan(extendedPlan);
   }
 
-  function renderCard(): ReactNode {
-    if (drag.draggedPlan) return null;
-    if (selection && selection.kind !== 'profile') {
-      return <SelectionCard selection={selection} onClose={() => setSelection(null)} />;
+  function renderPanelContent(): ReactNode {
+    if (selection && selection.kind !== 'profile' && !drag.draggedPlan) {
+      return <SelectionPrompt selection={selection} onClose={() => setSelection(null)} />;
     }
     if (line.failure) {
       const { failure, isCalculating, retryCalculation } = line;
       return (
-        <FailureCard failure={failure} isRetrying={isCalculating} onRetry={retryCalculation} />
+        <FailurePrompt failure={failure} isRetrying={isCalculating} onRetry={retryCalculation} />
       );
     }
-    if (plan.waypoints.length > 0 || !camera.viewport) return null;
-    return <CoverageCard viewport={camera.viewport} onShowPosition={camera.showPosition} />;
+    if (!hasLine(plan)) {
+      return (
+        <PlanStartPrompt
+          viewport={camera.viewport}
+          onSearch={() => setOpenSheet('search')}
+          onShowArea={camera.showArea}
+        />
+      );
+    }
+    return (
+      <CalculationArea minHeight={PANEL_CONTENT_HEIGHT} isCalculating={line.isCalculating}>
+        <PlanSummary draft={line.draft} selection={selection} onSelect={setSelection} />
+      </CalculationArea>
+    );
   }
 
   return (
@@ -103,32 +110,21 @@ export function PlanEditor(): ReactNode {
                   <MapButton
                     icon="fit-to-screen-outline"
                     accessibilityLabel="Show the whole route"
-                    onPress={() => camera.showPlan(plan, line.draft?.geometry)}
+                    onPress={() => camera.showPlan(plan)}
                   />
                 </>
               )}
             </View>
             <View style={styles.controlColumn}>
-              <MapLocateButton onLocate={camera.showUserPosition} />
+              <MapLocateButton onLocate={offerUserPosition} />
               <MapZoomButtons onZoom={camera.changeZoom} />
               <MapLayerButton />
             </View>
           </View>
         </View>
-        <View style={[styles.overlay, styles.cardOverlay]}>{renderCard()}</View>
       </View>
       <BottomPanel>
-        <CalculationArea
-          minHeight={SUMMARY_HEIGHT}
-          isCalculating={line.isCalculating}
-          isOutdated={line.failure !== null}
-        >
-          {hasLine(plan) ? (
-            <PlanSummary draft={line.draft} selection={selection} onSelect={setSelection} />
-          ) : (
-            <PlanStartPrompt viewport={camera.viewport} onSearch={() => setOpenSheet('search')} />
-          )}
-        </CalculationArea>
+        {renderPanelContent()}
         <PlanToolbar line={line} onShowDetails={() => setOpenSheet('details')} />
       </BottomPanel>
       <PlanDetailsSheet
@@ -157,7 +153,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  cardOverlay: { bottom: PANEL_OVERLAP + CREDIT_HEIGHT },
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,5 +1,5 @@
 import { getCumulativeDistancesM, getPositionAtDistance, type Position } from '@fernmile/geometry';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { AppMap } from '../../../shared/components';
 import { mapColors } from '../../../shared/design';
@@ -26,7 +26,7 @@ const INSERTION_MARKER: Omit<MapMarker, 'position'> = {
 const PROFILE_MARKER: Omit<MapMarker, 'position'> = {
   id: 'profile-position',
   accessibilityLabel: 'Position on the elevation profile',
-  appearance: { kind: 'dot', icon: 'image-filter-hdr', color: mapColors.selectedPin },
+  appearance: { kind: 'dot', color: mapColors.insertion },
 };
 
 interface PlanMapProps extends Pick<
@@ -50,15 +50,22 @@ export function PlanMap({
   const { editPlan } = usePlannerService();
   const showToast = useShowToast();
   const routeLine = useMemo(() => draft && buildRouteLine(draft.geometry), [draft]);
-  const hazardMarkers = useMemo(() => (draft ? buildHazardMarkers(draft) : []), [draft]);
+  const hazardMarkers = useMemo(
+    () => (draft ? buildHazardMarkers(draft, plan.activity) : []),
+    [draft, plan.activity],
+  );
   const distancesM = useMemo(() => getCumulativeDistancesM(draft?.geometry ?? []), [draft]);
 
   const lines = drag.draggedPlan ? [] : buildUncalculatedLegLines(plan, draft, failure?.legIndex);
   // The legs of an outdated line do not correspond to the plan's waypoints.
   if (routeLine) lines.unshift({ ...routeLine, isPressable: isCurrent });
 
-  const selectedIndex = selection?.kind === 'waypoint' ? selection.index : null;
-  const markers = [...hazardMarkers, ...buildWaypointMarkers(plan, selectedIndex)];
+  // Constant during a drag: a native marker remounts when its appearance changes, which ends it.
+  const [highlightedIndex, setHighlightedIndex] = useState<number>();
+  const notableIndex = selection?.kind === 'waypoint' ? selection.index : failure?.waypointIndex;
+  if (!drag.draggedPlan && highlightedIndex !== notableIndex) setHighlightedIndex(notableIndex);
+
+  const markers = [...hazardMarkers, ...buildWaypointMarkers(plan, highlightedIndex)];
   if (selection?.kind === 'line') {
     markers.push({ ...INSERTION_MARKER, position: selection.position });
   }

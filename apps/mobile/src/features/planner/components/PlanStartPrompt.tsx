@@ -1,58 +1,68 @@
+import type { BoundingBox } from '@fernmile/geometry';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppButton, AppText } from '../../../shared/components';
-import { spacing } from '../../../shared/design';
+import type { AppButtonProps } from '../../../shared/components';
 import { useRootNavigation } from '../../../shared/navigator';
 import type { MapViewport } from '../../../shared/ports';
-import { MIN_PLANNING_ZOOM } from '../hooks/usePlannerCamera';
+import { useRegions } from '../../discovery';
+import {
+  findNearestRegion,
+  isPositionCovered,
+  toRegionPlace,
+} from '../../discovery/services/coverage';
 import { createWaypoint } from '../services/plan';
 import { usePlan } from '../services/plannerService';
+import { PanelPrompt } from './PanelPrompt';
 
 interface PlanStartPromptProps {
   viewport: MapViewport | null;
   onSearch: () => void;
+  onShowArea: (bbox: BoundingBox) => void;
 }
 
 /** Takes the summary's position until the plan has a line. */
-export function PlanStartPrompt({ viewport, onSearch }: PlanStartPromptProps): ReactNode {
+export function PlanStartPrompt({
+  viewport,
+  onSearch,
+  onShowArea,
+}: PlanStartPromptProps): ReactNode {
   const navigation = useRootNavigation();
+  const regions = useRegions() ?? [];
   const { activity, waypoints } = usePlan();
-  const start = waypoints.at(0);
-  const viewCenter =
-    viewport && viewport.zoom >= MIN_PLANNING_ZOOM ? createWaypoint(viewport.center) : undefined;
+  const hasStart = waypoints.length > 0;
+  const searchButton: AppButtonProps = {
+    label: 'Find a place',
+    icon: 'magnify',
+    variant: 'outlined',
+    onPress: onSearch,
+  };
+
+  const isOutsideCoverage = viewport && !hasStart && !isPositionCovered(regions, viewport.center);
+  const nearestRegion = isOutsideCoverage && findNearestRegion(regions, viewport.center);
+  if (nearestRegion) {
+    const { name, bbox } = toRegionPlace(nearestRegion);
+    return (
+      <PanelPrompt
+        title="No planning here yet"
+        message={`The nearest mapped region is ${name}.`}
+        buttons={[searchButton, { label: 'Go there', onPress: () => onShowArea(bbox) }]}
+      />
+    );
+  }
+
+  function openRoundTrip(): void {
+    const viewCenter = viewport ? createWaypoint(viewport.center) : undefined;
+    navigation.navigate('RoundTrip', { start: waypoints.at(0) ?? viewCenter, activity });
+  }
+
   return (
-    <View style={styles.prompt}>
-      <View aria-live="polite">
-        <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
-          {start ? 'Where to next?' : 'Plan a route'}
-        </AppText>
-        <AppText color="textMuted" maxFontSizeMultiplier={1.3}>
-          {start ? 'Tap the map to add a waypoint.' : 'Tap the map to set your start.'}
-        </AppText>
-      </View>
-      <View style={styles.buttons}>
-        <AppButton
-          label="Find a place"
-          icon="magnify"
-          variant="outlined"
-          onPress={onSearch}
-          style={styles.button}
-        />
-        <AppButton
-          label="Round trip"
-          icon="auto-fix"
-          variant="outlined"
-          onPress={() => navigation.navigate('RoundTrip', { start: start ?? viewCenter, activity })}
-          style={styles.button}
-        />
-      </View>
-    </View>
+    <PanelPrompt
+      title={hasStart ? 'Where to next?' : 'Plan a route'}
+      message={hasStart ? 'Tap the map to add a waypoint.' : 'Tap the map to set your start.'}
+      buttons={[
+        searchButton,
+        { label: 'Round trip', icon: 'auto-fix', variant: 'outlined', onPress: openRoundTrip },
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { gap: spacing.md, paddingHorizontal: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

@@ -11,7 +11,7 @@ import {
 import { usePreference } from '../../../shared/hooks';
 import type { PlanSelection } from '../hooks/usePlanSelection';
 
-const CHART_HEIGHT = 60;
+const CHART_HEIGHT = 66;
 
 interface PlanSummaryProps {
   draft: RouteDraft | null;

@@ -1,6 +1,8 @@
 import {
   type BoundingBox,
+  expandBoundingBox,
   getBoundingBox,
+  getDistanceM,
   type LatLon,
   type Position,
   toPosition,
@@ -16,20 +18,20 @@ import type {
 } from '../../../shared/ports';
 import { useDiscoverViewport } from '../../discovery';
 import { hasLine, type Plan } from '../services/plan';
+import type { CalculatedLine } from './useCalculatedLine';
 
 /** Paths are visible from this zoom level. */
 export const PLANNING_ZOOM = 14;
-/** Below this zoom level, a point on the map is too coarse to be a waypoint. */
-export const MIN_PLANNING_ZOOM = 8;
 const WORLD_VIEW = { center: [10, 30], zoom: 2 } as const;
+/** Of the plan's diagonal. Keeps waypoints clear of the buttons over the map. */
+const FIT_MARGIN_FRACTION = 0.08;
 
 interface PlannerCamera {
   mapProps: Pick<MapViewProps, 'ref' | 'initialView' | 'userPosition' | 'onViewportChange'>;
   viewport: MapViewport | null;
-  /** Fits the waypoints, and also `geometry` if the line is known. */
-  showPlan: (plan: Plan, geometry?: readonly Position[]) => void;
+  /** Fits the waypoints at once, and the line as soon as it is calculated. */
+  showPlan: (plan: Plan) => void;
   showArea: (bbox: BoundingBox) => void;
-  showPosition: (position: LatLon) => void;
   showUserPosition: (position: LatLon) => void;
   changeZoom: (deltaZoom: number) => void;
 }
@@ -41,50 +43,52 @@ export function useDiscoverView(): { center: Position; zoom: number } {
 
 function getPlanView(plan: Plan, geometry: readonly Position[] = []): MapViewProps['initialView'] {
   const positions: Position[] = plan.waypoints.map(toPosition);
-  return hasLine(plan)
-    ? { bbox: getBoundingBox(positions.concat(geometry)) }
-    : { center: positions[0], zoom: PLANNING_ZOOM };
+  if (!hasLine(plan)) return { center: positions[0], zoom: PLANNING_ZOOM };
+  const bbox = getBoundingBox(positions.concat(geometry));
+  const diagonalM = getDistanceM([bbox[0], bbox[1]], [bbox[2], bbox[3]]);
+  return { bbox: expandBoundingBox(bbox, diagonalM * FIT_MARGIN_FRACTION) };
 }
 
 /** The Planner opens on its plan or, while it is empty, on the area that Discover shows. */
-export function usePlannerCamera(plan: Plan): PlannerCamera {
+export function usePlannerCamera(plan: Plan, line: CalculatedLine): PlannerCamera {
   const mapRef = useRef<MapViewHandle>(null);
-  const { center, zoom } = useDiscoverView();
+  const discoverView = useDiscoverView();
   const isEmpty = plan.waypoints.length === 0;
-  const [initialView] = useState(() => (isEmpty ? { center, zoom } : getPlanView(plan)));
+  const [initialView] = useState(() => (isEmpty ? discoverView : getPlanView(plan)));
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [userPosition, setUserPosition] = useState<MapUserPosition | null>(null);
 
   const isFocused = useIsFocused();
-  const followedCenterRef = useRef(center);
+  const followedCenterRef = useRef(discoverView.center);
   const followDiscover = useEffectEvent(() => {
-    if (isEmpty && center !== followedCenterRef.current)
-      mapRef.current?.moveCamera({ center, zoom });
-    followedCenterRef.current = center;
+    const hasMoved = discoverView.center !== followedCenterRef.current;
+    if (isEmpty && hasMoved) mapRef.current?.moveCamera(discoverView);
+    followedCenterRef.current = discoverView.center;
   });
   useEffect(() => {
     if (isFocused) followDiscover();
-  }, [isFocused, center]);
+  }, [isFocused, discoverView.center]);
 
-  function showPosition(position: LatLon): void {
-    const nextZoom = Math.max(viewport?.zoom ?? 0, PLANNING_ZOOM);
-    mapRef.current?.moveCamera({ center: toPosition(position), zoom: nextZoom });
-  }
+  const [planToFit, setPlanToFit] = useState(isEmpty ? null : plan);
+  const geometry = line.isCurrent ? line.draft?.geometry : undefined;
+  useEffect(() => {
+    if (planToFit !== plan || geometry) setPlanToFit(null);
+    if (planToFit !== plan) return;
+    const view = getPlanView(plan, geometry);
+    if ('bbox' in view) mapRef.current?.fitBounds(view.bbox);
+    else mapRef.current?.moveCamera(view);
+  }, [planToFit, plan, geometry]);
 
   return {
     mapProps: { ref: mapRef, initialView, userPosition, onViewportChange: setViewport },
     viewport,
+    showPlan: setPlanToFit,
     showArea: (bbox) => mapRef.current?.fitBounds(bbox),
-    showPosition,
-    showPlan(shownPlan, geometry) {
-      followedCenterRef.current = center;
-      const view = getPlanView(shownPlan, geometry);
-      if ('bbox' in view) mapRef.current?.fitBounds(view.bbox);
-      else mapRef.current?.moveCamera(view);
-    },
-    showUserPosition(position) {
-      setUserPosition({ position: toPosition(position), headingDeg: null });
-      showPosition(position);
+    showUserPosition(latLon) {
+      const position = toPosition(latLon);
+      setUserPosition({ position, headingDeg: null });
+      const zoom = Math.max(viewport?.zoom ?? 0, PLANNING_ZOOM);
+      mapRef.current?.moveCamera({ center: position, zoom });
     },
     changeZoom: (deltaZoom) => mapRef.current?.changeZoom(deltaZoom),
   };

@@ -1,4 +1,4 @@
-import type { RouteDraft } from '@fernmile/contracts';
+import type { Activity, RouteDraft } from '@fernmile/contracts';
 import {
   getCumulativeDistancesM,
   getPositionAtDistance,
@@ -8,11 +8,11 @@ import {
 
 import { HAZARD_ICONS, lightPalette, mapColors } from '../../../shared/design';
 import { HAZARD_LABELS } from '../../../shared/format';
-import type { MapLine, MapMarker } from '../../../shared/ports';
+import type { MapLine, MapMarker, MarkerAppearance } from '../../../shared/ports';
 import { listVisitedWaypoints, type Plan } from './plan';
 
-/** More would hide the line in a town with many flights of steps. */
-const MAX_HAZARD_MARKER_COUNT = 12;
+/** More pins would hide the line, so above this count the intermediate waypoints are dots. */
+const MAX_PIN_COUNT = 12;
 
 type WaypointRole = 'start' | 'via' | 'end';
 
@@ -35,26 +35,34 @@ export function getWaypointName(plan: Plan, index: number): string {
 }
 
 /** A marker's id is its waypoint's index. */
-export function buildWaypointMarkers(plan: Plan, selectedIndex: number | null): MapMarker[] {
+export function buildWaypointMarkers(
+  plan: Plan,
+  highlightedIndex: number | undefined,
+): MapMarker[] {
+  function getAppearance(index: number): MarkerAppearance {
+    const label = String(index + 1);
+    if (index === highlightedIndex) return { kind: 'waypoint', label, color: mapColors.insertion };
+    const color = getWaypointColor(plan, index);
+    const isDot = plan.waypoints.length > MAX_PIN_COUNT && getWaypointRole(plan, index) === 'via';
+    return isDot ? { kind: 'dot', color } : { kind: 'waypoint', label, color };
+  }
+
   return plan.waypoints.map((waypoint, index) => ({
     id: String(index),
     position: toPosition(waypoint),
     accessibilityLabel: getWaypointName(plan, index),
     isDraggable: true,
-    appearance: {
-      kind: 'waypoint',
-      label: String(index + 1),
-      color: index === selectedIndex ? mapColors.insertion : getWaypointColor(plan, index),
-    },
+    appearance: getAppearance(index),
   }));
 }
 
-export function buildHazardMarkers({ geometry, hazards }: RouteDraft): MapMarker[] {
+/** Steps are no obstacle on foot, and a town walk has dozens. */
+export function buildHazardMarkers(
+  { geometry, hazards }: RouteDraft,
+  activity: Activity,
+): MapMarker[] {
   const distancesM = getCumulativeDistancesM(geometry);
-  const shownHazards =
-    hazards.length > MAX_HAZARD_MARKER_COUNT
-      ? hazards.filter(({ type }) => type !== 'steps' && type !== 'dismount')
-      : hazards;
+  const shownHazards = hazards.filter(({ type }) => activity !== 'walk' || type !== 'steps');
   return shownHazards.map(({ type, atDistanceM, lengthM }, index) => ({
     id: `hazard-${index}`,
     position: getPositionAtDistance(geometry, distancesM, atDistanceM + lengthM / 2),

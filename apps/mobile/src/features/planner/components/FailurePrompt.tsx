@@ -4,15 +4,15 @@ import type { AppButtonProps } from '../../../shared/components';
 import { removeWaypoint } from '../services/plan';
 import type { PlanFailure } from '../services/planFailure';
 import { usePlannerService } from '../services/plannerService';
-import { MapCard } from './MapCard';
+import { PanelPrompt } from './PanelPrompt';
 
-interface FailureCardProps {
+interface FailurePromptProps {
   failure: PlanFailure;
   isRetrying: boolean;
   onRetry: () => void;
 }
 
-export function FailureCard({ failure, isRetrying, onRetry }: FailureCardProps): ReactNode {
+export function FailurePrompt({ failure, isRetrying, onRetry }: FailurePromptProps): ReactNode {
   const { editPlan } = usePlannerService();
   const { reason, waypointIndex } = failure;
   const button: AppButtonProps =
@@ -24,6 +24,11 @@ export function FailureCard({ failure, isRetrying, onRetry }: FailureCardProps):
           onPress: () => editPlan((plan) => removeWaypoint(plan, waypointIndex)),
         };
   return (
-    <MapCard title="Could not calculate this section" message={reason} isError buttons={[button]} />
+    <PanelPrompt
+      title="Could not calculate this section"
+      message={reason}
+      isError
+      buttons={[button]}
+    />
   );
 }

@@ -5,17 +5,17 @@ import type { PlanSelection } from '../hooks/usePlanSelection';
 import { addWaypoint, hasLine, insertWaypoint, removeWaypoint, toggleLoop } from '../services/plan';
 import { getWaypointName } from '../services/planMapFeatures';
 import { usePlan, usePlannerService } from '../services/plannerService';
-import { MapCard } from './MapCard';
+import { PanelPrompt } from './PanelPrompt';
 
-interface SelectionCardProps<Kind = 'waypoint' | 'line' | 'user'> {
+interface SelectionPromptProps<Kind = 'waypoint' | 'line' | 'user'> {
   selection: Extract<PlanSelection, { kind: Kind }>;
   onClose: () => void;
 }
 
-function WaypointCard({
+function WaypointPrompt({
   selection: { index },
   onClose,
-}: SelectionCardProps<'waypoint'>): ReactNode {
+}: SelectionPromptProps<'waypoint'>): ReactNode {
   const currentPlan = usePlan();
   const { editPlan } = usePlannerService();
   const buttons: AppButtonProps[] = [
@@ -35,7 +35,7 @@ function WaypointCard({
     });
   }
   return (
-    <MapCard
+    <PanelPrompt
       title={getWaypointName(currentPlan, index)}
       message="To move it, touch and hold it, then drag."
       buttons={buttons}
@@ -45,7 +45,7 @@ function WaypointCard({
 }
 
 /** A tap on the line is ambiguous: an out-and-back route continues along its own line. */
-function LineCard({ selection, onClose }: SelectionCardProps<'line'>): ReactNode {
+function LinePrompt({ selection, onClose }: SelectionPromptProps<'line'>): ReactNode {
   const { legIndex, position } = selection;
   const { isLoop, waypoints } = usePlan();
   const { editPlan } = usePlannerService();
@@ -60,7 +60,7 @@ function LineCard({ selection, onClose }: SelectionCardProps<'line'>): ReactNode
     onPress: () => editPlan((plan) => addWaypoint(plan, position)),
   };
   return (
-    <MapCard
+    <PanelPrompt
       title="New waypoint"
       message={`Between waypoints ${legIndex + 1} and ${((legIndex + 1) % waypoints.length) + 1}`}
       buttons={isLoop ? [insertButton] : [appendButton, insertButton]}
@@ -69,10 +69,10 @@ function LineCard({ selection, onClose }: SelectionCardProps<'line'>): ReactNode
   );
 }
 
-function UserPositionCard({
+function UserPositionPrompt({
   selection: { position },
   onClose,
-}: SelectionCardProps<'user'>): ReactNode {
+}: SelectionPromptProps<'user'>): ReactNode {
   const { waypoints } = usePlan();
   const { editPlan } = usePlannerService();
   const button: AppButtonProps = {
@@ -81,7 +81,7 @@ function UserPositionCard({
     onPress: () => editPlan((plan) => addWaypoint(plan, position)),
   };
   return (
-    <MapCard
+    <PanelPrompt
       title="Your location"
       message="Use it as a waypoint."
       buttons={[button]}
@@ -90,13 +90,13 @@ function UserPositionCard({
   );
 }
 
-export function SelectionCard({ selection, onClose }: SelectionCardProps): ReactNode {
+export function SelectionPrompt({ selection, onClose }: SelectionPromptProps): ReactNode {
   switch (selection.kind) {
     case 'waypoint':
-      return <WaypointCard selection={selection} onClose={onClose} />;
+      return <WaypointPrompt selection={selection} onClose={onClose} />;
     case 'line':
-      return <LineCard selection={selection} onClose={onClose} />;
+      return <LinePrompt selection={selection} onClose={onClose} />;
     case 'user':
-      return <UserPositionCard selection={selection} onClose={onClose} />;
+      return <UserPositionPrompt selection={selection} onClose={onClose} />;
   }
 }
