@@ -2,6 +2,7 @@ import { afterAll, describe } from 'vitest';
 
 import { defineAccountCases } from './accountCases';
 import { defineBookmarkCases } from './bookmarkCases';
+import { defineDiscoveryCases } from './discoveryCases';
 import { createFakeImplementation, createServerImplementation } from './implementations';
 import { defineMakerCases } from './makerCases';
 import { defineModerationCases } from './moderationCases';
@@ -27,4 +28,5 @@ describe.each([
   describe('makers', () => defineMakerCases(api));
   describe('moderation', () => defineModerationCases(api));
   describe('visibility', () => defineVisibilityCases(api));
+  describe('discovery', () => defineDiscoveryCases(api));
 });

@@ -39,6 +39,7 @@ export function createDiscoveryState() {
   return {
     places: [
       buildPlace('Utrecht', 'Utrecht, Netherlands', 'city', [5.1222, 52.0908], 7000),
+      buildPlace('Monaco', 'Monaco', 'town', [7.4246, 43.7384], 2000),
       buildPlace('Vaduz', 'Vaduz, Liechtenstein', 'town', [9.5215, 47.1415], 2200),
       buildPlace('Naafkopf', 'Triesenberg, Liechtenstein', 'peak', [9.6071, 47.0608], 300),
     ],
