@@ -6,6 +6,8 @@ import { getAbbreviatedKey } from './searchKeys';
 // Scores are on the scale of importance, where 1 is a tenfold population.
 const EXACT_SCORING: Scoring = { bonus: 2.5, penaltyWeight: 1, distanceWeight: 1.2 };
 const TYPO_SCORING: Scoring = { ...EXACT_SCORING, bonus: -1.5 };
+/** An unfinished name says less, so proximity counts for more. */
+const PREFIX_SCORING: Scoring = { ...EXACT_SCORING, bonus: 0, distanceWeight: 1.8 };
 const ABBREVIATED_SCORING: Scoring = { ...EXACT_SCORING, bonus: 2.2 };
 /** A query is more probably one name than a name with an area or a number. */
 const SPLIT_QUERY_PENALTY = 0.5;
@@ -13,18 +15,16 @@ const SPLIT_QUERY_PENALTY = 0.5;
 /** A single Latin letter starts too many names to rank. */
 const MIN_PREFIX_BYTES = 2;
 const MIN_INEXACT_PREFIX_LENGTH = 5;
+const DISTINCTIVE_KEY_LENGTH = 6;
 
 /** A `ParsedQuery` whose area words match some areas; `areaIds` is `null` if it has no such words. */
 export interface LocatedQuery extends ParsedQuery {
   areaIds: number[] | null;
 }
 
-/**
- * A few letters say little, so proximity counts for more. They also start some foreign name of
- * almost every large city, so alternate names count for less until the prefix is long.
- */
-function getPrefixScoring(prefix: string): Scoring {
-  return { bonus: 0, penaltyWeight: Math.max(1, 7 - prefix.length), distanceWeight: 1.8 };
+/** A few letters start, or nearly equal, some foreign name of almost every large city. */
+function getInexactPenaltyWeight(key: string): number {
+  return Math.max(1, DISTINCTIVE_KEY_LENGTH + 1 - key.length);
 }
 
 function toLookups(
@@ -53,7 +53,10 @@ export function listTypedLookups(query: LocatedQuery): KeyLookup[] {
       : prefix.length >= MIN_INEXACT_PREFIX_LENGTH,
   );
   // A name that is followed by its area is seldom unfinished.
-  const prefixScoring = query.areaIds ? TYPO_SCORING : getPrefixScoring(key);
+  const prefixScoring = {
+    ...(query.areaIds ? TYPO_SCORING : PREFIX_SCORING),
+    penaltyWeight: getInexactPenaltyWeight(key),
+  };
   return toLookups(query, [
     { keys: [key], isPrefix: false, scoring: EXACT_SCORING },
     { keys: abbreviatedKeys, isPrefix: false, scoring: ABBREVIATED_SCORING },
@@ -63,8 +66,9 @@ export function listTypedLookups(query: LocatedQuery): KeyLookup[] {
 
 /** The whole name with one typo. */
 export function listTypoLookups(query: LocatedQuery): KeyLookup[] {
-  const keys = listTypoVariants(query.nameWords.join(''));
-  return toLookups(query, [{ keys, isPrefix: false, scoring: TYPO_SCORING }]);
+  const key = query.nameWords.join('');
+  const scoring = { ...TYPO_SCORING, penaltyWeight: getInexactPenaltyWeight(key) };
+  return toLookups(query, [{ keys: listTypoVariants(key), isPrefix: false, scoring }]);
 }
 
 /** A whole or unfinished name with one typo. */

@@ -36,11 +36,9 @@ function parseAroundName(words: string[], nameStart: number, nameEnd: number): P
   const isNumberFirst = numberBefore.length > 0 && !/^\d{1,3}(\D|$)/.test(numberAfter[0] ?? '');
   const numberWords = isNumberFirst ? numberBefore : numberAfter;
 
-  const areaBefore = removePostcodes(wordsBefore.slice(0, nameStart - numberBefore.length));
-  const areaAfter = removePostcodes([
-    ...numberAfter.slice(0, 1),
-    ...wordsAfter.slice(numberAfter.length),
-  ]);
+  // A number's first word stays for now, so that the letters of a postcode are recognized.
+  const areaBefore = removePostcodes(wordsBefore.slice(0, nameStart - numberBefore.length + 1));
+  const areaAfter = removePostcodes(wordsAfter.toSpliced(1, numberAfter.length - 1));
   if (areaBefore.length > 0 && areaAfter.length > 0) return null;
   return {
     nameWords: words.slice(nameStart, nameEnd),
