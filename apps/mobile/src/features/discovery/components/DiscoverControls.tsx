@@ -41,6 +41,7 @@ export function DiscoverControls({
 
   return (
     <Animated.View
+      pointerEvents="box-none"
       style={[styles.controls, { top, bottom: bottom + BOTTOM_MARGIN }, followSheetStyle]}
     >
       <MapLocateButton onLocate={camera.showDevicePosition} />
@@ -65,6 +66,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     alignContent: 'flex-start',
     gap: spacing.sm,
-    pointerEvents: 'box-none',
   },
 });

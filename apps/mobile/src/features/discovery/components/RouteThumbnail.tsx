@@ -9,11 +9,13 @@ import { ACTIVITY_ICONS, createThemedStyles, radii, usePalette } from '../../../
 
 const SIZE = 72;
 const DRAWING_SIZE = 50;
-const BADGE_SIZE = 28;
+/** Slightly up and left of the middle, away from the badge. */
+const DRAWING_CENTER = 34;
+const BADGE_SIZE = 26;
 
 function centerAxis(values: number[], scale: number): number[] {
   const middle = (Math.min(...values) + Math.max(...values)) / 2;
-  return values.map((value) => SIZE / 2 + (value - middle) * scale);
+  return values.map((value) => DRAWING_CENTER + (value - middle) * scale);
 }
 
 function projectOutline(outline: Position[]): [x: number, y: number][] {

@@ -1,5 +1,5 @@
 import type { RouteCluster } from '@fernmile/contracts';
-import { getDistanceM, toPosition } from '@fernmile/geometry';
+import { containsPosition, toPosition } from '@fernmile/geometry';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 
@@ -9,9 +9,6 @@ import { toFilterQuery } from '../services/routeFilters';
 import { useRouteClusters } from './useDiscoveryQueries';
 import { useDiscoverViewport, useRouteFilters } from './useDiscoveryState';
 import { useOfflineRoutes } from './useOfflineRoutes';
-
-/** Android rasterizes every marker. */
-const MAX_MARKER_COUNT = 150;
 
 /** The clusters of the view or, without a connection, of the downloaded routes. */
 export function useVisibleClusters(): RouteCluster[] {
@@ -30,12 +27,10 @@ export function useVisibleClusters(): RouteCluster[] {
   return useMemo(() => {
     if (!viewport) return [];
     const clusters = isOffline ? offlineRoutes.map(toRouteCluster) : (onlineClusters ?? []);
-    // At town scale, routes that cross the view can start far outside it.
-    const getCenterDistanceM = (cluster: RouteCluster): number =>
-      getDistanceM(toPosition(cluster), viewport.center);
-    const nearestClusters = [...clusters]
-      .sort((first, second) => getCenterDistanceM(first) - getCenterDistanceM(second))
-      .slice(0, MAX_MARKER_COUNT);
-    return mergeOverlappingClusters(nearestClusters, viewport.zoom);
+    // At town scale, a route that crosses the view can start outside it.
+    const clustersInView = clusters.filter((cluster) =>
+      containsPosition(viewport.bbox, toPosition(cluster)),
+    );
+    return mergeOverlappingClusters(clustersInView, viewport.zoom);
   }, [viewport, isOffline, offlineRoutes, onlineClusters]);
 }
