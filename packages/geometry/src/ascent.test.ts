@@ -50,6 +50,10 @@ describe('getElevationChange', () => {
     expect(change).toEqual({ ascentM: expect.closeTo(50), descentM: 0 });
   });
 
+  it('handles a line of billions of kilometers', () => {
+    expect(getElevationChange([0, 2e12], [0, 100]).ascentM).toBeCloseTo(100);
+  });
+
   it('is null when fewer than two elevations are known', () => {
     expect(getElevationChange([0, 500], [NaN, 400])).toBeNull();
   });

@@ -1,9 +1,13 @@
+import { clampNumber } from './coordinates';
+
 export interface ElevationChange {
   ascentM: number;
   descentM: number;
 }
 
 const SAMPLE_SPACING_M = 30;
+/** 15,000 km. Bounds the memory that an uploaded line with huge jumps can claim. */
+const MAX_INTERVAL_COUNT = 500_000;
 /** Nine samples span 270 m, which keeps SRTM noise on flat land near 3 m of ascent per km. */
 const SMOOTHING_RADIUS = 4;
 /** A rise or fall between two turning points counts only when it is larger than this. */
@@ -14,11 +18,11 @@ function resampleElevations(
   distancesM: ArrayLike<number>,
   elevationsM: ArrayLike<number>,
   knownIndexes: readonly number[],
-): number[] {
+): Float64Array {
   const startM = distancesM[knownIndexes[0]];
   const lengthM = distancesM[knownIndexes[knownIndexes.length - 1]] - startM;
-  const intervalCount = Math.max(1, Math.round(lengthM / SAMPLE_SPACING_M));
-  const samples: number[] = [];
+  const intervalCount = clampNumber(Math.round(lengthM / SAMPLE_SPACING_M), 1, MAX_INTERVAL_COUNT);
+  const samples = new Float64Array(intervalCount + 1);
   let cursor = 1;
   for (let sampleIndex = 0; sampleIndex <= intervalCount; sampleIndex++) {
     const distanceM = startM + (lengthM * sampleIndex) / intervalCount;
@@ -29,23 +33,26 @@ function resampleElevations(
     const after = knownIndexes[cursor];
     const spanM = distancesM[after] - distancesM[before];
     const fraction = spanM > 0 ? (distanceM - distancesM[before]) / spanM : 0;
-    samples.push(elevationsM[before] + (elevationsM[after] - elevationsM[before]) * fraction);
+    samples[sampleIndex] =
+      elevationsM[before] + (elevationsM[after] - elevationsM[before]) * fraction;
   }
   return samples;
 }
 
 /** Moving average. The window narrows toward both ends, so a steady climb keeps its full height. */
-function smoothSamples(samples: readonly number[]): number[] {
-  return samples.map((_, index) => {
+function smoothSamples(samples: Float64Array): Float64Array {
+  const smoothed = new Float64Array(samples.length);
+  for (let index = 0; index < samples.length; index++) {
     const radius = Math.min(SMOOTHING_RADIUS, index, samples.length - 1 - index);
     let sum = 0;
-    for (let offset = -radius; offset <= radius; offset++) sum += samples[index + offset];
-    return sum / (2 * radius + 1);
-  });
+    for (let other = index - radius; other <= index + radius; other++) sum += samples[other];
+    smoothed[index] = sum / (2 * radius + 1);
+  }
+  return smoothed;
 }
 
 /** Sum of the rises of more than `MIN_STEP_M`. A smaller dip does not end a rise. */
-function sumRises(samples: readonly number[]): number {
+function sumRises(samples: Float64Array): number {
   let totalM = 0;
   let troughM = samples[0];
   let peakM = samples[0];

@@ -31,12 +31,12 @@ export function measureElevationChange(
   { points, distancesM }: RouteLine,
   { firstIndex, lastIndex }: PointRange = { firstIndex: 0, lastIndex: points.length - 1 },
 ): ElevationChange | null {
-  const elevationsM = [points[firstIndex][2] ?? NaN];
+  const elevationsM = new Float64Array(lastIndex - firstIndex + 1);
   let knownLengthM = 0;
-  for (let index = firstIndex + 1; index <= lastIndex; index++) {
+  for (let index = firstIndex; index <= lastIndex; index++) {
     const elevationM = points[index][2];
-    elevationsM.push(elevationM ?? NaN);
-    if (elevationM === null || points[index - 1][2] === null) continue;
+    elevationsM[index - firstIndex] = elevationM ?? NaN;
+    if (index === firstIndex || elevationM === null || points[index - 1][2] === null) continue;
     knownLengthM += distancesM[index] - distancesM[index - 1];
   }
   const lengthM = distancesM[lastIndex] - distancesM[firstIndex];

@@ -108,6 +108,10 @@ export function getTailNode(graph: Pick<RoadGraph, 'headNodes'>, directedEdge: n
   return graph.headNodes[reverseEdge(directedEdge)];
 }
 
+export function getNodeDegree(graph: RoadGraph, node: number): number {
+  return graph.nodeOutgoingOffsets[node + 1] - graph.nodeOutgoingOffsets[node];
+}
+
 /** Allocates a view, so inner loops read `nodeOutgoingOffsets` instead. */
 export function getOutgoingEdges(graph: RoadGraph, node: number): Uint32Array {
   const { nodeOutgoingOffsets } = graph;

@@ -13,7 +13,7 @@ import {
   toEdge,
 } from '../graph';
 import type { NodePassage } from '../tags/nodeAttributes';
-import { TURN_RESTRICTED_MODES } from '../tags/turnRestriction';
+import { isVehicleMode } from '../tags/travelMode';
 import { ACTIVITY_PROFILES } from './activities';
 import type { ActivityProfile } from './activityProfile';
 import { getPaceFactor } from './paceCurves';
@@ -84,7 +84,7 @@ export class ActivityGraph {
     if (copyIndex < 0) return false;
     return (
       isReversedEdge(directedEdge) !== isReversedEdge(this.graph.copiedDirectedEdges[copyIndex]) ||
-      !TURN_RESTRICTED_MODES.includes(this.profile.mode)
+      !isVehicleMode(this.profile.mode)
     );
   }
 

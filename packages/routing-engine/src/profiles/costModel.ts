@@ -3,6 +3,7 @@ import type { Activity, Preference } from '@fernmile/contracts';
 import {
   getEdgeTurnAngleDeg,
   getHeadNode,
+  getNodeDegree,
   isSameStreet,
   isTurnRestricted,
   MAX_EXPOSURE,
@@ -10,7 +11,7 @@ import {
   type RoadGraph,
   toEdge,
 } from '../graph';
-import { toModeMask } from '../tags/travelMode';
+import { isVehicleMode, toModeMask } from '../tags/travelMode';
 import { type ActivityGraph, getActivityGraph, getHazardDelayS } from './activityGraph';
 import {
   MAX_NUISANCE_SURCHARGE,
@@ -34,6 +35,8 @@ export interface CostModel {
 export const COST_PER_M = 10;
 /** A smaller change of direction is not a turn. */
 const MIN_TURN_ANGLE_DEG = 40;
+/** A vehicle that turns across oncoming traffic has to wait for a gap. */
+const ACROSS_TRAFFIC_FACTOR = 1.4;
 
 function getSurroundingsFactor(graph: RoadGraph, edge: number): number {
   const discount = (MAX_SCENERY_DISCOUNT * graph.edgeSceneryScores[edge]) / MAX_EXPOSURE;
@@ -69,11 +72,14 @@ function getEntryCostM(
   nextEdge: number,
 ): number {
   const nodeAccess = activityGraph.getPassage(getHeadNode(activityGraph.graph, fromEdge))?.access;
-  if (nodeAccess === 'no') return Infinity;
+  const fromRule = activityGraph.getRule(fromEdge);
+  const nextRule = activityGraph.getRule(nextEdge);
+  // A portage path often shares a node with the dam that it crosses.
+  const isCarried = fromRule.hazard === 'portage' || nextRule.hazard === 'portage';
+  if (nodeAccess === 'no' && !isCarried) return Infinity;
   const { safety } = activityGraph.profile;
   const entersRestrictedArea =
-    (nodeAccess === 'destination' || activityGraph.getRule(nextEdge).isDestinationOnly) &&
-    !activityGraph.getRule(fromEdge).isDestinationOnly;
+    (nodeAccess === 'destination' || nextRule.isDestinationOnly) && !fromRule.isDestinationOnly;
   const accessCostM = entersRestrictedArea ? safety.destinationPenalty.detourM : 0;
   const hazard = activityGraph.getEnteredHazard(fromEdge, nextEdge);
   if (!hazard) return accessCostM;
@@ -81,14 +87,18 @@ function getEntryCostM(
   return accessCostM + delayCostM + (safety.hazardPenalties[hazard]?.detourM ?? 0);
 }
 
-/** Whether the path leaves its street at a junction, as opposed to following a bend. */
-function isTurn(graph: RoadGraph, fromEdge: number, nextEdge: number): boolean {
-  const node = getHeadNode(graph, fromEdge);
-  return (
-    graph.nodeOutgoingOffsets[node + 1] - graph.nodeOutgoingOffsets[node] > 2 &&
-    Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, nextEdge)) >= MIN_TURN_ANGLE_DEG &&
-    !isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge))
-  );
+/** 0 unless the path leaves its street at a junction, as opposed to following a bend. */
+function getTurnFactor(activityGraph: ActivityGraph, fromEdge: number, nextEdge: number): number {
+  const { graph, profile } = activityGraph;
+  const angleDeg = getEdgeTurnAngleDeg(graph, fromEdge, nextEdge);
+  const isTurn =
+    Math.abs(angleDeg) >= MIN_TURN_ANGLE_DEG &&
+    getNodeDegree(graph, getHeadNode(graph, fromEdge)) > 2 &&
+    !isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge));
+  if (!isTurn) return 0;
+  const isRightTurn = angleDeg > 0;
+  const crossesTraffic = isRightTurn === activityGraph.getRule(fromEdge).way.drivesOnLeft;
+  return crossesTraffic && isVehicleMode(profile.mode) ? ACROSS_TRAFFIC_FACTOR : 1;
 }
 
 export function createCostModel(
@@ -109,7 +119,7 @@ export function createCostModel(
       if (nextEdge === reverseEdge(fromEdge)) return Infinity;
       if (isTurnRestricted(graph, fromEdge, nextEdge, modeMask)) return Infinity;
       const entryCostM = getEntryCostM(activityGraph, weights, fromEdge, nextEdge);
-      const steeringCostM = isTurn(graph, fromEdge, nextEdge) ? turnCostM : 0;
+      const steeringCostM = turnCostM * getTurnFactor(activityGraph, fromEdge, nextEdge);
       return Math.round(COST_PER_M * (entryCostM + steeringCostM));
     },
   };

@@ -2,6 +2,7 @@ import type { HazardType } from '@fernmile/contracts';
 
 import { exceedsDifficulty } from '../tags/difficulty';
 import { allowsDirection, type TravelDirections } from '../tags/oneWay';
+import { getProminence } from '../tags/prominence';
 import { isBusyRoadClass } from '../tags/roadClass';
 import type { WayAttributes } from '../tags/wayAttributes';
 import { type ActivityProfile, CLOSED, type WayFactors } from './activityProfile';
@@ -20,6 +21,7 @@ export interface WayRule {
   /** On level ground. Also defined for a closed way, which an imported route can follow. */
   speedMps: number;
   paceCurve: PaceCurve | undefined;
+  prominence: number;
   safetyFactor: number;
   scenicFactor: number;
 }
@@ -123,6 +125,7 @@ export function createWayRule(profile: ActivityProfile, way: WayAttributes): Way
     hazard,
     speedMps: (hazardMotion?.speedKph ?? getSpeedKph(profile, way)) / KPH_PER_MPS,
     paceCurve: (hazardMotion ?? profile.speed).paceCurve,
+    prominence: getProminence(way.roadClass),
     safetyFactor,
     scenicFactor: getScenicFactor(profile, way),
   };

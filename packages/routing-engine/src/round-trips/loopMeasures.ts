@@ -1,4 +1,4 @@
-import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT, wrapDegrees } from '@fernmile/geometry';
+import type { Position } from '@fernmile/geometry';
 
 import {
   type EdgePath,
@@ -9,6 +9,7 @@ import {
   type RoadGraph,
   toEdge,
 } from '../graph';
+import { getRingAreaM2 } from '../graph/ringArea';
 import { COST_PER_M, type CostModel } from '../profiles';
 
 export interface LoopMeasures {
@@ -23,34 +24,13 @@ export interface LoopMeasures {
   edgeLengthsM: Map<number, number>;
 }
 
-/** Shoelace formula over the nodes of the loop. */
-function getEnclosedAreaM2(graph: RoadGraph, legs: readonly EdgePath[]): number {
-  const [originLon, originLat] = getNodePosition(
-    graph,
-    getHeadNode(graph, legs[0].directedEdges[0]),
-  );
-  let doubledArea = 0;
-  let previousX = 0;
-  let previousY = 0;
-  for (const leg of legs) {
-    for (const directedEdge of leg.directedEdges) {
-      const position = getNodePosition(graph, getHeadNode(graph, directedEdge));
-      const x = wrapDegrees(position[0] - originLon);
-      const y = position[1] - originLat;
-      doubledArea += previousX * y - x * previousY;
-      previousX = x;
-      previousY = y;
-    }
-  }
-  return (Math.abs(doubledArea) / 2) * getMetersPerDegreeLon(originLat) * METERS_PER_DEGREE_LAT;
-}
-
 export function measureLoop(
   graph: RoadGraph,
   costModel: CostModel,
   legs: readonly EdgePath[],
 ): LoopMeasures {
   const edgeLengthsM = new Map<number, number>();
+  const outline: Position[] = [];
   let distanceM = 0;
   let repeatedM = 0;
   let cost = 0;
@@ -62,17 +42,17 @@ export function measureLoop(
       const totalM = (edgeLengthsM.get(edge) ?? 0) + lengthM;
       const excessM = Math.max(0, totalM - graph.edgeLengthsM[edge]);
       edgeLengthsM.set(edge, totalM - excessM);
+      outline.push(getNodePosition(graph, getHeadNode(graph, directedEdge)));
       distanceM += lengthM;
       repeatedM += excessM;
       cost += (costModel.getEdgeCost(directedEdge) * lengthM) / graph.edgeLengthsM[edge];
-      if (index > 0) cost += costModel.getTurnCost(leg.directedEdges[index - 1], directedEdge);
     });
   }
   return {
     distanceM,
     repeatedShare: repeatedM / distanceM,
     relativeCost: cost / COST_PER_M / distanceM,
-    compactness: (4 * Math.PI * getEnclosedAreaM2(graph, legs)) / distanceM ** 2,
+    compactness: (4 * Math.PI * getRingAreaM2(outline)) / distanceM ** 2,
     edgeLengthsM,
   };
 }

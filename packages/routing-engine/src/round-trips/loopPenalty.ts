@@ -7,8 +7,8 @@ interface ShareCriterion {
   excessWeight: number;
 }
 
-const LENGTH_ERROR: ShareCriterion = { weight: 2, tolerance: 0.035, excessWeight: 14 };
-const REPETITION: ShareCriterion = { weight: 4, tolerance: 0.07, excessWeight: 8 };
+const LENGTH_ERROR: ShareCriterion = { weight: 2, tolerance: 0.04, excessWeight: 20 };
+const REPETITION: ShareCriterion = { weight: 4, tolerance: 0.08, excessWeight: 12 };
 const OVERLAP: ShareCriterion = { weight: 0.7, tolerance: 0.4, excessWeight: 5 };
 const SCENIC_WEIGHT = 1.5;
 /** A loop that is less compact than this looks like two parallel lines on the map. */

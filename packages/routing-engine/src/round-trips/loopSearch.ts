@@ -68,12 +68,13 @@ function sketchLoopsToward(search: LoopSearch, bearingDeg: number): Loop[] {
   return loops;
 }
 
-/** Rough loops in every direction from the start. */
+/** Rough loops in every direction from the start, without duplicates. */
 export function sketchInitialLoops(search: LoopSearch): Loop[] {
   const offset = search.getRandom();
-  return Array.from({ length: INITIAL_BEARING_COUNT }, (_, index) =>
+  const loops = Array.from({ length: INITIAL_BEARING_COUNT }, (_, index) =>
     sketchLoopsToward(search, (360 * (index + offset)) / INITIAL_BEARING_COUNT),
   ).flat();
+  return [...new Map(loops.map((loop) => [loop.viaPositions.join(), loop])).values()];
 }
 
 /** Moves or inserts one waypoint: at random, and outward or inward to correct the length. */

@@ -7,16 +7,16 @@ import { PlanningError } from '../planning/PlanningError';
 import { buildPlannedDraft } from '../planning/planRoute';
 import type { Router } from '../search';
 import { getOverlapShare } from './loopMeasures';
-import { getLengthError, getLoopPenalty } from './loopPenalty';
+import { getLengthError, getLoopPenalty, isWithinTolerance } from './loopPenalty';
 import { createLoopPlanner, type Loop } from './loopPlanner';
 import { type LoopSearch, type MoveBudget, refineLoop, sketchInitialLoops } from './loopSearch';
 
-/** One for each suggestion. Counting moves instead of time makes a seed repeatable. */
-const MOVE_BUDGETS: MoveBudget[] = [
-  { min: 20, max: 70 },
-  { min: 10, max: 30 },
-  { min: 10, max: 30 },
-];
+const SUGGESTION_COUNT = 3;
+/** Counting moves instead of time makes the answer to a seed repeatable. */
+const FIRST_BUDGET: MoveBudget = { min: 20, max: 40 };
+const LATER_BUDGET: MoveBudget = { min: 10, max: 30 };
+/** In a sparse network, hill climbing often ends in a local optimum, so the first loop restarts. */
+const MAX_RESTART_COUNT = 4;
 
 /** A loop beyond any of these limits is not what the user asked for. */
 const MAX_LENGTH_ERROR = 0.3;
@@ -38,15 +38,30 @@ function isAcceptable(loop: Loop, targetM: number, selectedLoops: readonly Loop[
   );
 }
 
+/** Refines `candidates`, best first, until a loop is within tolerance. */
+function findFirstLoop(search: LoopSearch, candidates: Loop[]): Loop | undefined {
+  const loops: Loop[] = [];
+  for (const candidate of candidates.slice(0, 1 + MAX_RESTART_COUNT)) {
+    const loop = refineLoop(search, candidate, [], FIRST_BUDGET);
+    if (!loop) continue;
+    loops.push(loop);
+    if (isWithinTolerance(loop, search.targetM)) break;
+  }
+  return sortByPenalty(loops, search.targetM, []).at(0);
+}
+
 function selectLoops(search: LoopSearch): Loop[] {
   const { targetM } = search;
   const selectedLoops: Loop[] = [];
   let candidates = sketchInitialLoops(search);
-  for (const budget of MOVE_BUDGETS) {
+  for (let index = 0; index < SUGGESTION_COUNT && candidates.length > 0; index++) {
     candidates = sortByPenalty(candidates, targetM, selectedLoops);
-    const candidate = candidates.shift();
-    const loop = candidate && refineLoop(search, candidate, selectedLoops, budget);
+    const loop =
+      index === 0
+        ? findFirstLoop(search, candidates)
+        : refineLoop(search, candidates[0], selectedLoops, LATER_BUDGET);
     if (loop && isAcceptable(loop, targetM, selectedLoops)) selectedLoops.push(loop);
+    candidates.shift();
   }
   return sortByPenalty(selectedLoops, targetM, []);
 }

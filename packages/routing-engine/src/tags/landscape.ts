@@ -3,9 +3,16 @@ import { isBusyRoadClass, parseRoadClass } from './roadClass';
 import { parseStructure } from './structure';
 import { createValueLookup } from './tagValues';
 
-/** Something that makes the ways near it more or less pleasant. */
+/** What makes nearby ways more or less pleasant. A minor feature is a stream or a narrow strip. */
 export type LandscapeType =
-  'water' | 'stream' | 'woodland' | 'park' | 'viewpoint' | 'motorway' | 'busy_road' | 'industry';
+  | 'water'
+  | 'minor_feature'
+  | 'woodland'
+  | 'park'
+  | 'viewpoint'
+  | 'motorway'
+  | 'busy_road'
+  | 'industry';
 
 const NATURAL_AREAS = createValueLookup<LandscapeType>({
   water: ['water', 'beach'],
@@ -31,7 +38,7 @@ export function parseLineLandscape(tags: OsmTags): LandscapeType | undefined {
   const roadClass = parseRoadClass(tags);
   if (roadClass === null || parseStructure(tags) === 'tunnel') return undefined;
   if (roadClass === 'waterway') return 'water';
-  if (tags.waterway === 'stream') return 'stream';
+  if (tags.waterway === 'stream') return 'minor_feature';
   if (roadClass === 'motorway') return 'motorway';
   return isBusyRoadClass(roadClass) ? 'busy_road' : undefined;
 }

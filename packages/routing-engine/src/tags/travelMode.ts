@@ -27,6 +27,13 @@ export function isWaterMode(mode: TravelMode): boolean {
   return mode === 'boat' || mode === 'canoe';
 }
 
+/** Road vehicles obey turn restrictions. */
+export function isVehicleMode(mode: TravelMode): boolean {
+  return mode === 'bicycle' || mode === 'motorcycle' || mode === 'motorcar';
+}
+
+export const VEHICLE_MODES = TRAVEL_MODES.filter(isVehicleMode);
+
 export function toModeMask(modes: readonly TravelMode[]): number {
   return modes.reduce((mask, mode) => mask | (1 << TRAVEL_MODES.indexOf(mode)), 0);
 }

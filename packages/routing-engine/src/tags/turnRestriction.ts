@@ -1,7 +1,5 @@
 import type { OsmTags } from '../osmFeatures';
-import { MODE_KEYS, type TravelMode } from './travelMode';
-
-export const TURN_RESTRICTED_MODES: readonly TravelMode[] = ['bicycle', 'motorcycle', 'motorcar'];
+import { MODE_KEYS, type TravelMode, VEHICLE_MODES } from './travelMode';
 
 /** `no` forbids the mapped maneuver; `only` forbids every other. */
 export type RestrictionType = 'no' | 'only';
@@ -22,7 +20,5 @@ export function parseRestrictedModes(
   tags: OsmTags,
   restrictionType: RestrictionType,
 ): TravelMode[] {
-  return TURN_RESTRICTED_MODES.filter(
-    (mode) => parseRestrictionType(tags, mode) === restrictionType,
-  );
+  return VEHICLE_MODES.filter((mode) => parseRestrictionType(tags, mode) === restrictionType);
 }

@@ -49,9 +49,9 @@ export function buildInstructions(
     .sort((first, second) => first.distanceM - second.distanceM);
   const streetName = activityGraph && getStartStreetName(activityGraph, trace);
   const maneuvers: Maneuver[] = [
-    { distanceM: 0, angleDeg: 0, direction: { type: 'start' }, streetName },
+    { distanceM: 0, direction: { type: 'start' }, streetName },
     ...innerTurns,
-    { distanceM: line.lengthM, angleDeg: 0, direction: { type: 'arrive' }, streetName: undefined },
+    { distanceM: line.lengthM, direction: { type: 'arrive' } },
   ];
   return maneuvers.map(toInstruction);
 }

@@ -17,7 +17,7 @@ function combineManeuvers(line: RouteLine, first: Maneuver, last: Maneuver): Man
   let direction = classifyAngle(angleDeg);
   if (Math.abs(angleDeg) <= MAX_STRAIGHT_ANGLE_DEG) direction = STRAIGHT;
   if (Math.abs(angleDeg) >= MIN_U_TURN_ANGLE_DEG) direction = U_TURN;
-  return { distanceM: first.distanceM, angleDeg, direction, streetName: last.streetName };
+  return { ...first, direction, streetName: last.streetName };
 }
 
 /** Replaces the turns at the several nodes of one junction with their net effect. */

@@ -19,10 +19,11 @@ function formatAction({ type, turnModifier }: TurnDirection): string {
   return ACTIONS[type];
 }
 
-function formatTarget({ direction, streetName, nextNodeRef }: Maneuver): string {
+function formatTarget({ direction, fromStreetName, streetName, nextNodeRef }: Maneuver): string {
   if (nextNodeRef !== undefined) return `, toward ${nextNodeRef}`;
   if (streetName === undefined) return '';
-  return direction.type === 'start' ? ` on ${streetName}` : ` onto ${streetName}`;
+  if (direction.type === 'start') return ` on ${streetName}`;
+  return streetName === fromStreetName ? ` to stay on ${streetName}` : ` onto ${streetName}`;
 }
 
 /** The English sentence for a maneuver, such as "At 52 turn left, toward 47". */

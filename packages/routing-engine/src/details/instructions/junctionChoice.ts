@@ -1,12 +1,14 @@
 import {
   getEdgeTurnAngleDeg,
   getHeadNode,
+  getNodeDegree,
   getOriginalEdgeCount,
   isSameStreet,
   reverseEdge,
   toEdge,
 } from '../../graph';
 import type { ActivityGraph } from '../../profiles/activityGraph';
+import { PROMINENCE } from '../../tags/prominence';
 import { isWaterwayClass } from '../../tags/roadClass';
 import {
   classifyAngle,
@@ -15,7 +17,6 @@ import {
   STRAIGHT,
   type TurnDirection,
 } from './maneuver';
-import { getProminence, PROMINENCE } from './prominence';
 
 /** A way out of a junction, as seen from the way in. */
 interface Branch {
@@ -35,7 +36,7 @@ function describeBranch(activityGraph: ActivityGraph, fromEdge: number, nextEdge
   const rule = activityGraph.getRule(nextEdge);
   return {
     angleDeg: getEdgeTurnAngleDeg(graph, fromEdge, nextEdge),
-    prominence: getProminence(rule.way),
+    prominence: rule.prominence,
     isOpen: activityGraph.isOpen(nextEdge) && !rule.isDismounted,
     isSameStreet: isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge)),
   };
@@ -126,7 +127,9 @@ export function describeJunction(
   fromEdge: number,
   takenEdge: number,
 ): TurnDirection | null {
-  const fromProminence = getProminence(activityGraph.getRule(fromEdge).way);
+  const { graph } = activityGraph;
+  if (getNodeDegree(graph, getHeadNode(graph, fromEdge)) <= 2) return null;
+  const fromProminence = activityGraph.getRule(fromEdge).prominence;
   const taken = describeBranch(activityGraph, fromEdge, takenEdge);
   const routeProminence = Math.min(fromProminence, taken.prominence);
   const alternatives = listAlternatives(activityGraph, fromEdge, takenEdge, routeProminence);

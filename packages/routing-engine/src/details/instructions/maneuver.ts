@@ -5,10 +5,10 @@ export type TurnDirection = Pick<Instruction, 'type' | 'turnModifier'>;
 /** An instruction before it is numbered and put into words. */
 export interface Maneuver {
   distanceM: number;
-  /** Change of direction; positive is to the right. */
-  angleDeg: number;
   direction: TurnDirection;
-  streetName: string | undefined;
+  /** Name of the way before the maneuver. */
+  fromStreetName?: string;
+  streetName?: string;
   roundaboutExit?: number;
   /** Where the route leaves the roundabout. */
   exitDistanceM?: number;
@@ -23,7 +23,7 @@ const MIN_SHARP_ANGLE_DEG = 130;
 export const STRAIGHT: TurnDirection = { type: 'straight' };
 export const U_TURN: TurnDirection = { type: 'u_turn' };
 
-/** Never a U-turn: however sharp, a turn onto another way has a side. */
+/** Positive is to the right. Never a U-turn: however sharp, a turn onto another way has a side. */
 export function classifyAngle(angleDeg: number): TurnDirection {
   const magnitudeDeg = Math.abs(angleDeg);
   if (magnitudeDeg < MIN_SLIGHT_ANGLE_DEG) return STRAIGHT;

@@ -1,4 +1,4 @@
-import { getEdgeTurnAngleDeg, getStreetName, reverseEdge, toEdge } from '../../graph';
+import { getStreetName, reverseEdge, toEdge } from '../../graph';
 import type { ActivityGraph } from '../../profiles/activityGraph';
 import { getPassedNode, type RouteTrace } from '../routeTrace';
 import { describeJunction } from './junctionChoice';
@@ -43,7 +43,6 @@ function describeRoundabout(
   const ringSpans = spans.slice(entryIndex, exitIndex);
   return {
     distanceM,
-    angleDeg,
     direction: classifyRoundaboutAngle(angleDeg),
     streetName: getStreetName(activityGraph.graph, toEdge(exitSpan.directedEdge)),
     roundaboutExit: countRoundaboutExits(activityGraph, ringSpans, exitSpan),
@@ -69,8 +68,8 @@ function describeTransition(
   if (!direction) return null;
   return {
     distanceM: startM,
-    angleDeg: getEdgeTurnAngleDeg(graph, fromEdge, directedEdge),
     direction,
+    fromStreetName: getStreetName(graph, toEdge(fromEdge)),
     streetName: getStreetName(graph, toEdge(directedEdge)),
   };
 }

@@ -78,7 +78,6 @@ function getOrAddManeuver(
   );
   const maneuver = {
     distanceM: visit.startM,
-    angleDeg,
     direction: classifyAngle(angleDeg),
     streetName: getStreetName(graph, toEdge(directedEdge)),
   };

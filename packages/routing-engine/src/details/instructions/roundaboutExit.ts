@@ -7,8 +7,8 @@ import {
 } from '../../graph';
 import type { ActivityGraph } from '../../profiles/activityGraph';
 import { allowsDirection } from '../../tags/oneWay';
+import { PROMINENCE } from '../../tags/prominence';
 import type { EdgeSpan } from '../routeTrace';
-import { getProminence, PROMINENCE } from './prominence';
 
 /**
  * Whether an arm leaves the roundabout of `ringSpan` at `node`. Footpaths, cycle tracks and
@@ -17,16 +17,15 @@ import { getProminence, PROMINENCE } from './prominence';
  */
 function hasExit(activityGraph: ActivityGraph, ringSpan: EdgeSpan, node: number): boolean {
   const { graph } = activityGraph;
-  const ring = ringSpan.rule.way;
   const isWithTraffic = allowsDirection(
-    ring.trafficDirections,
+    ringSpan.rule.way.trafficDirections,
     isReversedEdge(ringSpan.directedEdge),
   );
-  const minProminence = Math.min(PROMINENCE.street, getProminence(ring));
+  const minProminence = Math.min(PROMINENCE.street, ringSpan.rule.prominence);
   return getOutgoingEdges(graph, node).some((directedEdge) => {
-    const { way } = activityGraph.getRule(directedEdge);
+    const { way, prominence } = activityGraph.getRule(directedEdge);
     if (way.isRoundabout || toEdge(directedEdge) >= getOriginalEdgeCount(graph)) return false;
-    if (getProminence(way) < minProminence && way.roadClass !== 'service') return false;
+    if (prominence < minProminence && way.roadClass !== 'service') return false;
     return allowsDirection(way.trafficDirections, isReversedEdge(directedEdge) === isWithTraffic);
   });
 }
@@ -44,7 +43,7 @@ export function countRoundaboutExits(
   ).length;
   const isSecondHalfOfArm =
     exitSpan.rule.way.trafficDirections !== 'both' &&
-    getProminence(exitSpan.rule.way) >= PROMINENCE.street &&
+    exitSpan.rule.prominence >= PROMINENCE.street &&
     !hasExit(activityGraph, firstSpan, getTailNode(graph, exitSpan.directedEdge));
   return isSecondHalfOfArm ? Math.max(1, passedCount) : passedCount + 1;
 }

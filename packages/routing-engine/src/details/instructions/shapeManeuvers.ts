@@ -66,8 +66,6 @@ export function listShapeManeuvers(line: RouteLine, range: PointRange): Maneuver
   }
   return corners.map(({ index, angleDeg }) => ({
     distanceM: line.distancesM[index],
-    angleDeg,
     direction: Math.abs(angleDeg) >= MIN_U_TURN_ANGLE_DEG ? U_TURN : classifyAngle(angleDeg),
-    streetName: undefined,
   }));
 }

@@ -25,7 +25,7 @@ export type EdgeArrays = Pick<
 /** Accumulates the edges of a graph with their geometry. */
 export class EdgeStore {
   private readonly headNodes = new NumberList(Uint32Array);
-  private readonly departureBearings = new NumberList(Uint8Array);
+  private readonly departureBearings = new NumberList(Uint32Array);
   private readonly wayIds = new NumberList(Float64Array);
   private readonly attributeIds = new NumberList(Uint32Array);
   private readonly nameIds = new NumberList(Uint32Array);
@@ -64,7 +64,7 @@ export class EdgeStore {
   toArrays(): EdgeArrays {
     return {
       headNodes: this.headNodes.toArray(),
-      departureBearings: this.departureBearings.toArray(),
+      departureBearings: new Uint8Array(this.departureBearings.toArray()),
       edgeWayIds: this.wayIds.toArray(),
       edgeAttributeIds: this.attributeIds.toArray(),
       edgeNameIds: this.nameIds.toArray(),

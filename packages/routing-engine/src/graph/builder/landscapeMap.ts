@@ -1,4 +1,4 @@
-import { interpolatePosition } from '@fernmile/geometry';
+import { getLineLengthM, interpolatePosition, type Position } from '@fernmile/geometry';
 
 import type { OsmArea, OsmNode, OsmWay } from '../../osmFeatures';
 import {
@@ -8,6 +8,7 @@ import {
   parsePointLandscape,
 } from '../../tags/landscape';
 import { getWayAttributes } from '../attributeLookup';
+import { getRingAreaM2 } from '../ringArea';
 import { getEdgeCount, getPointPosition, MAX_EXPOSURE, type RoadGraph } from '../roadGraph';
 import { CELL_SIZE_M, FlagRaster } from './flagRaster';
 import { splitAtMissingNodes } from './wayStore';
@@ -26,7 +27,7 @@ interface LandscapeEffect extends Partial<Exposure> {
 
 const LANDSCAPE_EFFECTS: Record<LandscapeType, LandscapeEffect> = {
   water: { flag: 1, reachM: 40, scenery: 0.7 },
-  stream: { flag: 2, reachM: 0, scenery: 0.4 },
+  minor_feature: { flag: 2, reachM: 0, scenery: 0.3 },
   woodland: { flag: 4, reachM: 0, scenery: 0.6 },
   park: { flag: 8, reachM: 0, scenery: 0.7 },
   viewpoint: { flag: 16, reachM: 120, scenery: 1 },
@@ -34,6 +35,13 @@ const LANDSCAPE_EFFECTS: Record<LandscapeType, LandscapeEffect> = {
   busy_road: { flag: 64, reachM: 0, nuisance: 0.8 },
   industry: { flag: 128, reachM: 0, nuisance: 1 },
 };
+
+/** Narrower areas are ditches, garden ponds and rows of trees. */
+const MIN_AREA_WIDTH_M = 12;
+
+function isNarrowRing(ring: readonly Position[]): boolean {
+  return (2 * getRingAreaM2(ring)) / getLineLengthM(ring) < MIN_AREA_WIDTH_M;
+}
 
 function sumEffects(flags: number, component: keyof Exposure): number {
   const effects = Object.values(LANDSCAPE_EFFECTS).filter(({ flag }) => flags & flag);
@@ -69,9 +77,10 @@ export class LandscapeMap {
   addArea(area: OsmArea): void {
     const landscapeType = parseAreaLandscape(area.tags);
     if (!landscapeType) return;
-    const { reachM, flag } = LANDSCAPE_EFFECTS[landscapeType];
     for (const polygon of area.polygons) {
       const rings = polygon.map((ring) => ring.positions);
+      const isMinor = landscapeType !== 'industry' && isNarrowRing(rings[0]);
+      const { reachM, flag } = LANDSCAPE_EFFECTS[isMinor ? 'minor_feature' : landscapeType];
       this.raster.fillPolygon(rings, flag);
       for (const ring of rings) this.raster.drawLine(ring, reachM, flag);
     }

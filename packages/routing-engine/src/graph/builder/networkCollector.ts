@@ -1,7 +1,9 @@
-import type { OsmNode, OsmRelation, OsmWay } from '../../osmFeatures';
+import { LRUCache } from 'lru-cache';
+
+import type { OsmNode, OsmPosition, OsmRelation, OsmTags, OsmWay } from '../../osmFeatures';
 import { isWaterBarrier } from '../../tags/navigability';
 import { type NodeAttributes, parseNodeAttributes } from '../../tags/nodeAttributes';
-import { isWaterwayClass, parseRoadClass } from '../../tags/roadClass';
+import { isWaterwayClass, parseRoadClass, type RoadClass } from '../../tags/roadClass';
 import { parseSignpostTypes, SIGNPOST_TYPES } from '../../tags/signposts';
 import { parseStreetName } from '../../tags/streetName';
 import { addSignposts, parseWayAttributes, type WayAttributes } from '../../tags/wayAttributes';
@@ -13,12 +15,14 @@ import { type NodeLine, splitAtMissingNodes, type StoredWay, WayStore } from './
 
 /** Way id of the links between portages and the water. */
 const LANDING_WAY_ID = Number.MIN_SAFE_INTEGER;
+const TAG_CACHE_SIZE = 10_000;
 
 /** Parses and stores the ways and nodes that routes can use, until the relations have been read. */
 export class NetworkCollector {
   readonly nameTable = new StringTableBuilder();
   readonly attributeTable = new StringTableBuilder();
   private readonly attributesById: (WayAttributes | NodeAttributes)[] = [];
+  private readonly attributeIdsByTags = new LRUCache<string, number>({ max: TAG_CACHE_SIZE });
   private readonly findCountry = createCountryLookup();
   private readonly candidateWays = new WayStore();
   private readonly nodeAttributeIds = new OsmIdTable();
@@ -36,8 +40,7 @@ export class NetworkCollector {
     if (!roadClass) return;
     const nameId = this.nameTable.internString(parseStreetName(way.tags));
     for (const { nodeIds, positions } of splitAtMissingNodes(way)) {
-      const attributes = parseWayAttributes(way.tags, roadClass, this.findCountry(positions[0]));
-      const attributeId = this.internAttributes(attributes);
+      const attributeId = this.internWayTags(way.tags, roadClass, positions[0]);
       this.candidateWays.addWay({ wayId: way.id, attributeId, nameId, nodeIds, positions });
     }
   }
@@ -101,12 +104,22 @@ export class NetworkCollector {
     const landings = findLooseEnds(portages).flatMap(([nodeId, position]) => {
       const line = network.connectLanding(nodeId, position);
       if (!line) return [];
-      const country = this.findCountry(position);
-      const attributes = parseWayAttributes({ canoe: 'portage' }, 'other', country);
-      const attributeId = this.internAttributes(attributes);
+      const attributeId = this.internWayTags({ canoe: 'portage' }, 'other', position);
       return { ...line, wayId: LANDING_WAY_ID, attributeId, nameId: 0 };
     });
     return [...waterways, ...landings];
+  }
+
+  /** Most ways differ from an earlier one only in their name, so they need no parsing. */
+  private internWayTags(tags: OsmTags, roadClass: RoadClass, position: OsmPosition): number {
+    const country = this.findCountry(position);
+    const cacheKey = JSON.stringify([country, { ...tags, name: undefined }]);
+    let attributeId = this.attributeIdsByTags.get(cacheKey);
+    if (attributeId === undefined) {
+      attributeId = this.internAttributes(parseWayAttributes(tags, roadClass, country));
+      this.attributeIdsByTags.set(cacheKey, attributeId);
+    }
+    return attributeId;
   }
 
   private internAttributes(attributes: WayAttributes | NodeAttributes): number {

@@ -95,7 +95,7 @@ export function getNodeElevations(
     }
   }
   return terrainM.map((elevationM, node) =>
-    groundFlags[node] ? elevationM : weightedSums[node] / weights[node],
+    groundFlags[node] || weights[node] === 0 ? elevationM : weightedSums[node] / weights[node],
   );
 }
 

@@ -1,5 +1,4 @@
-import { toModeMask } from '../../tags/travelMode';
-import { TURN_RESTRICTED_MODES } from '../../tags/turnRestriction';
+import { toModeMask, VEHICLE_MODES } from '../../tags/travelMode';
 import {
   getEdgeCount,
   getHeadNode,
@@ -25,7 +24,7 @@ import type { ForbiddenSequence } from './forbiddenSequences';
 /** The most recent directed edges of a path, oldest first. */
 type History = readonly number[];
 
-const ALL_RESTRICTED_MODES = toModeMask(TURN_RESTRICTED_MODES);
+const VEHICLE_MODE_MASK = toModeMask(VEHICLE_MODES);
 
 function getLastEdge(history: History): number {
   return history[history.length - 1];
@@ -88,7 +87,7 @@ export function addTurnTable(
     const keys = listSuffixKeys([...(historiesByCopy.get(fromEdge) ?? [fromEdge]), originalToEdge]);
     const [requiredEdge = originalToEdge] = keys.flatMap((key) => copiesByKey.get(key) ?? []);
     const isReversal = originalToEdge === reverseEdge(getOriginalDirectedEdge(graph, fromEdge));
-    if (isReversal || toEdge !== requiredEdge) return ALL_RESTRICTED_MODES;
+    if (isReversal || toEdge !== requiredEdge) return VEHICLE_MODE_MASK;
     return keys.reduce((modeMask, key) => modeMask | (modeMasksByKey.get(key) ?? 0), 0);
   }
 

@@ -74,6 +74,11 @@ describe('a portage around a weir', () => {
     expect(listHazardTypes(network, 'APCDQB', activity)).toEqual(['portage']);
   });
 
+  it('crosses a dam with which it shares a node', () => {
+    const damNetwork = buildRiverNetwork({ APXQB: RIVER, PSQ: PORTAGE, NXS: { waterway: 'dam' } });
+    expect(findNodePath(damNetwork, { activity: 'canoe' })).toBe('APSQB');
+  });
+
   it('is closed to a boat', () => {
     expect(findNodePath(network, { activity: 'boat' })).toBeNull();
   });

@@ -1,5 +1,4 @@
-import type { RoadClass } from '../../tags/roadClass';
-import type { WayAttributes } from '../../tags/wayAttributes';
+import type { RoadClass } from './roadClass';
 
 /** How large a way looks to someone who arrives at a junction. */
 export const PROMINENCE = { driveway: 0, path: 1, lane: 2, street: 3, road: 4, mainRoad: 5 };
@@ -21,6 +20,6 @@ const PROMINENCE_BY_CLASS = new Map<RoadClass, number>([
   ['driveway', PROMINENCE.driveway],
 ]);
 
-export function getProminence(way: WayAttributes): number {
-  return PROMINENCE_BY_CLASS.get(way.roadClass) ?? PROMINENCE.path;
+export function getProminence(roadClass: RoadClass): number {
+  return PROMINENCE_BY_CLASS.get(roadClass) ?? PROMINENCE.path;
 }
