@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, spacing } from '../design';
 import { usePreference } from '../hooks';
@@ -12,6 +13,7 @@ import { AppText } from './AppText';
  */
 export function AppMap({ tileSource, ...mapProps }: MapViewProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { MapView, config } = useDependencies();
   const mapLayer = usePreference('mapLayer');
   const chosenTileSource = useMemo(
@@ -21,10 +23,11 @@ export function AppMap({ tileSource, ...mapProps }: MapViewProps): ReactNode {
         : null,
     [mapLayer, config.apiUrl],
   );
-  const { bottom = 0, right = 0 } = mapProps.padding ?? {};
+  const { top = 0, bottom = 0, right = 0 } = mapProps.padding ?? {};
   return (
     <View style={styles.container}>
       <MapView tileSource={tileSource ?? chosenTileSource} {...mapProps} />
+      <View style={[styles.statusBarScrim, { height: Math.min(insets.top, top) }]} />
       <View style={[styles.credit, { bottom, right }]}>
         <AppText variant="caption" allowFontScaling={false} style={styles.creditText}>
           © OpenStreetMap contributors
@@ -36,6 +39,16 @@ export function AppMap({ tileSource, ...mapProps }: MapViewProps): ReactNode {
 
 const useStyles = createThemedStyles((palette) => ({
   container: { flex: 1, overflow: 'hidden' },
+  // The outdoor map is light in dark mode too, when the status bar's text is white.
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    backgroundColor: palette.surface,
+    opacity: 0.7,
+    pointerEvents: 'none',
+  },
   credit: {
     position: 'absolute',
     margin: spacing.xs,
