@@ -17,7 +17,12 @@ declare module '@mapnik/mapnik' {
     constructor(width: number, height: number);
     extent: number[];
     clear(): void;
-    fromString(xml: string, options: { strict: true; base: string }, callback: Callback<Map>): void;
+    clone(): Map;
+    fromString(
+      xml: string,
+      options: { strict: boolean; base: string },
+      callback: Callback<Map>,
+    ): void;
     render(image: Image, options: { buffer_size: number }, callback: Callback<Image>): void;
   }
 
@@ -28,6 +33,6 @@ declare module '@mapnik/mapnik' {
     registerDatasource(pluginPath: string): boolean;
     registerFonts(fontPath: string): boolean;
   };
-  export type { Image };
+  export type { Image, Map };
   export default mapnik;
 }

@@ -2,9 +2,10 @@ import type { DownloadEstimate } from '@fernmile/contracts';
 import type { Tile, TileSpan } from '@fernmile/geometry';
 
 import { type Database, queryRows } from '../../database';
+import { getMetatileAncestor, type Metatile } from './metatile';
 import { getTileBounds } from './webMercator';
 
-export interface TileSetSize {
+interface TileSetSize {
   tileCount: number;
   estimatedBytes: number;
 }
@@ -18,9 +19,10 @@ const SPAN_TILES_SQL = `
     GROUP BY x
   ) tile`;
 
-/** The imports that have map data in `tile`, sorted. */
-export async function findImportIds(database: Database, tile: Tile): Promise<string[]> {
-  const [minX, minY, maxX, maxY] = getTileBounds(tile);
+/** The metatile that holds `tile`, or `null` where no region has map data. */
+export async function findMetatile(database: Database, tile: Tile): Promise<Metatile | null> {
+  const ancestor = getMetatileAncestor(tile);
+  const [minX, minY, maxX, maxY] = getTileBounds(ancestor);
   const rows = await queryRows<{ importId: string }>(
     database,
     `SELECT DISTINCT import_id AS "importId"
@@ -30,7 +32,8 @@ export async function findImportIds(database: Database, tile: Tile): Promise<str
      ORDER BY 1`,
     { minX, minY, maxX, maxY },
   );
-  return rows.map((row) => row.importId);
+  if (rows.length === 0) return null;
+  return { ancestor, zoom: tile.zoom, importIds: rows.map((row) => row.importId) };
 }
 
 /** The tiles of `spans` that lie in or near an imported region. */

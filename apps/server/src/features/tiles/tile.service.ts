@@ -12,7 +12,7 @@ import { FileCache } from './FileCache';
 import { getMetatileAncestor, type Metatile } from './metatile';
 import { RENDER_CONCURRENCY, RENDER_PRIORITY, RenderQueue } from './rendering/RenderQueue';
 import { getStyleVersion } from './style/outdoorStyle';
-import { findImportIds } from './tile.repository';
+import { findMetatile } from './tile.repository';
 import { formatTilePath } from './webMercator';
 
 /** With a longer queue, a caller would have left the area before its tile is rendered. */
@@ -71,12 +71,10 @@ export class TileService {
   /** `tiles` lie in one metatile. */
   private async getMetatileImages(tiles: Tile[], priority: number): Promise<TileImage[]> {
     const tilePaths = tiles.map(formatTilePath);
-    const ancestor = getMetatileAncestor(tiles[0]);
-    const importIds = await findImportIds(this.context.database, ancestor);
-    if (importIds.length === 0) {
+    const metatile = await findMetatile(this.context.database, tiles[0]);
+    if (!metatile) {
       return tilePaths.map((tilePath) => ({ tilePath, pngBytes: TRANSPARENT_PNG }));
     }
-    const metatile = { ancestor, zoom: tiles[0].zoom, importIds };
     const pngsByPath = unzipSync(await this.loadMetatile(metatile, priority), {
       filter: ({ name }) => tilePaths.includes(name),
     });

@@ -25,7 +25,7 @@ import { Coastline, listSideSamples } from './Coastline';
 import { traceContours } from './contours';
 import { sampleElevationGrid } from './elevationGrid';
 import type { FeatureClass } from './featureClass';
-import { writeHillshadeImage } from './hillshade';
+import { shadeGrid, visitShadeChanges, writeHillshadeImage } from './hillshade';
 import {
   formatLineString,
   formatMultiPolygon,
@@ -44,6 +44,8 @@ import { TileSizeModel } from './TileSizeModel';
 
 /** The downloadable tiles are the ancestors and descendants of a set at this zoom level. */
 const DOWNLOADABLE_AREA_ZOOM = 13;
+/** The precision with which the size model ignores what the extent's mask erases. */
+const VISIBLE_AREA_ZOOM = 15;
 
 function* generateTilePyramid(baseTiles: Tile[]): Generator<Tile> {
   const ancestorPaths = new Set<string>();
@@ -113,6 +115,7 @@ class MapFeatureWriter implements RegionDataWriter {
     }
     await insertFeatures(publication, this.featureSpool);
 
+    this.sizeModel.clipToTiles(await listExtentTiles(publication, VISIBLE_AREA_ZOOM, 0));
     const baseTiles = await listExtentTiles(publication, DOWNLOADABLE_AREA_ZOOM, DOWNLOAD_MARGIN_M);
     await insertTileSizes(publication, generateTilePyramid(baseTiles), (tile) =>
       this.sizeModel.estimateBytes(tile),
@@ -123,11 +126,16 @@ class MapFeatureWriter implements RegionDataWriter {
     const grid = sampleElevationGrid(this.options.elevationSource, tile);
     if (!grid) return;
     for (const { featureClass, line } of traceContours(grid)) this.addLine(featureClass, line);
-    await writeHillshadeImage(grid, getHillshadePath(this.options.outputDirectory, tile));
+    const rgbaBytes = shadeGrid(grid);
+    visitShadeChanges(tile, rgbaBytes, (point, change) =>
+      this.sizeModel.addShadeChange(point, change),
+    );
+    await writeHillshadeImage(rgbaBytes, getHillshadePath(this.options.outputDirectory, tile));
   }
 
   private addCoastline(line: MapPoint[]): void {
     this.coastline.addLine(line);
+    this.sizeModel.addLine({ layer: 'water', minZoom: MIN_TILE_ZOOM }, line);
     this.addCoastRow('line', formatLineString(line));
     for (const { side, point } of listSideSamples(line)) this.addCoastRow(side, formatPoint(point));
   }

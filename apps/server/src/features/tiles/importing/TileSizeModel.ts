@@ -1,7 +1,8 @@
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@fernmile/contracts';
 import type { Tile } from '@fernmile/geometry';
+import { sum } from 'd3-array';
 
-import { getTileSizeM, type MapPoint, WORLD_SIZE_M } from '../webMercator';
+import { getTileSizeM, listOverlappingTiles, type MapPoint, WORLD_SIZE_M } from '../webMercator';
 import type { FeatureClass, MapLayer } from './featureClass';
 import { getMapDistanceM } from './mapGeometry';
 
@@ -18,25 +19,44 @@ const DETAIL_BY_LAYER: Record<MapLayer, number> = {
   road: 1,
   label: 1,
 };
-/** Contour length also measures the relief, and thereby the detail of the hill shading. */
-const HILLSHADE_DETAIL = 0.3;
+const DETAIL_PER_SHADE_STEP = 0.05;
 const EMPTY_TILE_BYTES = 110;
-const SIZE_FACTOR_BYTES = 1500;
-/** Below 1, because dense features overlap. */
-const SIZE_EXPONENT = 0.7;
+/** The size levels off toward this, because dense features overlap. */
+const MAX_TILE_BYTES = 40_000;
+const HALF_SIZE_DETAIL = 50;
+const SIZE_EXPONENT = 0.9;
 
+const PARTS_PER_CELL = 4;
 const ZOOM_COUNT = MAX_TILE_ZOOM - MIN_TILE_ZOOM + 1;
 const CELL_SIZE_M = getTileSizeM(MAX_TILE_ZOOM);
 const COLUMN_COUNT = 2 ** MAX_TILE_ZOOM;
+
+function listCellKeys(tile: Tile): number[] {
+  return listOverlappingTiles(tile, MAX_TILE_ZOOM).map(({ x, y }) => y * COLUMN_COUNT + x);
+}
 
 /** Predicts the PNG size of each tile from the length of the outlines that it will show. */
 export class TileSizeModel {
   /** For each tile of the highest zoom level: its share of the detail at every zoom level. */
   private readonly detailsByCell = new Map<number, number[]>();
 
-  addLine({ layer, minZoom }: FeatureClass, line: MapPoint[]): void {
-    this.addOutline(line, minZoom, DETAIL_BY_LAYER[layer]);
-    if (layer === 'contour') this.addOutline(line, MIN_TILE_ZOOM, HILLSHADE_DETAIL);
+  addLine({ layer, minZoom }: Pick<FeatureClass, 'layer' | 'minZoom'>, line: MapPoint[]): void {
+    for (let index = 1; index < line.length; index++) {
+      const from = line[index - 1];
+      const to = line[index];
+      const lengthInCells = getMapDistanceM(from, to) / CELL_SIZE_M;
+      const partCount = Math.ceil(lengthInCells * PARTS_PER_CELL);
+      for (let part = 0.5; part < partCount; part++) {
+        const x = from[0] + ((to[0] - from[0]) * part) / partCount;
+        const y = from[1] + ((to[1] - from[1]) * part) / partCount;
+        this.addOutlineDetail(x, y, minZoom, (DETAIL_BY_LAYER[layer] * lengthInCells) / partCount);
+      }
+    }
+  }
+
+  /** Each step of shade is an outline too, once the tile is reduced to its palette. */
+  addShadeChange([x, y]: MapPoint, shadeChange: number): void {
+    this.addOutlineDetail(x, y, MIN_TILE_ZOOM, DETAIL_PER_SHADE_STEP * shadeChange);
   }
 
   addLabel({ minZoom }: FeatureClass, [x, y]: MapPoint): void {
@@ -46,33 +66,29 @@ export class TileSizeModel {
     }
   }
 
-  estimateBytes({ zoom, x, y }: Tile): number {
-    const sideCount = 2 ** (MAX_TILE_ZOOM - zoom);
-    let detail = 0;
-    for (let row = y * sideCount; row < (y + 1) * sideCount; row++) {
-      for (let column = x * sideCount; column < (x + 1) * sideCount; column++) {
-        detail += this.detailsByCell.get(row * COLUMN_COUNT + column)?.[zoom - MIN_TILE_ZOOM] ?? 0;
-      }
+  /** Discards the detail outside `tiles`. */
+  clipToTiles(tiles: Tile[]): void {
+    const keptKeys = new Set(tiles.flatMap(listCellKeys));
+    for (const cellKey of this.detailsByCell.keys()) {
+      if (!keptKeys.has(cellKey)) this.detailsByCell.delete(cellKey);
     }
-    return Math.round(EMPTY_TILE_BYTES + SIZE_FACTOR_BYTES * detail ** SIZE_EXPONENT);
   }
 
-  private addOutline(line: MapPoint[], minZoom: number, detailPerTileWidth: number): void {
-    for (let index = 1; index < line.length; index++) {
-      const [from, to] = [line[index - 1], line[index]];
-      const lengthInCells = getMapDistanceM(from, to) / CELL_SIZE_M;
-      const partCount = Math.ceil(lengthInCells * 4);
-      for (let part = 0; part < partCount; part++) {
-        const fraction = (part + 0.5) / partCount;
-        const details = this.getCellDetails(
-          from[0] + (to[0] - from[0]) * fraction,
-          from[1] + (to[1] - from[1]) * fraction,
-        );
-        let detail = (detailPerTileWidth * lengthInCells) / partCount;
-        for (let zoom = MAX_TILE_ZOOM; zoom >= minZoom; zoom--, detail /= 2) {
-          details[zoom - MIN_TILE_ZOOM] += detail;
-        }
-      }
+  estimateBytes(tile: Tile): number {
+    const zoomIndex = tile.zoom - MIN_TILE_ZOOM;
+    const detail = sum(
+      listCellKeys(tile),
+      (cellKey) => this.detailsByCell.get(cellKey)?.[zoomIndex],
+    );
+    const saturation = 1 - 1 / (1 + (detail / HALF_SIZE_DETAIL) ** SIZE_EXPONENT);
+    return Math.round(EMPTY_TILE_BYTES + MAX_TILE_BYTES * saturation);
+  }
+
+  /** An outline is half as long, in pixels, at each lower zoom level. */
+  private addOutlineDetail(x: number, y: number, minZoom: number, detail: number): void {
+    const details = this.getCellDetails(x, y);
+    for (let zoom = minZoom; zoom <= MAX_TILE_ZOOM; zoom++) {
+      details[zoom - MIN_TILE_ZOOM] += detail / (1 << (MAX_TILE_ZOOM - zoom));
     }
   }
 

@@ -40,6 +40,7 @@ const WAY_KINDS = Object.keys(MIN_ZOOM_BY_KIND);
 const WATERWAY_KINDS = ['ditch', 'stream', 'canal', 'river'];
 const MOUNTAIN_SAC_SCALES = ['mountain_hiking', 'demanding_mountain_hiking'];
 const UNPAVED_SURFACE_PATTERN = /^(unpaved|ground|dirt|earth|grass|sand|compacted|(fine_)?gravel)$/;
+const PAVED_SURFACE_PATTERN = /^(paved|asphalt|concrete|paving_stones|sett)$/;
 const OPEN_ACCESS_VALUES = ['yes', 'designated', 'permissive'];
 
 const findBaseKind = createKindLookup({
@@ -78,7 +79,8 @@ function refinePathKind(kind: 'path' | 'footway', tags: OsmTags): WayKind | unde
   if (tags.bicycle === 'designated') return 'cycleway';
   // At zoom 16 a sidewalk lies under its street's casing, which it would only blur.
   if (tags.footway === 'sidewalk' || tags.footway === 'crossing') return undefined;
-  return sacScale || UNPAVED_SURFACE_PATTERN.test(tags.surface ?? '') ? 'path' : kind;
+  if (sacScale || UNPAVED_SURFACE_PATTERN.test(tags.surface ?? '')) return 'path';
+  return PAVED_SURFACE_PATTERN.test(tags.surface ?? '') ? 'footway' : kind;
 }
 
 function findWayKind(tags: OsmTags): WayKind | undefined {

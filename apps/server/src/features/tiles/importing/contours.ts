@@ -1,13 +1,13 @@
 import { max, min, range } from 'd3-array';
 import { contours } from 'd3-contour';
 
-import { TERRAIN_ZOOM } from '../terrainTiles';
-import { getTileBounds, getTileSizeM, type MapPoint, TILE_SIZE_PX } from '../webMercator';
+import { getTileBounds, type MapPoint, TILE_SIZE_PX } from '../webMercator';
 import {
   type ElevationGrid,
   GRID_MARGIN_PX,
   GRID_SIZE_PX,
   isElevationKnown,
+  SAMPLE_SPACING_M,
 } from './elevationGrid';
 import type { FeatureClass } from './featureClass';
 
@@ -15,7 +15,6 @@ const CONTOUR_INTERVAL_M = 20;
 const INDEX_CONTOUR_INTERVAL_M = 100;
 /** A smaller ring is usually a building or a tree in the elevation data. */
 const MIN_RING_POINT_COUNT = 16;
-const SAMPLE_SPACING_M = getTileSizeM(TERRAIN_ZOOM) / TILE_SIZE_PX;
 
 function classifyContour(elevationM: number): FeatureClass {
   return elevationM % INDEX_CONTOUR_INTERVAL_M === 0

@@ -5,23 +5,26 @@ import {
   wrapDegrees,
 } from '@fernmile/geometry';
 import type { ElevationSource } from '@fernmile/routing-engine';
-import { blur2, mean } from 'd3-array';
+import { blur2, mean, range } from 'd3-array';
 
 import { HILLSHADE_MARGIN_PX, TERRAIN_ZOOM } from '../terrainTiles';
-import { TILE_SIZE_PX } from '../webMercator';
+import { getTileSizeM, TILE_SIZE_PX } from '../webMercator';
 
 /** Removes the facets that bilinear interpolation leaves between SRTM samples. */
 const BLUR_RADIUS_PX = 0.7;
 /** The blur's three passes and the slope each read one sample farther. */
 export const GRID_MARGIN_PX = HILLSHADE_MARGIN_PX + 4;
 export const GRID_SIZE_PX = TILE_SIZE_PX + 2 * GRID_MARGIN_PX;
+export const SAMPLE_SPACING_M = getTileSizeM(TERRAIN_ZOOM) / TILE_SIZE_PX;
 const WORLD_SIZE_PX = TILE_SIZE_PX * 2 ** TERRAIN_ZOOM;
 const MAX_VOID_RADIUS_PX = 60;
-const VOID_AXES = [
-  [1, 0],
-  [0, 1],
-  [1, 1],
-  [1, -1],
+const VOID_WINDOW_SIZE_PX = GRID_SIZE_PX + 2 * MAX_VOID_RADIUS_PX;
+/** Index steps to the east, south-west, south and south-east. */
+const VOID_AXIS_STRIDES = [
+  1,
+  VOID_WINDOW_SIZE_PX - 1,
+  VOID_WINDOW_SIZE_PX,
+  VOID_WINDOW_SIZE_PX + 1,
 ];
 
 /** One sample for each pixel of a terrain tile and its margin, row by row from the north-west. */
@@ -32,58 +35,64 @@ export interface ElevationGrid {
   unknownShares: Float64Array;
 }
 
-function readElevationM(source: ElevationSource, pixelX: number, pixelY: number): number | null {
-  return source.getElevationM(
-    wrapDegrees(getLonFromMercatorX((pixelX + 0.5) / WORLD_SIZE_PX)),
-    getLatFromMercatorY((pixelY + 0.5) / WORLD_SIZE_PX),
-  );
-}
-
-function findVoidEdge(
-  source: ElevationSource,
-  [pixelX, pixelY]: number[],
-  [stepX, stepY]: number[],
-): { elevationM: number; weight: number } | null {
-  for (let stepCount = 1; stepCount <= MAX_VOID_RADIUS_PX; stepCount++) {
-    const [offsetX, offsetY] = [stepX * stepCount, stepY * stepCount];
-    const elevationM = readElevationM(source, pixelX + offsetX, pixelY + offsetY);
-    if (elevationM !== null) return { elevationM, weight: 1 / Math.hypot(offsetX, offsetY) };
+/** The samples of `tile` plus `marginPx`, with `NaN` where `source` has none. */
+function readSamples(source: ElevationSource, tile: Tile, marginPx: number): Float64Array {
+  const listPixelCenters = (tileIndex: number): number[] =>
+    range(-marginPx, TILE_SIZE_PX + marginPx).map(
+      (pixel) => (tileIndex * TILE_SIZE_PX + pixel + 0.5) / WORLD_SIZE_PX,
+    );
+  const lons = listPixelCenters(tile.x).map(getLonFromMercatorX).map(wrapDegrees);
+  const lats = listPixelCenters(tile.y).map(getLatFromMercatorY);
+  const samplesM = new Float64Array(lons.length * lats.length);
+  let index = 0;
+  for (const lat of lats) {
+    for (const lon of lons) samplesM[index++] = source.getElevationM(lon, lat) ?? NaN;
   }
-  return null;
+  return samplesM;
 }
 
-/** Interpolates between opposite edges of a void. `NaN` where the data does not enclose `pixel`. */
-function interpolateVoidM(source: ElevationSource, pixel: number[]): number {
+/** The number of steps of `stride` from `index` to a known sample, or `NaN` when it is too far. */
+function measureVoid(windowM: Float64Array, index: number, stride: number): number {
+  for (let stepCount = 1; stepCount <= MAX_VOID_RADIUS_PX; stepCount++) {
+    if (!Number.isNaN(windowM[index + stepCount * stride])) return stepCount;
+  }
+  return NaN;
+}
+
+/** Interpolates between opposite edges of a void. `NaN` where the data does not enclose `index`. */
+function interpolateVoidM(windowM: Float64Array, index: number): number {
   let weightedSumM = 0;
   let weightSum = 0;
-  for (const [stepX, stepY] of VOID_AXES) {
-    const edge = findVoidEdge(source, pixel, [stepX, stepY]);
-    const oppositeEdge = edge && findVoidEdge(source, pixel, [-stepX, -stepY]);
-    if (!edge || !oppositeEdge) continue;
-    weightedSumM += edge.elevationM * edge.weight + oppositeEdge.elevationM * oppositeEdge.weight;
-    weightSum += edge.weight + oppositeEdge.weight;
+  for (const stride of VOID_AXIS_STRIDES) {
+    const forwardCount = measureVoid(windowM, index, stride);
+    const backwardCount = measureVoid(windowM, index, -stride);
+    if (Number.isNaN(forwardCount + backwardCount)) continue;
+    weightedSumM += windowM[index + forwardCount * stride] / forwardCount;
+    weightedSumM += windowM[index - backwardCount * stride] / backwardCount;
+    weightSum += 1 / forwardCount + 1 / backwardCount;
   }
   return weightedSumM / weightSum;
 }
 
-function getWorldPixel(tile: Tile, sampleIndex: number): [x: number, y: number] {
-  return [
-    tile.x * TILE_SIZE_PX - GRID_MARGIN_PX + (sampleIndex % GRID_SIZE_PX),
-    tile.y * TILE_SIZE_PX - GRID_MARGIN_PX + Math.floor(sampleIndex / GRID_SIZE_PX),
-  ];
+/** Looks beyond the tile, so that neighboring tiles fill a shared void alike. */
+function fillVoids(source: ElevationSource, tile: Tile, samplesM: Float64Array): Float64Array {
+  if (!samplesM.includes(NaN)) return samplesM;
+  const windowM = readSamples(source, tile, GRID_MARGIN_PX + MAX_VOID_RADIUS_PX);
+  return samplesM.map((sampleM, index) => {
+    if (!Number.isNaN(sampleM)) return sampleM;
+    const row = Math.floor(index / GRID_SIZE_PX) + MAX_VOID_RADIUS_PX;
+    const column = (index % GRID_SIZE_PX) + MAX_VOID_RADIUS_PX;
+    return interpolateVoidM(windowM, row * VOID_WINDOW_SIZE_PX + column);
+  });
 }
 
 /** `null` when `source` has no elevation in `tile`. */
 export function sampleElevationGrid(source: ElevationSource, tile: Tile): ElevationGrid | null {
-  const samplesM = new Float64Array(GRID_SIZE_PX ** 2).map(
-    (_, index) => readElevationM(source, ...getWorldPixel(tile, index)) ?? NaN,
-  );
+  const samplesM = readSamples(source, tile, GRID_MARGIN_PX);
   const meanElevationM = mean(samplesM);
   if (meanElevationM === undefined) return null;
 
-  const filledSamplesM = samplesM.map((sampleM, index) =>
-    Number.isNaN(sampleM) ? interpolateVoidM(source, getWorldPixel(tile, index)) : sampleM,
-  );
+  const filledSamplesM = fillVoids(source, tile, samplesM);
   const unknownShares = filledSamplesM.map((sampleM) => Number(Number.isNaN(sampleM)));
   const elevationsM = filledSamplesM.map((sampleM, index) =>
     unknownShares[index] ? meanElevationM : sampleM,

@@ -13,7 +13,7 @@ export function projectWay({ positions }: OsmWay): MapPoint[][] {
 }
 
 export function getMapDistanceM(from: MapPoint, to: MapPoint): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  return Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 }
 
 export function getRingAreaM2(ring: MapPoint[]): number {
@@ -24,23 +24,45 @@ export function getRingAreaM2(ring: MapPoint[]): number {
   return Math.abs(doubleAreaM2) / 2;
 }
 
-function formatCoordinates(point: MapPoint): string {
-  return `${Math.round(point[0] * 10) / 10} ${Math.round(point[1] * 10) / 10}`;
+// Geometries are written as hexadecimal EWKB, which is several times faster to produce than text.
+
+/** The byte order, the geometry type with its SRID flag, and SRID 3857. */
+const POINT_HEADER = '0101000020110f0000';
+const LINE_STRING_HEADER = '0102000020110f0000';
+const MULTI_POLYGON_HEADER = '0106000020110f0000';
+const NESTED_POLYGON_HEADER = '0103000000';
+
+function formatLength({ length }: unknown[]): string {
+  const bytes = Buffer.allocUnsafe(4);
+  bytes.writeUInt32LE(length);
+  return bytes.toString('hex');
+}
+
+function formatCoordinates(points: MapPoint[]): string {
+  const bytes = Buffer.allocUnsafe(16 * points.length);
+  for (let index = 0; index < points.length; index++) {
+    bytes.writeDoubleLE(points[index][0], 16 * index);
+    bytes.writeDoubleLE(points[index][1], 16 * index + 8);
+  }
+  return bytes.toString('hex');
 }
 
 function formatPointList(points: MapPoint[]): string {
-  return `(${points.map(formatCoordinates).join(',')})`;
+  return formatLength(points) + formatCoordinates(points);
+}
+
+function formatNestedPolygon(rings: MapPoint[][]): string {
+  return NESTED_POLYGON_HEADER + formatLength(rings) + rings.map(formatPointList).join('');
 }
 
 export function formatPoint(point: MapPoint): string {
-  return `SRID=3857;POINT(${formatCoordinates(point)})`;
+  return POINT_HEADER + formatCoordinates([point]);
 }
 
 export function formatLineString(line: MapPoint[]): string {
-  return `SRID=3857;LINESTRING${formatPointList(line)}`;
+  return LINE_STRING_HEADER + formatPointList(line);
 }
 
 export function formatMultiPolygon(polygons: MapPoint[][][]): string {
-  const polygonTexts = polygons.map((rings) => `(${rings.map(formatPointList).join(',')})`);
-  return `SRID=3857;MULTIPOLYGON(${polygonTexts.join(',')})`;
+  return MULTI_POLYGON_HEADER + formatLength(polygons) + polygons.map(formatNestedPolygon).join('');
 }

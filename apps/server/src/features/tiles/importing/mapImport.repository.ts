@@ -67,8 +67,6 @@ export async function insertSeaAndExtent(
   publication: RegionPublication,
   coastSpool: RowSpool,
 ): Promise<void> {
-  // PostGIS's cost estimates would trigger a second of compilation for each statement.
-  await runStatement(publication, 'SET LOCAL jit = off');
   await runStatement(
     publication,
     'CREATE TEMPORARY TABLE coast (kind text, geometry geometry) ON COMMIT DROP',
@@ -86,20 +84,25 @@ export async function insertSeaAndExtent(
          SELECT coalesce(ST_Buffer(ST_Collect(ST_StartPoint(geometry)), ${3 * SEA_MARGIN_M}), 'SRID=3857;POLYGON EMPTY')
          FROM coast WHERE kind = 'extension'
        ))) AS geometry FROM land
+     ), frame AS MATERIALIZED (
+       SELECT ST_Buffer(geometry, ${SEA_MARGIN_M}) AS bounds FROM area
      ), edges AS (
+       -- A relation such as a gulf can bring in a coastline far longer than the region's own.
        SELECT ST_Union(geometry) AS geometry FROM (
-         SELECT geometry FROM coast WHERE kind IN ('line', 'extension')
-         UNION ALL SELECT ST_Boundary(ST_Envelope(geometry)) FROM area
+         SELECT geometry FROM coast, frame
+         WHERE kind IN ('line', 'extension') AND ST_Intersects(bounds, geometry)
+         UNION ALL SELECT ST_Boundary(bounds) FROM frame
        ) lines
      ), faces AS MATERIALIZED (
-       SELECT (ST_Dump(ST_Polygonize(geometry))).geom AS geometry FROM edges
+       SELECT path AS id, geom AS geometry FROM ST_Dump((SELECT ST_Polygonize(geometry) FROM edges))
+     ), sea_face_ids AS MATERIALIZED (
+       -- A point test on a whole face would read every vertex of the coast.
+       SELECT id FROM faces, ST_Subdivide(faces.geometry, 2048) piece, coast
+       WHERE kind IN ('sea', 'land') AND ST_Contains(piece, coast.geometry)
+       GROUP BY id HAVING sum(CASE kind WHEN 'sea' THEN 1 ELSE -1 END) > 0
      ), sea AS MATERIALIZED (
        SELECT ST_CollectionExtract(ST_Intersection(faces.geometry, area.geometry), 3) AS geometry
-       FROM faces, area
-       WHERE 0 < (
-         SELECT sum(CASE kind WHEN 'sea' THEN 1 ELSE -1 END) FROM coast
-         WHERE kind IN ('sea', 'land') AND ST_Contains(faces.geometry, coast.geometry)
-       )
+       FROM faces JOIN sea_face_ids USING (id), area
      ), parts AS (
        SELECT 'water' AS layer, 'sea' AS kind, ST_Subdivide(geometry, 512) AS geometry FROM sea
        UNION ALL

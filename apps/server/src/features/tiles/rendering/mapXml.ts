@@ -1,7 +1,6 @@
 import { create } from 'xmlbuilder2';
 
-import { FLAT_SHADE_RGB } from '../style/palette';
-import type { Layer, Style } from '../style/styleElements';
+import type { Attributes, Layer, Style } from '../style/styleElements';
 import { FACE_NAMES_BY_FONT_SET } from './mapAssets';
 
 type XmlElement = ReturnType<typeof create>;
@@ -37,12 +36,12 @@ function appendLayer(mapElement: XmlElement, name: string, layer: Layer): void {
 }
 
 /** The Mapnik stylesheet that draws `layers`, from the bottom. */
-export function buildMapXml(layers: Layer[]): string {
+export function buildMapXml(layers: Layer[], attributes?: Attributes): string {
   const mapElement = create().ele('Map', {
     srs: SRS,
-    'background-color': `rgb(${FLAT_SHADE_RGB.join(',')})`,
     // Half of the widest stroke.
     'buffer-size': 12,
+    ...attributes,
   });
   for (const [name, faceNames] of Object.entries(FACE_NAMES_BY_FONT_SET)) {
     const fontSetElement = mapElement.ele('FontSet', { name });

@@ -2,14 +2,15 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import mapnik, { type Image } from '@mapnik/mapnik';
+import mapnik, { type Image, type Map as MapnikMap } from '@mapnik/mapnik';
 import { zipSync } from 'fflate';
 
 import { getRegionDirectory } from '../../../shared/regionData';
 import { type Metatile, METATILE_SIDE_COUNT } from '../metatile';
 import { createFeatureLayers, createHillshadeLayer, TILE_FORMAT } from '../style/outdoorStyle';
+import { FLAT_SHADE_COLOR } from '../style/palette';
 import { LABEL_BUFFER_PX } from '../style/pointLabelLayer';
-import type { Layer } from '../style/styleElements';
+import type { Attributes, Layer } from '../style/styleElements';
 import { getHillshadePath, HILLSHADE_MARGIN_PX, TERRAIN_ZOOM } from '../terrainTiles';
 import { formatTilePath, getTileBounds, listOverlappingTiles, TILE_SIZE_PX } from '../webMercator';
 import { FONT_PATHS, ICON_DIRECTORY } from './mapAssets';
@@ -24,6 +25,8 @@ for (const fileName of ['postgis+pgraster.input', 'raster.input']) {
 
 /** Images are reused, because the garbage collector does not see their 4 MB of native memory. */
 const idleImages: Image[] = [];
+/** By zoom level. Loading one is slow, because Mapnik opens a new connection for each layer. */
+const featureMapTemplates = new Map<number, Promise<MapnikMap>>();
 
 function createHillshadeLayers(dataDirectory: string, { ancestor, importIds }: Metatile): Layer[] {
   return importIds.flatMap((importId) =>
@@ -35,14 +38,21 @@ function createHillshadeLayers(dataDirectory: string, { ancestor, importIds }: M
   );
 }
 
-async function drawMap(dataDirectory: string, metatile: Metatile, image: Image): Promise<void> {
-  const xml = buildMapXml([
-    ...createHillshadeLayers(dataDirectory, metatile),
-    ...createFeatureLayers(metatile.zoom),
-  ]);
+function loadMap(layers: Layer[], attributes?: Attributes): Promise<MapnikMap> {
   const map = new mapnik.Map(IMAGE_SIZE_PX, IMAGE_SIZE_PX);
-  await promisify(map.fromString.bind(map))(xml, { strict: true, base: ICON_DIRECTORY });
-  map.extent = getTileBounds(metatile.ancestor);
+  const options = { strict: true, base: ICON_DIRECTORY };
+  return promisify(map.fromString.bind(map))(buildMapXml(layers, attributes), options);
+}
+
+async function getFeatureMap(zoom: number): Promise<MapnikMap> {
+  const template = featureMapTemplates.get(zoom) ?? loadMap(createFeatureLayers(zoom));
+  featureMapTemplates.set(zoom, template);
+  return (await template).clone();
+}
+
+/** Draws over `image`, and then frees the native memory of `map`. */
+async function drawMap(map: MapnikMap, { ancestor }: Metatile, image: Image): Promise<void> {
+  map.extent = getTileBounds(ancestor);
   await promisify(map.render.bind(map))(image, { buffer_size: LABEL_BUFFER_PX });
   map.clear();
 }
@@ -53,7 +63,10 @@ export async function renderMetatile(
   metatile: Metatile,
 ): Promise<Uint8Array> {
   const image = idleImages.pop() ?? new mapnik.Image(IMAGE_SIZE_PX, IMAGE_SIZE_PX);
-  await drawMap(dataDirectory, metatile, image);
+  const hillshadeLayers = createHillshadeLayers(dataDirectory, metatile);
+  const hillshadeMap = await loadMap(hillshadeLayers, { 'background-color': FLAT_SHADE_COLOR });
+  await drawMap(hillshadeMap, metatile, image);
+  await drawMap(await getFeatureMap(metatile.zoom), metatile, image);
   const pngsByPath: Record<string, Uint8Array> = {};
   for (const tile of listOverlappingTiles(metatile.ancestor, metatile.zoom)) {
     const view = image.view(

@@ -15,6 +15,10 @@ import {
 /** A line label depends on the rendered area, so it must not cross into the next metatile. */
 const ALONG_LINE = { placement: 'line', 'avoid-edges': true, 'max-char-angle-delta': 25 };
 
+/** Shaping a name is the costliest step of a render, so names that cannot fit are not tried. */
+const MIN_CHARACTER_WIDTH_PX = 5;
+const MAX_CANDIDATE_COUNT = 250;
+
 interface LineLabel {
   layer: string;
   kinds: string[];
@@ -86,8 +90,8 @@ function createNamedLineLayer(layer: string, zoom: number, kinds: string[], rule
   return {
     datasource: createPostgisDatasource(
       `${selectFeatures(layer, zoom)} AND name IS NOT NULL AND kind = ANY ('{${kinds.join(',')}}')
-       AND ST_Length(geometry) > 4 * length(name) * !pixel_width!
-       ORDER BY sort_key DESC, ST_Length(geometry) DESC`,
+       AND ST_Length(geometry) > ${MIN_CHARACTER_WIDTH_PX} * length(name) * !pixel_width!
+       ORDER BY sort_key DESC, ST_Length(geometry) DESC LIMIT ${MAX_CANDIDATE_COUNT}`,
     ),
     styles: [{ rules }],
   };

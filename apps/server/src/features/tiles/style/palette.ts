@@ -1,7 +1,8 @@
 /** Hill shading multiplies the land cover by a color between these. */
 export const LIGHT_RGB = [255, 255, 252];
 export const FLAT_SHADE_RGB = [246, 246, 246];
-export const SHADOW_RGB = [172, 179, 196];
+export const FLAT_SHADE_COLOR = `rgb(${FLAT_SHADE_RGB.join(',')})`;
+export const SHADOW_RGB = [168, 178, 192];
 
 /** Pale, and free of the strong green and blue in which the app draws routes. */
 export const GROUND_COLORS = {
@@ -25,14 +26,14 @@ export const COLORS = {
   water: '#b3d9ec',
   waterway: '#8cc3e0',
   waterText: '#2f6d94',
-  building: '#d6ccc1',
+  building: '#dcd3c9',
   contour: '#9a7648',
   contourText: '#85643a',
   cliff: '#857c72',
-  rail: '#8f8f94',
+  rail: '#a9a8ad',
   lift: '#5f5f66',
-  motorway: '#f5b98c',
-  motorwayCasing: '#cf9467',
+  motorway: '#f7c6a0',
+  motorwayCasing: '#d3a17a',
   primary: '#fbd9a0',
   primaryCasing: '#cfab72',
   secondary: '#fdf0bc',
@@ -41,7 +42,7 @@ export const COLORS = {
   streetCasing: '#bfb8ad',
   pedestrian: '#f3f1f4',
   closedRoad: '#ebe7e0',
-  track: '#8a6a3d',
+  track: '#947444',
   path: '#c0432f',
   alpinePath: '#40363a',
   footway: '#c4806f',
@@ -52,7 +53,7 @@ export const COLORS = {
   mutedText: '#5f5a53',
   parkText: '#47703f',
   peak: '#5c4426',
-  facility: '#6b6257',
+  facility: '#7d7468',
   hut: '#a63a28',
   transport: '#55729b',
   halo: 'rgba(252, 251, 246, 0.88)',

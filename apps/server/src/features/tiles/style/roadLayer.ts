@@ -86,7 +86,11 @@ function createTrailRules(zoom: number): { casings: Rule[]; fills: Rule[] } {
   const fills = Object.entries(TRAILS).flatMap(([kind, { color, widths, dashes }]) => {
     const isKind = matchKinds(kind);
     const width = selectByZoom(zoom, widths);
-    const pattern = { 'stroke-dasharray': dashes.map((dash) => dash * width).join(',') || 'none' };
+    const pattern = {
+      'stroke-dasharray': dashes.map((dash) => dash * width).join(',') || 'none',
+      // A hairline also fades, which calms a dense network at low zoom levels.
+      'stroke-opacity': Math.min(1, width),
+    };
     const fadedPattern = { ...pattern, 'stroke-opacity': 0.4 };
     return [
       createRule(`${isKind} and ${IS_RESTRICTED}`, strokeLine(COLORS.restricted, width, pattern)),

@@ -65,6 +65,7 @@ export function drawName(color: string, size: number, attributes: Attributes = {
       size,
       'halo-fill': COLORS.halo,
       'halo-radius': 1.5,
+      'halo-rasterizer': 'fast',
       ...attributes,
     },
   };

@@ -1,4 +1,4 @@
-import { COLORS, GROUND_COLORS } from './palette';
+import { COLORS, FLAT_SHADE_COLOR, GROUND_COLORS } from './palette';
 import {
   createPostgisDatasource,
   createRule,
@@ -9,6 +9,7 @@ import {
   selectByZoom,
   selectFeatures,
   strokeLine,
+  type Symbolizer,
 } from './styleElements';
 
 const WATERWAY_WIDTHS = {
@@ -22,19 +23,31 @@ function createLayer(layer: string, zoom: number, rules: Rule[]): Layer {
   return { datasource: createPostgisDatasource(selectFeatures(layer, zoom)), styles: [{ rules }] };
 }
 
+/** For an area that is stored in pieces, whose seams antialiasing would show. */
+function fillWithoutSeams(color: string): Symbolizer[] {
+  return [fillPolygon(color, { gamma: 0 }), strokeLine(color, 1.6)];
+}
+
 /** Multiplied onto the hill shading, with small areas on top of large ones. */
 export function createGroundLayer(zoom: number): Layer {
   const rules = Object.entries(GROUND_COLORS).map(([kind, color]) =>
     // A gamma below 1 widens the antialiased edge, which closes the seam between adjacent areas.
     createRule(matchKinds(kind), fillPolygon(color, { gamma: 0.6 })),
   );
+  // Weakens the hill shading at the zoom levels where contours show the relief.
+  const opacity = selectByZoom(zoom, [0, 0.1, 0.25, 0.35, 0.4]);
+  const shadeDamping = fillPolygon(FLAT_SHADE_COLOR, { 'fill-opacity': opacity });
   return {
     datasource: createPostgisDatasource(
       `SELECT 'land' AS kind, '-Infinity'::real AS sort_key, !bbox! AS geometry
        UNION ALL SELECT kind, sort_key, geometry FROM (${selectFeatures('ground', zoom)}) ground
        ORDER BY sort_key`,
     ),
-    styles: [{ rules, attributes: { 'comp-op': 'multiply' } }],
+    styles: [
+      { rules: [createRule(matchKinds('land'), shadeDamping)] },
+      { rules, attributes: { 'comp-op': 'multiply' } },
+    ],
+    attributes: { 'cache-features': true },
   };
 }
 
@@ -69,8 +82,7 @@ export function createWaterwayLayer(zoom: number): Layer {
 
 export function createWaterLayer(zoom: number): Layer {
   return createLayer('water', zoom, [
-    // The sea is stored in pieces, and antialiasing would show their seams.
-    createRule(matchKinds('sea'), fillPolygon(COLORS.water), strokeLine(COLORS.water, 1.5)),
+    createRule(matchKinds('sea'), ...fillWithoutSeams(COLORS.water)),
     createRule('true', fillPolygon(COLORS.water, { gamma: 0.6 })),
   ]);
 }
@@ -84,7 +96,7 @@ export function createBuildingLayer(zoom: number): Layer {
 
 /** Erases everything outside the imported regions, so that the provider's map shows there. */
 export function createExtentMaskLayer(zoom: number): Layer {
-  const rules = [createRule('true', fillPolygon('black', { gamma: 0 }))];
+  const rules = [createRule('true', ...fillWithoutSeams('black'))];
   return {
     datasource: createPostgisDatasource(selectFeatures('extent', zoom)),
     styles: [{ rules, attributes: { 'comp-op': 'dst-in' } }],
