@@ -5,7 +5,7 @@ export { useDiscoverViewport } from './hooks/useDiscoveryState';
 export { DiscoverScreen } from './screens/DiscoverScreen';
 export { FiltersScreen } from './screens/FiltersScreen';
 export { SearchScreen } from './screens/SearchScreen';
-export { findNearestRegion, isPositionCovered } from './services/coverage';
+export { findNearestRegion, isPositionCovered, toRegionPlace } from './services/coverage';
 export {
   createDiscoveryService,
   type DiscoveryService,
