@@ -8,7 +8,8 @@ import type { Clipboard, ExternalFile, FilePicker, ShareSheet } from '../shared/
 
 const SHARED_FILES_DIRECTORY_NAME = 'shared-files';
 /** iOS copies a picked or opened file into a directory of the app whose name ends in `Inbox`. */
-const IOS_INBOX_URL_PATTERN = /^file:.*[/-]Inbox\/[^/]+$/;
+const IOS_INBOX_URL_PATTERN =
+  /^file:.*\/Application\/[^/]+\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/;
 
 export const shareSheet: ShareSheet = {
   async shareText(message) {

@@ -1,23 +1,18 @@
 import {
   dispatchMapPress,
-  getViewport,
   type MapScene,
   type Point,
   unprojectPoint,
+  useComputedScene,
 } from '@fernmile/mobile/src/shared/map';
-import type {
-  MapViewComponent,
-  MapViewport,
-  MapViewProps,
-} from '@fernmile/mobile/src/shared/ports';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import type { MapViewComponent, MapViewProps } from '@fernmile/mobile/src/shared/ports';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CanvasMarker, UserPositionMarker } from './CanvasMarker';
 import { GestureSurface } from './GestureSurface';
 import { LineLayer } from './LineLayer';
 import { type LocalTileReader, MIN_TILE_DISPLAY_ZOOM, TileLayer } from './TileLayer';
-import { useCanvasScene } from './useCanvasScene';
 import { LAND_COLOR, WorldLayer } from './WorldLayer';
 
 interface CanvasMapOptions {
@@ -28,20 +23,11 @@ interface CanvasMapOptions {
 export function createCanvasMapView({ readLocalTile }: CanvasMapOptions): MapViewComponent {
   return function CanvasMapView(props: MapViewProps): ReactElement {
     const { lines = [], markers = [], userPosition, tileSource, isInteractive = true } = props;
-    const { scene, padding, setScene, handleLayout } = useCanvasScene(props);
-    const [isMoving, setIsMoving] = useState(false);
+    const { scene, moveScene, endMove, handleLayout } = useComputedScene(props);
     const isAtTileZoom = scene.camera.zoom >= MIN_TILE_DISPLAY_ZOOM;
 
-    const reportViewport = useEffectEvent((viewport: MapViewport) =>
-      props.onViewportChange?.(viewport),
-    );
-    useEffect(() => {
-      if (!isMoving) reportViewport(getViewport(scene, padding));
-    }, [scene, padding, isMoving]);
-
     function handleMove(movedScene: MapScene): void {
-      setIsMoving(true);
-      setScene(movedScene);
+      moveScene(movedScene);
       props.onUserGesture?.();
     }
 
@@ -62,12 +48,7 @@ export function createCanvasMapView({ readLocalTile }: CanvasMapOptions): MapVie
           <TileLayer scene={scene} tileSource={tileSource} readLocalTile={readLocalTile} />
         )}
         <LineLayer lines={lines} scene={scene} />
-        <GestureSurface
-          scene={scene}
-          onMove={handleMove}
-          onMoveEnd={() => setIsMoving(false)}
-          onTap={handleTap}
-        />
+        <GestureSurface scene={scene} onMove={handleMove} onMoveEnd={endMove} onTap={handleTap} />
         {userPosition?.headingDeg === null && (
           <UserPositionMarker userPosition={userPosition} scene={scene} />
         )}

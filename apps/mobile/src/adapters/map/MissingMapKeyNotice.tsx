@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { createThemedStyles, spacing, typography } from '../../shared/design';
-import { NO_PADDING } from '../../shared/map';
+import { NO_PADDING, useComputedScene } from '../../shared/map';
 import type { MapViewProps } from '../../shared/ports';
 import { getBuildSettings } from '../buildConfig';
 
@@ -11,11 +11,13 @@ export function canShowNativeMap(): boolean {
   return Platform.OS === 'ios' || getBuildSettings().hasGoogleMapsKey;
 }
 
-export function MissingMapKeyNotice({ padding = NO_PADDING }: MapViewProps): ReactElement {
+/** Still reports a viewport, so that Discover lists the routes around the user or a searched place. */
+export function MissingMapKeyNotice(props: MapViewProps): ReactElement {
+  const { handleLayout } = useComputedScene(props);
   const styles = useStyles();
   return (
-    <View style={styles.background}>
-      <View style={[styles.content, padding]}>
+    <View style={styles.background} onLayout={handleLayout}>
+      <View style={[styles.content, props.padding ?? NO_PADDING]}>
         <Text style={styles.message}>
           The map is unavailable, because this version of Fernmile was built without a Google Maps
           key.

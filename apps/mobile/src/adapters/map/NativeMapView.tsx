@@ -87,6 +87,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   }, [controller, isReady, hasLayout, size, padding]);
 
   function handleMoveEnd(region: Region): void {
+    // A map without a layout reports an empty region.
+    if (region.latitudeDelta <= 0) return;
     const viewport = convertRegion(region, getContentSize(size, padding), headingDeg);
     controller.handleMoveEnd(viewport);
     reportViewport(viewport);

@@ -5,3 +5,4 @@ export { getMarkerFrame, type MarkerFrame, USER_POSITION_FRAME } from './markerF
 export * from './MarkerView';
 export * from './UserPositionView';
 export * from './useMapLayout';
+export * from './useComputedScene';

@@ -1,22 +1,25 @@
 import {
-  createCenteredScene,
-  getViewCamera,
-  getViewport,
-  type MapScene,
-  useMapSize,
-  useStablePadding,
-} from '@fernmile/mobile/src/shared/map';
-import type { MapCamera, MapPadding, MapViewProps } from '@fernmile/mobile/src/shared/ports';
-import { useCallback, useImperativeHandle, useMemo, useState } from 'react';
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-/** A box is fitted again on each change of size or padding. */
-type CanvasView = MapViewProps['initialView'] | MapCamera;
+import type { MapCamera, MapPadding, MapViewport, MapViewProps } from '../ports';
+import { createCenteredScene, getViewCamera, getViewport, type MapScene } from './mapProjection';
+import { useMapSize, useStablePadding } from './useMapLayout';
 
-interface CanvasScene {
+/** A box is fitted again on each change of size or padding. */
+type RequestedView = MapViewProps['initialView'] | MapCamera;
+
+interface ComputedScene {
   scene: MapScene;
-  padding: MapPadding;
-  setScene: (scene: MapScene) => void;
+  /** For a gesture. The viewport is reported at `endMove`. */
+  moveScene: (scene: MapScene) => void;
+  endMove: () => void;
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -24,13 +27,13 @@ function getCamera(scene: MapScene, padding: MapPadding): MapCamera {
   return { ...scene.camera, center: getViewport(scene, padding).center };
 }
 
-/** Holds the camera, and implements the map's imperative handle. */
-export function useCanvasScene(props: MapViewProps): CanvasScene {
+/** The camera of a map that has no native view: implements its handle and reports its viewport. */
+export function useComputedScene(props: MapViewProps): ComputedScene {
   const padding = useStablePadding(props.padding);
   const { size, hasLayout, handleLayout } = useMapSize();
-  const [view, setView] = useState<CanvasView>(props.initialView);
+  const [view, setView] = useState<RequestedView>(props.initialView);
   const createScene = useCallback(
-    (sceneView: CanvasView) =>
+    (sceneView: RequestedView) =>
       createCenteredScene(size, getViewCamera(sceneView, size, padding), padding),
     [size, padding],
   );
@@ -59,10 +62,18 @@ export function useCanvasScene(props: MapViewProps): CanvasScene {
     [createScene, padding, hasLayout],
   );
 
-  return {
-    scene,
-    padding,
-    setScene: (nextScene) => setView(getCamera(nextScene, padding)),
-    handleLayout,
-  };
+  const [isMoving, setIsMoving] = useState(false);
+  const reportViewport = useEffectEvent((viewport: MapViewport) =>
+    props.onViewportChange?.(viewport),
+  );
+  useEffect(() => {
+    if (!isMoving) reportViewport(getViewport(scene, padding));
+  }, [scene, padding, isMoving]);
+
+  function moveScene(nextScene: MapScene): void {
+    setIsMoving(true);
+    setView(getCamera(nextScene, padding));
+  }
+
+  return { scene, moveScene, endMove: () => setIsMoving(false), handleLayout };
 }
