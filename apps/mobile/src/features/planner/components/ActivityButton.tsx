@@ -2,8 +2,7 @@ import type { Activity } from '@fernmile/contracts';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, ModalSheet, Touchable } from '../../../shared/components';
-import { ActivityGrid } from '../../../shared/components/ActivityGrid';
+import { ActivityGrid, AppText, Icon, ModalSheet, Touchable } from '../../../shared/components';
 import { ACTIVITY_ICONS, spacing } from '../../../shared/design';
 import { ACTIVITY_LABELS } from '../../../shared/format';
 
@@ -26,7 +25,7 @@ export function ActivityButton({ activities, activity, onSelect }: ActivityButto
           <Icon name={ACTIVITY_ICONS[activity]} size={24} color="action" />
           <Icon name="chevron-down" size={18} color="action" />
         </View>
-        <AppText variant="caption" color="action" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <AppText variant="caption" color="action" numberOfLines={1} allowFontScaling={false}>
           {ACTIVITY_LABELS[activity]}
         </AppText>
       </Touchable>

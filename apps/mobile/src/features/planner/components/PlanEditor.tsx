@@ -2,30 +2,22 @@ import type { Place } from '@fernmile/contracts';
 import { type LatLon, toLatLon, toPosition } from '@fernmile/geometry';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  MapButton,
-  MapLayerButton,
-  MapLocateButton,
-  MapZoomButtons,
-} from '../../../shared/components';
-import { spacing } from '../../../shared/design';
 import { useCalculatedLine } from '../hooks/useCalculatedLine';
 import { usePlannerCamera } from '../hooks/usePlannerCamera';
 import { usePlanSelection } from '../hooks/usePlanSelection';
 import { useWaypointDrag } from '../hooks/useWaypointDrag';
 import { addWaypoint, hasLine } from '../services/plan';
 import { usePlan, usePlannerService } from '../services/plannerService';
-import { BottomPanel, PANEL_OVERLAP } from './BottomPanel';
+import { BottomPanel } from './BottomPanel';
 import { CalculationArea } from './CalculationArea';
-import { EditedRouteNotice } from './EditedRouteNotice';
+import { EditedRouteBar } from './EditedRouteBar';
 import { FailurePrompt } from './FailurePrompt';
 import { PANEL_CONTENT_HEIGHT } from './PanelPrompt';
 import { PlacePicker } from './PlacePicker';
 import { PlanDetailsSheet } from './PlanDetailsSheet';
 import { PlanMap } from './PlanMap';
-import { OPTIONS_BAR_HEIGHT, PlanOptionsBar } from './PlanOptionsBar';
+import { PlanMapOverlay, usePlanMapPadding } from './PlanMapOverlay';
 import { PlanProposalDialog } from './PlanProposalDialog';
 import { PlanStartPrompt } from './PlanStartPrompt';
 import { PlanSummary } from './PlanSummary';
@@ -33,7 +25,7 @@ import { PlanToolbar } from './PlanToolbar';
 import { SelectionPrompt } from './SelectionPrompt';
 
 export function PlanEditor(): ReactNode {
-  const topInset = useSafeAreaInsets().top + spacing.sm;
+  const mapPadding = usePlanMapPadding();
   const plan = usePlan();
   const { editPlan } = usePlannerService();
   const drag = useWaypointDrag();
@@ -89,39 +81,18 @@ export function PlanEditor(): ReactNode {
       <View style={styles.fill}>
         <PlanMap
           {...camera.mapProps}
-          padding={{ top: topInset + OPTIONS_BAR_HEIGHT, right: 0, bottom: PANEL_OVERLAP, left: 0 }}
+          padding={mapPadding}
           line={line}
           drag={drag}
           selection={selection}
           onSelect={setSelection}
         />
-        <View style={[styles.overlay, { top: topInset }]}>
-          <PlanOptionsBar />
-          {plan.editedRouteId && <EditedRouteNotice routeId={plan.editedRouteId} />}
-          <View style={styles.controls}>
-            <View style={styles.controlColumn}>
-              {hasLine(plan) && (
-                <>
-                  <MapButton
-                    icon="magnify"
-                    accessibilityLabel="Find a place"
-                    onPress={() => setOpenSheet('search')}
-                  />
-                  <MapButton
-                    icon="fit-to-screen-outline"
-                    accessibilityLabel="Show the whole route"
-                    onPress={() => camera.showPlan(plan)}
-                  />
-                </>
-              )}
-            </View>
-            <View style={styles.controlColumn}>
-              <MapLocateButton onLocate={offerUserPosition} />
-              <MapZoomButtons onZoom={camera.changeZoom} />
-              <MapLayerButton />
-            </View>
-          </View>
-        </View>
+        <PlanMapOverlay
+          onSearch={() => setOpenSheet('search')}
+          onShowPlan={() => camera.showPlan(plan)}
+          onLocate={offerUserPosition}
+          onZoom={camera.changeZoom}
+        />
       </View>
       <BottomPanel>
         {renderPanelContent()}
@@ -144,20 +115,4 @@ export function PlanEditor(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  controlColumn: { gap: spacing.sm },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -8,7 +8,7 @@ import { PREFERENCE_LABELS } from '../../../shared/format';
 import { usePlan, usePlannerService } from '../services/plannerService';
 import { ActivityButton } from './ActivityButton';
 
-export const OPTIONS_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
+export const BAR_HEIGHT = sizes.touchTarget + 2 * spacing.xs;
 
 export function PlanOptionsBar(): ReactNode {
   const styles = useStyles();

@@ -2,8 +2,7 @@ import { ACTIVITIES, type Activity } from '@fernmile/contracts';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton, AppText, FormScreen, Notice } from '../../../shared/components';
-import { ActivityGrid } from '../../../shared/components/ActivityGrid';
+import { ActivityGrid, AppButton, AppText, FormScreen, Notice } from '../../../shared/components';
 import { spacing } from '../../../shared/design';
 import type { RootScreenProps } from '../../../shared/navigator';
 import { useMemberAction } from '../../account';
