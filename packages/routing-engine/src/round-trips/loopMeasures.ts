@@ -6,6 +6,7 @@ import {
   getNodePosition,
   getOriginalDirectedEdge,
   getTraveledLengthM,
+  isReversedEdge,
   type RoadGraph,
   toEdge,
 } from '../graph';
@@ -20,8 +21,36 @@ export interface LoopMeasures {
   relativeCost: number;
   /** Enclosed area relative to a circle of the same length; near 0 for an out-and-back shape. */
   compactness: number;
-  /** Distance on each distinct edge. */
-  edgeLengthsM: Map<number, number>;
+  /** The part of each edge that the loop covers. */
+  edgeExtents: Map<number, Extent>;
+}
+
+/** Offsets from the first point of an edge. Two separate parts of one edge merge into their hull. */
+interface Extent {
+  minM: number;
+  maxM: number;
+}
+
+function getTraveledExtent(graph: RoadGraph, leg: EdgePath, index: number): Extent {
+  const directedEdge = leg.directedEdges[index];
+  const fromM = index === 0 ? leg.startOffsetM : 0;
+  const toM = fromM + getTraveledLengthM(graph, leg, index);
+  if (!isReversedEdge(directedEdge)) return { minM: fromM, maxM: toM };
+  const edgeLengthM = graph.edgeLengthsM[toEdge(directedEdge)];
+  return { minM: edgeLengthM - toM, maxM: edgeLengthM - fromM };
+}
+
+/** Records `extent` for `edge`, and returns the length of it that was covered before. */
+function addExtent(edgeExtents: Map<number, Extent>, edge: number, extent: Extent): number {
+  const covered = edgeExtents.get(edge);
+  if (!covered) {
+    edgeExtents.set(edge, extent);
+    return 0;
+  }
+  const overlapM = Math.min(covered.maxM, extent.maxM) - Math.max(covered.minM, extent.minM);
+  covered.minM = Math.min(covered.minM, extent.minM);
+  covered.maxM = Math.max(covered.maxM, extent.maxM);
+  return Math.max(0, overlapM);
 }
 
 export function measureLoop(
@@ -29,31 +58,30 @@ export function measureLoop(
   costModel: CostModel,
   legs: readonly EdgePath[],
 ): LoopMeasures {
-  const edgeLengthsM = new Map<number, number>();
+  const edgeExtents = new Map<number, Extent>();
   const outline: Position[] = [];
   let distanceM = 0;
   let repeatedM = 0;
   let cost = 0;
   for (const leg of legs) {
-    leg.directedEdges.forEach((directedEdge, index) => {
-      const lengthM = getTraveledLengthM(graph, leg, index);
-      if (lengthM === 0) return;
-      const edge = toEdge(getOriginalDirectedEdge(graph, directedEdge));
-      const totalM = (edgeLengthsM.get(edge) ?? 0) + lengthM;
-      const excessM = Math.max(0, totalM - graph.edgeLengthsM[edge]);
-      edgeLengthsM.set(edge, totalM - excessM);
+    for (let index = 0; index < leg.directedEdges.length; index++) {
+      const directedEdge = getOriginalDirectedEdge(graph, leg.directedEdges[index]);
+      const edge = toEdge(directedEdge);
+      const extent = getTraveledExtent(graph, leg, index);
+      const lengthM = extent.maxM - extent.minM;
+      if (lengthM === 0) continue;
       outline.push(getNodePosition(graph, getHeadNode(graph, directedEdge)));
       distanceM += lengthM;
-      repeatedM += excessM;
+      repeatedM += addExtent(edgeExtents, edge, extent);
       cost += (costModel.getEdgeCost(directedEdge) * lengthM) / graph.edgeLengthsM[edge];
-    });
+    }
   }
   return {
     distanceM,
     repeatedShare: repeatedM / distanceM,
     relativeCost: cost / COST_PER_M / distanceM,
     compactness: (4 * Math.PI * getRingAreaM2(outline)) / distanceM ** 2,
-    edgeLengthsM,
+    edgeExtents,
   };
 }
 
@@ -61,8 +89,8 @@ export function measureLoop(
 export function getOverlapShare(loop: LoopMeasures, others: readonly LoopMeasures[]): number {
   const sharedLengthsM = others.map((other) => {
     let sharedM = 0;
-    loop.edgeLengthsM.forEach((lengthM, edge) => {
-      if (other.edgeLengthsM.has(edge)) sharedM += lengthM;
+    loop.edgeExtents.forEach(({ minM, maxM }, edge) => {
+      if (other.edgeExtents.has(edge)) sharedM += maxM - minM;
     });
     return sharedM;
   });

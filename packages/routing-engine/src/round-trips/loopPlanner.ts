@@ -16,9 +16,14 @@ export interface Loop extends LoopMeasures {
   legs: EdgePath[];
 }
 
+interface LoopSketch extends Loop {
+  /** The waypoints that give the same loop with its spurs. */
+  untrimmedPositions: Position[];
+}
+
 export interface LoopPlanner {
   /** A loop that passes near `positions`, without the out-and-back spurs that lead to them. */
-  sketchLoop(positions: readonly Position[]): Loop | null;
+  sketchLoop(positions: readonly Position[]): LoopSketch | null;
   /** Exactly the loop that the Planner gives for these waypoints. */
   planLoop(viaPositions: Position[]): Loop | null;
 }
@@ -90,13 +95,14 @@ export function createLoopPlanner(
 
   return {
     sketchLoop(positions) {
-      const untrimmedLegs = findLoopLegs(snapViaPositions(positions));
+      const untrimmedPositions = snapViaPositions(positions);
+      const untrimmedLegs = findLoopLegs(untrimmedPositions);
       if (!untrimmedLegs) return null;
       const legs = trimWaypointSpurs(router, untrimmedLegs, Infinity);
       const viaPositions = legs
         .slice(1)
         .map((leg) => getEdgePoint(graph, leg.directedEdges[0], leg.startOffsetM));
-      return { viaPositions, legs, ...measureLoop(graph, costModel, legs) };
+      return { viaPositions, untrimmedPositions, legs, ...measureLoop(graph, costModel, legs) };
     },
 
     planLoop(viaPositions) {

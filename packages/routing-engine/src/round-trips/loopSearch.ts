@@ -110,8 +110,14 @@ export function refineLoop(
     if (moveCount >= budget.min && isWithinTolerance(bestLoop, targetM)) break;
     const bestPenalty = getLoopPenalty(bestLoop, targetM, selectedLoops);
     const sketch = planner.sketchLoop(perturbWaypoints(search, bestLoop));
-    if (!sketch || getLoopPenalty(sketch, targetM, selectedLoops) >= bestPenalty) continue;
-    const loop = planner.planLoop(sketch.viaPositions);
+    if (!sketch) continue;
+    let loop: Loop | null = null;
+    if (getLoopPenalty(sketch, targetM, selectedLoops) < bestPenalty) {
+      loop = planner.planLoop(sketch.viaPositions);
+    } else if (!isWithinTolerance(bestLoop, targetM)) {
+      // Where the only cycle is too short, a spur is the one way to add length.
+      loop = planner.planLoop(sketch.untrimmedPositions);
+    }
     if (loop && getLoopPenalty(loop, targetM, selectedLoops) < bestPenalty) bestLoop = loop;
   }
   return bestLoop;

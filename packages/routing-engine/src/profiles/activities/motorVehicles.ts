@@ -14,9 +14,9 @@ const SAFE_ROAD_FACTORS: WayFactors['roadClass'] = {
 
 const SCENIC_ROAD_FACTORS: WayFactors['roadClass'] = {
   motorway: 4,
-  trunk: 2.5,
-  primary: 1.7,
-  secondary: 1.2,
+  trunk: 2,
+  primary: 1.35,
+  secondary: 1.05,
   residential: 1.7,
   living_street: 2,
   service: 2,
@@ -85,7 +85,7 @@ export const ANTIQUE_CAR: ActivityProfile = {
     maxDifficulty: { roughness: 2 },
   },
   scenic: {
-    factors: { roadClass: { ...SCENIC_ROAD_FACTORS, trunk: 3.5, primary: 2, secondary: 1.35 } },
+    factors: { roadClass: { ...SCENIC_ROAD_FACTORS, trunk: 2.8, primary: 1.6, secondary: 1.15 } },
     signpostFactors: {},
   },
   turnCostM: 150,
