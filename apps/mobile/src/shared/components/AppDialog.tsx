@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../design';
 import { Overlay } from './Overlay';
@@ -7,17 +7,20 @@ import { Overlay } from './Overlay';
 interface AppDialogProps {
   isVisible: boolean;
   onDismiss: () => void;
+  /** Buttons that stay visible while long content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A centered card over a scrim. */
-export function AppDialog({ isVisible, onDismiss, children }: AppDialogProps): ReactNode {
+export function AppDialog({ isVisible, onDismiss, footer, children }: AppDialogProps): ReactNode {
   const styles = useStyles();
   return (
     <Overlay visible={isVisible} onDismiss={onDismiss} contentContainerStyle={styles.card}>
       <ScrollView testID="dialog" bounces={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Overlay>
   );
 }
@@ -31,5 +34,6 @@ const useStyles = createThemedStyles((palette) => ({
     borderRadius: radii.sheet,
     backgroundColor: palette.surface,
   },
+  footer: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xxl },
   content: { gap: spacing.md, padding: spacing.xxl },
 }));

@@ -32,7 +32,23 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   return (
-    <AppDialog isVisible={isVisible} onDismiss={onCancel}>
+    <AppDialog
+      isVisible={isVisible}
+      onDismiss={onCancel}
+      footer={
+        <ButtonRow
+          buttons={[
+            { label: cancelLabel, variant: 'neutral', onPress: onCancel },
+            {
+              label: confirmLabel,
+              variant: isDestructive ? 'destructive' : 'primary',
+              isPending,
+              onPress: onConfirm,
+            },
+          ]}
+        />
+      }
+    >
       <AppText variant="title" role="heading">
         {title}
       </AppText>
@@ -40,17 +56,6 @@ export function ConfirmDialog({
         {message}
       </AppText>
       {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
-      <ButtonRow
-        buttons={[
-          { label: cancelLabel, variant: 'neutral', onPress: onCancel },
-          {
-            label: confirmLabel,
-            variant: isDestructive ? 'destructive' : 'primary',
-            isPending,
-            onPress: onConfirm,
-          },
-        ]}
-      />
     </AppDialog>
   );
 }

@@ -17,7 +17,7 @@ interface RoundActionProps {
   onPress: () => void;
 }
 
-/** An icon in a circle above its caption. Several share a row equally. */
+/** An icon in a circle above its caption. Several share a row. */
 export function RoundAction({
   icon,
   label,
@@ -42,6 +42,6 @@ export function RoundAction({
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: 'center' },
+  action: { flexGrow: 1, minWidth: 56, alignItems: 'center', paddingHorizontal: 2 },
   label: { marginTop: spacing.xs },
 });

@@ -41,6 +41,8 @@ export function RouteActions({
 const useStyles = createThemedStyles((palette) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
