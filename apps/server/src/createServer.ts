@@ -13,6 +13,7 @@ import { registerFeatures } from './registerFeatures';
 import type { HttpServer, ServerContext } from './shared/context';
 import { handleError, handleUnknownEndpoint } from './shared/errorHandler';
 import { registerHttpHooks } from './shared/httpHooks';
+import { RequestLogController } from './shared/logger';
 
 /** The endpoints that take a file or a geometry set a higher limit. */
 const DEFAULT_BODY_LIMIT_BYTES = 65_536;
@@ -23,6 +24,7 @@ const REQUEST_TIMEOUT_MS = 300_000;
 export async function createServer(context: ServerContext): Promise<HttpServer> {
   const server = Fastify({
     loggerInstance: context.logger,
+    logController: new RequestLogController(),
     trustProxy: (_address, hopIndex) => hopIndex < context.config.trustedProxyCount,
     frameworkErrors: handleError,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
