@@ -1,7 +1,7 @@
 import { bookmarkPageSchema } from '@fernmile/contracts';
 import { beforeEach, expect, it } from 'vitest';
 
-import { saveRoute, shareRoute } from '../support/routeCalls';
+import { buildRouteRequest, saveRoute, shareRoute } from '../support/routeCalls';
 
 export function defineBookmarkCases({ signIn }) {
   let owner;
@@ -77,6 +77,12 @@ export function defineBookmarkCases({ signIn }) {
     expect(await listBookmarks()).toContainEqual(
       expect.objectContaining({ routeId: otherRoute.id, isAvailable: false }),
     );
+  });
+
+  it('keeps the id of its deleted route from being used again', async () => {
+    await owner.delete(`/routes/${route.id}`);
+
+    expect((await owner.post('/routes', buildRouteRequest({ id: route.id }))).status).toBe(409);
   });
 
   it('removes an unavailable bookmark', async () => {

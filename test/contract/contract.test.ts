@@ -3,6 +3,7 @@ import { afterAll, describe } from 'vitest';
 import { defineAccountCases } from './accountCases';
 import { defineBookmarkCases } from './bookmarkCases';
 import { defineDiscoveryCases } from './discoveryCases';
+import { defineDownloadCases } from './downloadCases';
 import { createFakeImplementation, createServerImplementation } from './implementations';
 import { defineMakerCases } from './makerCases';
 import { defineModerationCases } from './moderationCases';
@@ -29,4 +30,5 @@ describe.each([
   describe('moderation', () => defineModerationCases(api));
   describe('visibility', () => defineVisibilityCases(api));
   describe('discovery', () => defineDiscoveryCases(api));
+  describe('downloads', () => defineDownloadCases(api));
 });

@@ -87,6 +87,12 @@ export function defineRouteUpdateCases({ signIn, addRoute, coveredWaypoints }) {
     });
   });
 
+  it('refuses a body with the id of another route', async () => {
+    const { id } = await addRoute();
+
+    expect((await updateRoute({ id })).code).toBe('invalid_request');
+  });
+
   it('deletes a route', async () => {
     await owner.delete(`/routes/${route.id}`);
 

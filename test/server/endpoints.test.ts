@@ -152,6 +152,14 @@ describe('size limits', () => {
     },
   );
 
+  it('refuses a line of few points that is millions of kilometers long', async () => {
+    const geometry = Array.from({ length: 500 }, (_, index) => [(index % 2) * 170, 0, index]);
+
+    const reply = await postPayload('/routes', JSON.stringify(buildRouteRequest({ geometry })));
+
+    expect(reply).toMatchObject({ code: 'invalid_request' });
+  });
+
   it.each([
     ['truncated', '{"title":'],
     ['nested 100,000 deep', `{"geometry":${'['.repeat(100_000)}${']'.repeat(100_000)}}`],

@@ -15,8 +15,9 @@ export function getTestDatabaseUrl(databaseName: string): string {
 export async function runAdminQuery<Row extends object>(
   sql: string,
   values: unknown[] = [],
+  databaseName = 'postgres',
 ): Promise<Row[]> {
-  const client = new pg.Client(parseDatabaseUrl(getTestDatabaseUrl('postgres')));
+  const client = new pg.Client(parseDatabaseUrl(getTestDatabaseUrl(databaseName)));
   await client.connect();
   const { rows } = await client.query<Row>(sql, values).finally(() => client.end());
   return rows;

@@ -32,7 +32,9 @@ function addRouteOnce(request, buildFields) {
   const { state, user, body } = request;
   const storedRoute = state.routes.get(body.id);
   if (storedRoute?.ownerId === user.id) return serializeRoute(request, storedRoute);
-  if (storedRoute) throw new ApiError('conflict', `Route id ${body.id} is in use`);
+  if (storedRoute || selectRows(state.bookmarks, { routeId: body.id }).length > 0) {
+    throw new ApiError('conflict', `Route id ${body.id} is in use`);
+  }
   const route = addRoute(state, {
     ...buildFields(),
     id: body.id,
@@ -49,6 +51,7 @@ function addRouteOnce(request, buildFields) {
 
 function updateRoute(state, route, body) {
   const { id, waypoints, geometry, visibility = route.visibility, ...fields } = body;
+  if (id && id !== route.id) throw new ApiError('invalid_request', `Expected id ${route.id}`);
   const lineSource = getChangedLineSource(route, body);
   const changes = { ...fields, ...(lineSource && deriveLine(state, lineSource)) };
   const changedNames = Object.keys(changes).filter(

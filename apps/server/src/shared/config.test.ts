@@ -26,3 +26,9 @@ it('removes the trailing slash of PUBLIC_URL', () => {
 
   expect(config.publicUrl).toBe('https://fernmile.example');
 });
+
+it('refuses an Android package without its certificate', () => {
+  expect(() => readServerConfig({ ...environment, ANDROID_PACKAGE_NAME: 'app.fernmile' })).toThrow(
+    'ANDROID_CERTIFICATE_FINGERPRINTS',
+  );
+});
