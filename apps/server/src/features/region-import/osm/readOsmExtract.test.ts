@@ -196,6 +196,17 @@ describe('unreadable files', () => {
     await expect(readFeatures(filePath)).rejects.toThrow('osmium sort');
   });
 
+  it('refuses a file with two versions of a way', async () => {
+    const filePath = writeExtract({
+      ways: [
+        { id: 7, nodeIds: [1, 2] },
+        { id: 7, nodeIds: [1, 3] },
+      ],
+    });
+
+    await expect(readFeatures(filePath)).rejects.toThrow('several versions of way 7');
+  });
+
   it("does not blame the file for a handler's error", async () => {
     const error = new Error('Handler failed');
     const handleWay = () => {

@@ -32,6 +32,15 @@ function checkTypeOrder(block: PrimitiveBlock, previousTypeRank: number): number
   return Math.max(previousTypeRank, hasType.lastIndexOf(true));
 }
 
+/** Merging extracts of different dates keeps both versions of each way that changed. */
+function checkSingleVersions({ ways }: PrimitiveBlock): void {
+  const repeatedWay = ways.find(({ id }, index) => index > 0 && id === ways[index - 1].id);
+  if (!repeatedWay) return;
+  throw new ExtractError(
+    `it holds several versions of way ${repeatedWay.id}. Keep the latest with: osmium time-filter FILE -o latest.osm.pbf`,
+  );
+}
+
 /** An error that the consumer throws ends the generator without entering its `catch` clause. */
 async function* readPrimitiveBlocks(
   filePath: string,
@@ -43,6 +52,7 @@ async function* readPrimitiveBlocks(
     for await (const { content, progress } of readDataBlocks(file)) {
       const block = decodePrimitiveBlock(content);
       typeRank = checkTypeOrder(block, typeRank);
+      checkSingleVersions(block);
       yield { block, progress };
     }
   } catch (error) {
