@@ -22,6 +22,14 @@ function parseCoordinate(name: string, limitDeg: number, text = ''): number {
   );
 }
 
+export function checkPointCount(pointCount: number): void {
+  if (pointCount <= MAX_IMPORT_POINT_COUNT) return;
+  throw new InvalidFileError(
+    'too_many_points',
+    `The file has more than ${MAX_IMPORT_POINT_COUNT.toLocaleString('en')} points. Split or simplify it.`,
+  );
+}
+
 /** Collects and validates the points of one kind of line in a file. */
 export class SegmentList {
   readonly segments: RoutePoint[][] = [];
@@ -29,12 +37,7 @@ export class SegmentList {
   private openSegment: RoutePoint[] = [];
 
   addPoint(lonText?: string, latText?: string, elevationText?: string): void {
-    if (++this.pointCount > MAX_IMPORT_POINT_COUNT) {
-      throw new InvalidFileError(
-        'too_many_points',
-        `The file has more than ${MAX_IMPORT_POINT_COUNT.toLocaleString('en')} points. Split or simplify it.`,
-      );
-    }
+    checkPointCount(++this.pointCount);
     const elevationM = parseDecimal(elevationText);
     if (this.openSegment.length === 0) this.segments.push(this.openSegment);
     this.openSegment.push([

@@ -1,7 +1,7 @@
 import type { RoutePoint } from '@fernmile/contracts';
 
 import { InvalidFileError } from './routeFile';
-import { SegmentList } from './SegmentList';
+import { checkPointCount, SegmentList } from './SegmentList';
 
 type XmlAttributes = Partial<Record<string, string>>;
 
@@ -39,7 +39,7 @@ class GpxReader implements FormatReader {
     if (name === 'ele') this.elevationText = text;
     else if (name === 'trkpt' || name === 'rtept' || name === 'wpt')
       this.readPoint(name, attributes);
-    else if (name === 'rpt') this.extensionPoints.push(attributes);
+    else if (name === 'rpt') this.readExtensionPoint(attributes);
     else if (name === 'trkseg' || name === 'trk') this.tracks.lines.endSegment();
     else if (name === 'rte') this.routes.lines.endSegment();
     else if (name === 'name') this.readName(parentName, text);
@@ -62,6 +62,11 @@ class GpxReader implements FormatReader {
     }
     this.elevationText = undefined;
     this.extensionPoints = [];
+  }
+
+  private readExtensionPoint(attributes: XmlAttributes): void {
+    this.extensionPoints.push(attributes);
+    checkPointCount(this.extensionPoints.length);
   }
 
   private readName(parentName: string, text: string): void {
