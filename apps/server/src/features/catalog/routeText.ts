@@ -58,9 +58,10 @@ export function formatRouteTitle(name: string, { section, stage }: RoutePart): s
 
 function formatItinerary(tags: OsmTags): string {
   const [from, to, via] = ['from', 'to', 'via'].map((key) => readTag(tags, key));
-  if (!from) return '';
   const isRoundTrip = from === to || (!to && tags.roundtrip === 'yes');
-  const ends = isRoundTrip ? `starting and ending at ${from}` : `from ${from}${to && ` to ${to}`}`;
+  // A name that has the places may have them in the opposite order.
+  if (!from || (!isRoundTrip && (!to || tags.name?.includes(from)))) return '';
+  const ends = isRoundTrip ? `starting and ending at ${from}` : `from ${from} to ${to}`;
   return via ? `${ends}, via ${via.replace(/\s*;\s*/g, ', ')}` : ends;
 }
 
