@@ -48,7 +48,8 @@ export const SEYCHELLES_ROUTES: SampleRoute[] = [
       'Round the northern tip by Glacis and Beau Vallon, then over the pass to Victoria.',
     maker: 'cyclist',
     activity: 'cycle',
-    waypoints: '-4.6219,55.4533 -4.5933,55.4552 -4.5640,55.4400 -4.6136,55.4300 -4.6219,55.4533',
+    waypoints:
+      '-4.6219,55.4533 -4.5933,55.4552 -4.5640,55.4400 -4.5837,55.4346 -4.6136,55.4300 -4.6219,55.4533',
     verified: true,
     stars: [5, 4, 5, 4],
   },
@@ -57,7 +58,8 @@ export const SEYCHELLES_ROUTES: SampleRoute[] = [
     description: 'Anse Royale, Takamaka and Baie Lazare, with two crossings of the island.',
     maker: 'cyclist',
     activity: 'cycle',
-    waypoints: '-4.7420,55.5170 -4.7791,55.5116 -4.7526,55.4812 -4.7347,55.4917 -4.7420,55.5170',
+    waypoints:
+      '-4.7420,55.5170 -4.7791,55.5116 -4.7742,55.4960 -4.7526,55.4812 -4.7347,55.4917 -4.7420,55.5170',
     verified: true,
     stars: [4, 4, 5],
   },
