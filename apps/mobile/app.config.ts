@@ -1,11 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
 import type { BuildSettings } from './src/adapters/buildConfig';
 
-const { API_URL, GOOGLE_MAPS_API_KEY, PORT = '3000' } = process.env;
+const environment: Record<string, string | undefined> = process.env;
+const { API_URL, GOOGLE_MAPS_API_KEY, PORT, EAS_BUILD_PROFILE = 'development' } = environment;
+if (EAS_BUILD_PROFILE !== 'development' && !API_URL?.startsWith('https:')) {
+  throw new Error(`Profile "${EAS_BUILD_PROFILE}" needs an https API_URL, received "${API_URL}"`);
+}
 
 const APPLICATION_ID = 'app.fernmile';
+const DEFAULT_API_PORT = 3000;
 const BRAND_COLOR = '#2E7D32';
 const DARK_BACKGROUND_COLOR = '#121412';
 
@@ -150,7 +156,7 @@ const plugins: ExpoConfig['plugins'] = [
 
 const buildSettings: BuildSettings = {
   apiUrl: API_URL,
-  developmentApiPort: Number(PORT),
+  developmentApiPort: Number(PORT || DEFAULT_API_PORT),
   hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
 };
 
@@ -171,4 +177,17 @@ const config: ExpoConfig = {
   extra: buildSettings,
 };
 
-export default config;
+/** Expo's plugins always declare background fetch and push messages, and the app uses neither. */
+function removeUnusedIosCapabilities(baseConfig: ExpoConfig): ExpoConfig {
+  const configWithoutFetch = withInfoPlist(baseConfig, (mod) => {
+    const modes = mod.modResults.UIBackgroundModes as string[];
+    mod.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
+  return withEntitlementsPlist(configWithoutFetch, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
+export default removeUnusedIosCapabilities(config);
