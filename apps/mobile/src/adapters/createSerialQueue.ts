@@ -1,4 +1,4 @@
-export type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /** Runs each operation after the previous one has settled, so that native calls keep their order. */
 export function createSerialQueue(): SerialQueue {

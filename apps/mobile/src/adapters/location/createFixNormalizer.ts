@@ -8,6 +8,12 @@ const UNKNOWN_ACCURACY_M = 100;
 const MAX_FIRST_FIX_AGE_MS = 10_000;
 /** A reported speed of 0 is not believed when the position changes faster than this. */
 const MAX_STATIONARY_DRIFT_MPS = 0.5;
+const MIN_LOGGED_GAP_MS = 30_000;
+
+/** Android drops fixes without an error when it refuses a job, so this is the only trace of that. */
+function logDeliveryGap(gapMs: number): void {
+  if (gapMs > MIN_LOGGED_GAP_MS) console.warn(`No location fix arrived for ${gapMs} ms`);
+}
 
 function isMoving(fix: LocationFix, previousFix: LocationFix): boolean {
   const elapsedS = (fix.timestampMs - previousFix.timestampMs) / 1000;
@@ -50,6 +56,7 @@ export function createFixNormalizer(
       // device clock, which may differ from GPS time.
       const isCached = !previousFix && fix.timestampMs < startTimestampMs - MAX_FIRST_FIX_AGE_MS;
       if (!isCached) fixes.push(fix);
+      logDeliveryGap(fix.timestampMs - Math.max(previousFix?.timestampMs ?? 0, startTimestampMs));
       previousFix = fix;
     }
     return fixes;

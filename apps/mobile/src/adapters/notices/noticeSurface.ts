@@ -2,7 +2,7 @@ import type { Clock, InstructionNotice } from '../../shared/ports';
 
 export type NoticeUpdater = (notice: InstructionNotice) => Promise<void>;
 
-export interface NoticeSessionOptions {
+interface NoticeSessionOptions {
   clock: Clock;
   routeTitle: string;
   firstNotice: InstructionNotice;

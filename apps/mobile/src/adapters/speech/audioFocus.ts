@@ -14,7 +14,7 @@ import { createSilentWav } from './createSilentWav';
 const SILENCE_DURATION_S = 30;
 
 /** Ducks other apps' audio. Calls run in order, and resolve to false when the system refuses. */
-export interface AudioFocus {
+interface AudioFocus {
   prepare(): Promise<boolean>;
   /** Refused during a phone call. */
   acquire(): Promise<boolean>;
