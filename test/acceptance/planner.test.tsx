@@ -209,7 +209,7 @@ describe('reopening an own route', () => {
   it('derives waypoints from an imported line, and warns that the line may change', async () => {
     const route = await editLine(await launchAsMember(), { source: 'imported', waypoints: [] });
 
-    expect(screen.getByText(/the line may change/)).toBeVisible();
+    expect(screen.getByText('The line may change')).toBeVisible();
     expect(getDistanceM(getLine().at(-1), route.geometry.at(-1))).toBeLessThan(1);
   });
 

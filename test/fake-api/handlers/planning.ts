@@ -1,4 +1,5 @@
 import {
+  DEFAULT_IMPORT_TITLE,
   exportQuerySchema,
   importQuerySchema,
   planRequestSchema,
@@ -52,7 +53,7 @@ function importRouteFile({ body }) {
       lengthM: distancesM[index] - distancesM[index - 1],
     };
   });
-  const title = /<name>(.+?)<\/name>/.exec(text)?.[1] ?? 'Imported route';
+  const title = /<name>(.+?)<\/name>/.exec(text)?.[1] ?? DEFAULT_IMPORT_TITLE;
   return { ...buildLineDraft(geometry), title, gaps };
 }
 

@@ -32,7 +32,7 @@ export function EditedRouteBar({ routeId }: { routeId: string }): ReactNode {
         </AppText>
         {route?.waypoints.length === 0 && (
           <AppText variant="caption" color="caution" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            Replanned: the line may change
+            The line may change
           </AppText>
         )}
       </View>

@@ -11,7 +11,6 @@ import { addWaypoint, hasLine } from '../services/plan';
 import { usePlan, usePlannerService } from '../services/plannerService';
 import { BottomPanel } from './BottomPanel';
 import { CalculationArea } from './CalculationArea';
-import { EditedRouteBar } from './EditedRouteBar';
 import { FailurePrompt } from './FailurePrompt';
 import { PANEL_CONTENT_HEIGHT } from './PanelPrompt';
 import { PlacePicker } from './PlacePicker';

@@ -1,7 +1,6 @@
 import type { LatLon } from '@fernmile/geometry';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -39,11 +38,9 @@ export function PlanMapOverlay({
   onZoom,
 }: PlanMapOverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const plan = usePlan();
   return (
     <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
-      {isFocused && <StatusBar barStyle="dark-content" />}
       <PlanOptionsBar />
       {plan.editedRouteId && <EditedRouteBar routeId={plan.editedRouteId} />}
       <View style={styles.controls}>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { AppButtonProps } from '../../../shared/components';
 import { useRootNavigation } from '../../../shared/navigator';
 import type { MapViewport } from '../../../shared/ports';
-import { findNearestRegion, isPositionCovered, useRegions } from '../../discovery';
+import { findNearestRegion, isPositionCovered, toRegionPlace, useRegions } from '../../discovery';
 import { createWaypoint } from '../services/plan';
 import { usePlan } from '../services/plannerService';
 import { PanelPrompt } from './PanelPrompt';
@@ -35,7 +35,7 @@ export function PlanStartPrompt({
   const isOutsideCoverage = viewport && !hasStart && !isPositionCovered(regions, viewport.center);
   const nearestRegion = isOutsideCoverage && findNearestRegion(regions, viewport.center);
   if (nearestRegion) {
-    const { name, bbox } = nearestRegion;
+    const { name, bbox } = toRegionPlace(nearestRegion);
     return (
       <PanelPrompt
         title="No planning here yet"

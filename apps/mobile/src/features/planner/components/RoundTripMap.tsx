@@ -11,7 +11,7 @@ import { PLANNING_ZOOM } from '../hooks/usePlannerCamera';
 import { createWaypoint } from '../services/plan';
 import { PANEL_OVERLAP } from './BottomPanel';
 
-const MAP_PADDING = { top: spacing.lg, right: 0, bottom: PANEL_OVERLAP, left: 0 };
+const MAP_PADDING = { top: 0, right: 0, bottom: PANEL_OVERLAP, left: 0 };
 const START_MARKER: Omit<MapMarker, 'position'> = {
   id: 'start',
   accessibilityLabel: 'Start and finish',

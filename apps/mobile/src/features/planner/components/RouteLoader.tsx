@@ -15,7 +15,9 @@ interface RouteLoaderProps {
 export function RouteLoader({ routeId, onSettled }: RouteLoaderProps): ReactNode {
   const { historyStore, proposalStore } = usePlannerService();
   const showToast = useShowToast();
-  const { route, query } = useRouteData({ routeId });
+  const { query } = useRouteData({ routeId });
+  // Never the downloaded copy, which may be out of date.
+  const route = query.data;
 
   const finishLoading = useEffectEvent(() => {
     if (!route) showToast(getErrorMessage(query.error));

@@ -31,7 +31,7 @@ const RANGES: Partial<Record<Activity, DistanceRange>> = {
   antique_car: DRIVING_RANGE,
 };
 
-export interface DistanceChoices {
+interface DistanceChoices {
   /** Ascending. Each is a round number in the user's unit. */
   distancesM: number[];
   defaultIndex: number;
