@@ -1,4 +1,10 @@
-import { clampNumber, getDistanceM, interpolatePosition, type Position } from '@fernmile/geometry';
+import {
+  clampNumber,
+  findSegmentIndex,
+  getDistanceM,
+  interpolatePosition,
+  type Position,
+} from '@fernmile/geometry';
 
 import type { CandidateFinder } from './candidates';
 
@@ -10,7 +16,8 @@ export interface LineModel {
   isSparse: boolean;
 }
 
-const MAX_SAMPLE_COUNT = 100;
+const SAMPLE_COUNT = 100;
+const MAX_SEGMENT_WEIGHT_M = 200;
 const SAMPLE_RADIUS_M = 40;
 const MIN_NOISE_M = 0.5;
 const MAX_NOISE_M = 15;
@@ -22,6 +29,19 @@ function getMedian(values: readonly number[]): number {
   return values.toSorted((first, second) => first - second)[values.length >> 1] ?? 0;
 }
 
+/** Samples by length, so that the many points of a pause do not dominate. Nor does one long gap. */
+function sampleSegmentIndexes(line: readonly Position[]): number[] {
+  const cumulativeWeights = new Float64Array(line.length);
+  for (let index = 1; index < line.length; index++) {
+    const weight = Math.min(getDistanceM(line[index - 1], line[index]), MAX_SEGMENT_WEIGHT_M);
+    cumulativeWeights[index] = cumulativeWeights[index - 1] + weight;
+  }
+  const sampleSpacing = cumulativeWeights[line.length - 1] / SAMPLE_COUNT;
+  return Array.from({ length: SAMPLE_COUNT }, (_, sampleIndex) =>
+    findSegmentIndex(cumulativeWeights, (sampleIndex + 0.5) * sampleSpacing),
+  );
+}
+
 export function estimateLineModel(
   line: readonly Position[],
   findCandidates: CandidateFinder,
@@ -30,11 +50,13 @@ export function estimateLineModel(
     return Math.min(...findCandidates(position, SAMPLE_RADIUS_M).map(({ distanceM }) => distanceM));
   }
 
-  const sampleCount = Math.min(MAX_SAMPLE_COUNT, line.length - 1);
-  const segments = Array.from({ length: sampleCount }, (_, sampleIndex) => {
-    const index = Math.floor((sampleIndex * (line.length - 1)) / sampleCount);
-    return { start: line[index], end: line[index + 1], offsetM: getOffsetM(line[index]) };
-  }).filter(({ offsetM }) => offsetM < Infinity);
+  const segments = sampleSegmentIndexes(line)
+    .map((index) => ({
+      start: line[index],
+      end: line[index + 1],
+      offsetM: getOffsetM(line[index]),
+    }))
+    .filter(({ offsetM }) => offsetM < Infinity);
 
   const noiseM = DEVIATIONS_PER_MEDIAN * getMedian(segments.map(({ offsetM }) => offsetM));
   const spacingM = getMedian(segments.map(({ start, end }) => getDistanceM(start, end)));

@@ -1,20 +1,18 @@
-import type { Activity, RouteDraft, RoutePoint, RouteSection } from '@fernmile/contracts';
-import { getDistanceM } from '@fernmile/geometry';
+import {
+  type Activity,
+  MAX_IMPORT_DISTANCE_M,
+  type RouteDraft,
+  type RoutePoint,
+  type RouteSection,
+} from '@fernmile/contracts';
+import { getDistanceM, getLineLengthM } from '@fernmile/geometry';
 
-import { buildRouteDetails, type RouteStretch } from '../details';
-import { traceRoute } from '../details/routeTrace';
-import type { RoadGraph } from '../graph';
+import { buildRouteDetails } from '../details';
 import { PlanningError } from '../planning';
 import { isSamePosition } from '../planning/waypoints';
-import { getActivityGraph } from '../profiles/activityGraph';
 import type { RoutingNetwork } from '../search';
-import { createCandidateFinder } from './candidates';
 import { copyElevations } from './elevations';
-import { estimateLineModel } from './lineModel';
-import { selectObservations } from './observations';
-import { collectMatchedSections } from './sections';
-import { buildStretches } from './stretches';
-import { createViterbiDecoder } from './viterbi';
+import { createUnmatchedPart, matchParts, type Part } from './matchParts';
 
 export interface MatchRequest {
   activity: Activity;
@@ -28,6 +26,19 @@ export interface MatchedDraft extends RouteDraft {
   gaps: RouteSection[];
 }
 
+function validateLine(geometry: RoutePoint[]): void {
+  if (geometry.every((point) => isSamePosition(point, geometry[0]))) {
+    throw new PlanningError('invalid_request', 'The line needs at least 2 different points.');
+  }
+  const lengthM = getLineLengthM(geometry);
+  if (lengthM > MAX_IMPORT_DISTANCE_M) {
+    throw new PlanningError(
+      'invalid_request',
+      `The line is ${Math.round(lengthM / 1000)} km long; the limit is ${MAX_IMPORT_DISTANCE_M / 1000} km. Check it for stray points.`,
+    );
+  }
+}
+
 function splitAtGaps({ geometry, gapIndexes = [] }: MatchRequest): RoutePoint[][] {
   const startIndexes = [0, ...gapIndexes.map((gapIndex) => gapIndex + 1)];
   return startIndexes.map((startIndex, index) =>
@@ -35,34 +46,11 @@ function splitAtGaps({ geometry, gapIndexes = [] }: MatchRequest): RoutePoint[][
   );
 }
 
-/** The stretches of each part of the line between two gaps. */
-function matchParts(network: RoutingNetwork | null, request: MatchRequest): RouteStretch[][] {
-  const parts = splitAtGaps(request);
-  if (!network) return parts.map((points) => [{ points }]);
-
-  const lineModel = estimateLineModel(
-    request.geometry,
-    createCandidateFinder(network, request.activity),
-  );
-  const decodeObservations = createViterbiDecoder(network, request.activity, lineModel.noiseM);
-  return parts.map((points) => {
-    const lastStep = decodeObservations(selectObservations(points, lineModel));
-    return buildStretches(network.graph, points, collectMatchedSections(network.graph, lastStep));
-  });
-}
-
-function measureGaps(
-  graph: RoadGraph | undefined,
-  activity: Activity,
-  parts: RouteStretch[][],
-): RouteSection[] {
-  if (parts.length === 1) return [];
-  const activityGraph = graph && getActivityGraph(graph, activity);
-  const lines = parts.map((stretches) => traceRoute(activityGraph, stretches).line);
+function measureGaps(parts: Part[]): RouteSection[] {
   let partStartM = 0;
-  return lines.slice(0, -1).map(({ points, lengthM }, index) => {
+  return parts.slice(0, -1).map(({ points, lengthM }, index) => {
     const gapStartM = partStartM + lengthM;
-    const gapLengthM = getDistanceM(points[points.length - 1], lines[index + 1].points[0]);
+    const gapLengthM = getDistanceM(points[points.length - 1], parts[index + 1].points[0]);
     partStartM = gapStartM + gapLengthM;
     return { atDistanceM: Math.round(gapStartM), lengthM: Math.round(gapLengthM) };
   });
@@ -74,15 +62,18 @@ function measureGaps(
  */
 export function matchLine(network: RoutingNetwork | null, request: MatchRequest): MatchedDraft {
   const { activity, geometry } = request;
-  if (geometry.every((point) => isSamePosition(point, geometry[0]))) {
-    throw new PlanningError('invalid_request', 'Expected a line with at least 2 different points');
-  }
+  validateLine(geometry);
   const graph = network?.graph;
-  const parts = matchParts(network, request);
+  const ownParts = splitAtGaps(request).map(createUnmatchedPart);
+  const parts = network ? matchParts(network, activity, ownParts) : ownParts;
   const draft = {
     waypoints: [],
-    ...buildRouteDetails({ graph, activity, stretches: parts.flat() }),
-    gaps: measureGaps(graph, activity, parts),
+    ...buildRouteDetails({
+      graph,
+      activity,
+      stretches: parts.flatMap(({ stretches }) => stretches),
+    }),
+    gaps: measureGaps(parts),
   };
   if (
     draft.ascentM !== null ||

@@ -1,7 +1,6 @@
 import { getDistanceM, type Position } from '@fernmile/geometry';
 
 import type { LineModel } from './lineModel';
-import { P } from './tuning';
 
 /** A point of the line that the hidden Markov model explains. */
 export interface Observation {
@@ -18,6 +17,9 @@ const MAX_ROUTED_SEGMENT_M = 200;
 const MAX_DETOUR_RATIO = 2.5;
 const STRAIGHT_DETOUR_RATIO = 1.01;
 const MAX_PAUSE_RADIUS_M = 40;
+// These two are in standard deviations of the noise.
+const PAUSE_RADIUS_DEVIATIONS = 5;
+const ROUTE_MARGIN_DEVIATIONS = 12;
 
 /**
  * Skips the points near `startIndex`, and any excursion that comes back to them without leaving
@@ -28,21 +30,20 @@ function findNextObservation(
   startIndex: number,
   { noiseM, isSparse }: LineModel,
 ): Observation {
-  const minSpacingM = P.spacing * noiseM;
-  const pauseRadiusM = Math.min(P.pause * noiseM, MAX_PAUSE_RADIUS_M);
+  const pauseRadiusM = Math.min(PAUSE_RADIUS_DEVIATIONS * noiseM, MAX_PAUSE_RADIUS_M);
   let pointIndex = startIndex + 1;
   let excursionM = 0;
   let maxDistanceM = 0;
   for (let index = pointIndex; index < line.length - 1 && maxDistanceM < pauseRadiusM; index++) {
     const distanceM = getDistanceM(line[startIndex], line[index]);
     maxDistanceM = Math.max(maxDistanceM, distanceM);
-    if (distanceM < minSpacingM) [pointIndex, excursionM] = [index + 1, maxDistanceM];
+    if (distanceM < noiseM) [pointIndex, excursionM] = [index + 1, maxDistanceM];
   }
 
   const spacingM = getDistanceM(line[startIndex], line[pointIndex]);
   const mustBeStraight = !isSparse && spacingM > MAX_ROUTED_SEGMENT_M;
   const detourRatio = mustBeStraight ? STRAIGHT_DETOUR_RATIO : MAX_DETOUR_RATIO;
-  const maxRouteM = detourRatio * Math.max(spacingM, excursionM) + P.slack * noiseM;
+  const maxRouteM = detourRatio * Math.max(spacingM, excursionM) + ROUTE_MARGIN_DEVIATIONS * noiseM;
   return { pointIndex, position: line[pointIndex], spacingM, maxRouteM };
 }
 

@@ -11,7 +11,7 @@ export interface Step {
   offsetM: number;
   /** The point of the line that this step belongs to, or leads to. */
   pointIndex: number;
-  /** Negative log-likelihood of the match so far, scaled so that a meter of route costs 1. */
+  /** Cost of the match so far; see `matchCosts.ts`. */
   cost: number;
   /** Distance along the route from the latest hidden state. */
   routeM: number;

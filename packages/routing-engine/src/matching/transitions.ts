@@ -2,28 +2,23 @@ import type { Activity } from '@fernmile/contracts';
 import { getDistanceM } from '@fernmile/geometry';
 import FlatQueue from 'flatqueue';
 
-import {
-  getEdgeTurnAngleDeg,
-  getHeadNode,
-  getNodePosition,
-  getOriginalEdgeCount,
-  toEdge,
-} from '../graph';
-import { isEdgeOpen } from '../profiles';
+import { getHeadNode, getNodePosition, getOriginalEdgeCount, toEdge } from '../graph';
 import type { RoutingNetwork } from '../search';
 import { createEdgeFilter } from './candidates';
+import { createTravelCostFunction, getSteeringCost, MIN_COST_PER_M } from './matchCosts';
 import type { Observation } from './observations';
 import type { Step } from './step';
-import { P } from './tuning';
 
 /** Lowers the cost of each of `states` to that of its cheapest route from `previousStates`. */
 type TransitionSearch = (previousStates: Step[], states: Step[], observation: Observation) => void;
 
-/** Bounds the work for one line. A line that exceeds it keeps its own shape from there on. */
-const MAX_EXPANSION_COUNT = 10_000_000;
+/** Bounds the work for one line. While it is used up, the line keeps its own shape. */
+const EXPANSION_BUDGET = { initialCount: 500_000, countPerObservation: 60 };
+/** A state that costs this much more than the first one reached cannot survive pruning. */
+const SEARCH_MARGIN = 500;
 
 /**
- * The cost of a transition is linear in the length of its route. One bounded Dijkstra search from
+ * The cost of a transition is linear in the length of its route. One bounded A* search from
  * all previous states at once is therefore a whole step of the Viterbi algorithm.
  */
 export function createTransitionSearch(
@@ -36,14 +31,9 @@ export function createTransitionSearch(
   const { nodeOutgoingOffsets, outgoingEdges, edgeLengthsM } = graph;
   const isMatchable = createEdgeFilter(network, activity);
   const originalEdgeCount = getOriginalEdgeCount(graph);
+  const getTravelCost = createTravelCostFunction(graph, activity, noiseM);
   const queue = new FlatQueue<Step>();
-  let expansionCount = 0;
-
-  function getTravelCost(directedEdge: number, distanceM: number): number {
-    if (distanceM < -P.back * noiseM) return Infinity;
-    if (distanceM < 0) return -distanceM * P.backFactor;
-    return distanceM * (isEdgeOpen(graph, activity, directedEdge) ? 1 : P.closedFactor);
-  }
+  let remainingExpansionCount = EXPANSION_BUDGET.initialCount;
 
   function relaxState(from: Step, state: Step, maxRouteM: number): void {
     const distanceM = state.offsetM - from.offsetM;
@@ -62,7 +52,11 @@ export function createTransitionSearch(
     const remainingM = edgeLengthsM[toEdge(from.directedEdge)] - from.offsetM;
     const routeM = from.routeM + remainingM;
     if (routeM > maxRouteM) return;
-    if (routeM + getDistanceM(getNodePosition(graph, node), position) - radiusM > maxRouteM) return;
+    const minDistanceM = Math.max(
+      0,
+      getDistanceM(getNodePosition(graph, node), position) - radiusM,
+    );
+    if (routeM + minDistanceM > maxRouteM) return;
 
     const costAtNode = from.cost + getTravelCost(from.directedEdge, remainingM);
     for (let index = nodeOutgoingOffsets[node]; index < nodeOutgoingOffsets[node + 1]; index++) {
@@ -70,28 +64,35 @@ export function createTransitionSearch(
       const edge = toEdge(directedEdge);
       if (edge === toEdge(from.directedEdge) || edge >= originalEdgeCount || !isMatchable(edge))
         continue;
-      const turnAngleDeg = Math.abs(getEdgeTurnAngleDeg(graph, from.directedEdge, directedEdge));
-      const cost = costAtNode + (turnAngleDeg * P.turn) / 90;
-      queue.push({ directedEdge, offsetM: 0, pointIndex, cost, routeM, previous: from }, cost);
+      const cost = costAtNode + getSteeringCost(graph, from.directedEdge, directedEdge);
+      const step = { directedEdge, offsetM: 0, pointIndex, cost, routeM, previous: from };
+      queue.push(step, cost + MIN_COST_PER_M * minDistanceM);
     }
   }
 
   return (previousStates, states, observation) => {
     const { maxRouteM } = observation;
-    if (states.length === 0 || expansionCount > MAX_EXPANSION_COUNT) return;
+    remainingExpansionCount += EXPANSION_BUDGET.countPerObservation;
+    if (states.length === 0 || remainingExpansionCount < 0) return;
     const stateByEdge = new Map<number, Step>();
     for (const state of states) stateByEdge.set(state.directedEdge, state);
     const enteredEdges = new Set<number>();
 
+    queue.clear();
     for (const state of previousStates) queue.push(state, state.cost);
-    for (let step = queue.pop(); step; step = queue.pop()) {
+    let maxPriority = Infinity;
+    while ((queue.peekValue() ?? Infinity) < maxPriority) {
+      const step = queue.pop() as Step;
       const isEdgeStart = step.pointIndex === observation.pointIndex;
       if (isEdgeStart && enteredEdges.has(step.directedEdge)) continue;
       if (isEdgeStart) enteredEdges.add(step.directedEdge);
       const state = stateByEdge.get(step.directedEdge);
-      if (state) relaxState(step, state, maxRouteM);
+      if (state) {
+        relaxState(step, state, maxRouteM);
+        maxPriority = Math.min(maxPriority, state.cost + SEARCH_MARGIN);
+      }
       enqueueNextEdges(step, observation, maxRouteM);
-      expansionCount++;
+      remainingExpansionCount--;
     }
   };
 }
