@@ -7,9 +7,9 @@ import { connectDatabase } from '../../apps/server/src/database';
 import { readServerConfig } from '../../apps/server/src/shared/config';
 import { createLogger } from '../../apps/server/src/shared/logger';
 
-/** Adds a new data directory, and the other required variables, to those given. */
-export async function completeEnvironment(variables) {
-  return {
+/** A `ServerContext` on `DATABASE_URL`. Its mailer and logger record, and its clock can be advanced. */
+export async function openTestContext(variables) {
+  const environment = {
     DATA_DIRECTORY:
       variables.DATA_DIRECTORY ?? (await mkdtemp(path.join(tmpdir(), 'fernmile-test-'))),
     HOST: '127.0.0.1',
@@ -18,11 +18,6 @@ export async function completeEnvironment(variables) {
     AUTH_SECRET: randomBytes(32).toString('hex'),
     ...variables,
   };
-}
-
-/** A `ServerContext` on `DATABASE_URL`. Its mailer and logger record, and its clock can be advanced. */
-export async function openTestContext(variables) {
-  const environment = await completeEnvironment(variables);
   const config = readServerConfig(environment);
   const database = await connectDatabase(config.databaseUrl);
   const sentMessages = [];

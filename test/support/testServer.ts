@@ -4,19 +4,17 @@ import { inject } from 'vitest';
 
 import { createServer } from '../../apps/server/src/createServer';
 import { getTestDatabaseUrl, runAdminQuery } from './databaseAdmin';
-import { completeEnvironment, openTestContext } from './testContext';
+import { openTestContext } from './testContext';
 
-/** Environment of a server with its own migrated, empty database and data directory. */
-export async function createTestEnvironment(overrides = {}) {
+/** `openTestContext` on a new, migrated and empty database. */
+export async function createTestContext(environmentOverrides = {}) {
   const templateName = inject('templateDatabaseName');
   const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
   await runAdminQuery(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
-  return completeEnvironment({ DATABASE_URL: getTestDatabaseUrl(databaseName), ...overrides });
-}
-
-/** `openTestContext` on a new database. */
-export async function createTestContext(environmentOverrides = {}) {
-  return openTestContext(await createTestEnvironment(environmentOverrides));
+  return openTestContext({
+    DATABASE_URL: getTestDatabaseUrl(databaseName),
+    ...environmentOverrides,
+  });
 }
 
 /** The real server on a test context. Call it through `server.inject`. */

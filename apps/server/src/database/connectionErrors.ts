@@ -4,7 +4,7 @@ import { ConnectionError, DatabaseError } from 'sequelize';
 const LOST_CONNECTION_CODE = /^(08|57P|ECONNRESET$|ECONNREFUSED$|EPIPE$|ETIMEDOUT$)/;
 
 /** pg gives these errors no code. */
-const LOST_CONNECTION_MESSAGE = /^Connection terminated|is not queryable$/;
+const LOST_CONNECTION_MESSAGE = /^Connection terminated|is not queryable$|^Query read timeout$/;
 
 /** Whether `error`, from Sequelize or directly from pg, means that PostgreSQL cannot be reached. */
 export function isConnectionError(error: Error): boolean {

@@ -1,4 +1,4 @@
-import { type Database, queryRows } from '../../database';
+import { type Database, queryPreparedRows } from '../../database';
 
 /** What every request knows about its caller. */
 export interface AuthenticatedUser {
@@ -10,17 +10,17 @@ interface SessionUserRow extends AuthenticatedUser {
   lastUsedAt: Date;
 }
 
-/** Raw SQL, because this runs on every signed-in request and a model join takes longer to build. */
+/** Runs on every signed-in request. */
 export async function findSessionUser(
   database: Database,
   tokenHash: string,
 ): Promise<SessionUserRow | undefined> {
-  const rows = await queryRows<SessionUserRow>(
-    database,
-    `SELECT users.id, is_moderator AS "isModerator", last_used_at AS "lastUsedAt"
-     FROM sessions JOIN users ON users.id = user_id
-     WHERE token_hash = $tokenHash`,
-    { tokenHash },
-  );
+  const rows = await queryPreparedRows<SessionUserRow>(database, {
+    name: 'find_session_user',
+    text: `SELECT users.id, is_moderator AS "isModerator", last_used_at AS "lastUsedAt"
+           FROM sessions JOIN users ON users.id = user_id
+           WHERE token_hash = $1`,
+    values: [tokenHash],
+  });
   return rows.at(0);
 }

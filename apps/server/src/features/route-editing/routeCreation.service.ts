@@ -14,7 +14,7 @@ interface NewRoute {
   line: Omit<RouteLine, 'suggestedTags'>;
 }
 
-export interface RouteCreation {
+interface RouteCreation {
   route: Route;
   /** `false` when an earlier request with the same id created the route. */
   isCreated: boolean;

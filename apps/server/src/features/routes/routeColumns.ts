@@ -6,7 +6,7 @@ import type { RouteRecord } from '../../database/models/route.model';
 
 const SEARCH_LINE_TOLERANCE_M = 15;
 
-export type RouteLineColumns = Pick<
+type RouteLineColumns = Pick<
   RouteRecord,
   | 'distanceM'
   | 'durationS'

@@ -29,7 +29,7 @@ interface TileImage {
 }
 
 /** The elements of an SVG that shows a route over the server's map tiles. */
-export interface MapPicture {
+interface MapPicture {
   width: number;
   height: number;
   tiles: TileImage[];
