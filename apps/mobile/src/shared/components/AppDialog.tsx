@@ -16,8 +16,13 @@ interface AppDialogProps {
 export function AppDialog({ isVisible, onDismiss, footer, children }: AppDialogProps): ReactNode {
   const styles = useStyles();
   return (
-    <Overlay visible={isVisible} onDismiss={onDismiss} contentContainerStyle={styles.card}>
-      <ScrollView testID="dialog" bounces={false} contentContainerStyle={styles.content}>
+    <Overlay
+      testID="dialog"
+      visible={isVisible}
+      onDismiss={onDismiss}
+      contentContainerStyle={styles.card}
+    >
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
