@@ -14,7 +14,12 @@ let output = '';
 beforeAll(async () => {
   context = await createTestContext();
   // With this row the world gazetteer counts as loaded, which halves the startup time.
-  await context.database.models.PlaceArea.create({ name: 'World', countryCode: '', words: [] });
+  await context.database.models.PlaceArea.create({
+    id: 0,
+    name: 'World',
+    countryCode: '',
+    words: [],
+  });
   const { DATABASE_URL, DATA_DIRECTORY, HOST } = context.environment;
   const entryPath = path.join(import.meta.dirname, 'startDevelopment.ts');
   child = spawn(process.execPath, ['--import', 'tsx', entryPath, '--api-only'], {

@@ -7,6 +7,9 @@ export const CELLS_PER_DEGREE = 200;
 export const MAX_GAP_CELLS = 20;
 export const MARGIN_CELLS = 1.5;
 
+/** Not every `waterway` value: a dam on a far shore can be in the extract as part of a sea's outline. */
+const WATERCOURSE_TYPES = ['river', 'canal', 'stream'];
+
 /** Consecutive covered cells of one grid row. */
 export interface CellRun {
   rowIndex: number;
@@ -30,7 +33,7 @@ export class CoverageGrid implements OsmFeatureHandler {
   }
 
   handleWay({ tags, positions }: OsmWay): void {
-    if (!tags.highway && !tags.waterway) return;
+    if (!tags.highway && !WATERCOURSE_TYPES.includes(tags.waterway ?? '')) return;
     for (const position of positions) {
       if (!position) continue;
       const rowIndex = Math.floor(position[1] * CELLS_PER_DEGREE);
