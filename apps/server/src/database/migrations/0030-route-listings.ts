@@ -1,5 +1,15 @@
 import type { MigrationContext } from '../migrator';
 
+const OTHER_FILTERS =
+  'score, verified, is_loop, has_reduced_traffic, has_unpaved, has_cobblestones';
+
+/** Without them the planner expects one cluster per route, and sorts the routes of a wide view. */
+const CELL_STATISTICS = [22, 23, 24, 25, 26, 27, 28, 29, 30].map(
+  (shift) =>
+    `CREATE STATISTICS route_listings_cells_${shift} (ndistinct)
+       ON (x >> ${shift}), (y >> ${shift}) FROM route_listings;`,
+);
+
 /** A narrow copy of every public route, and its words. Triggers keep both equal to `routes`. */
 export async function up({ queryInterface, transaction }: MigrationContext): Promise<void> {
   await queryInterface.sequelize.query(
@@ -29,18 +39,20 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
       activity text COLLATE "C" NOT NULL
     ) WITH (autovacuum_vacuum_scale_factor = 0.02);
 
-    -- Every filter column is a key, so that only the matching rows are read from the table.
-    CREATE INDEX route_listings_filters ON route_listings (
-      activity, x, y, distance_m, score, verified, is_loop,
-      has_reduced_traffic, has_unpaved, has_cobblestones
-    );
+    -- In these three, every filter column is a key, so only matching rows are read from the table.
+    CREATE INDEX route_listings_view ON route_listings (activity, x, y, distance_m, ${OTHER_FILTERS});
+    CREATE INDEX route_listings_rank ON route_listings
+      (rank, route_id, x, y, distance_m, activity, ${OTHER_FILTERS});
+    CREATE INDEX route_listings_distance ON route_listings
+      (distance_m, route_id, x, y, activity, ${OTHER_FILTERS});
+
     CREATE INDEX route_listings_y ON route_listings (y, x);
     CREATE INDEX route_listings_bounds ON route_listings USING gist (bounds);
     CREATE INDEX route_listings_owner ON route_listings (owner_id);
-    CREATE INDEX route_listings_rank ON route_listings (rank, route_id);
-    CREATE INDEX route_listings_distance ON route_listings (distance_m, route_id);
     CREATE INDEX route_listings_start ON route_listings
       USING gist ((ST_Point(start_lon, start_lat)::geography));
+
+    ${CELL_STATISTICS.join('\n')}
 
     CREATE TABLE route_keywords (
       route_id uuid PRIMARY KEY REFERENCES route_listings ON DELETE CASCADE,

@@ -8,6 +8,7 @@ import type { KeywordMatch } from './routeSearch';
 const MIN_CORRECTION_FREQUENCY_RATIO = 50;
 const MAX_TYPO_ROUTE_COUNT = 20;
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
+const MAX_RARE_ROUTE_COUNT = 8000;
 
 /** What one word of the query can stand for. */
 interface Spellings {
@@ -61,7 +62,7 @@ function getRouteCount(spellings: Spellings): number {
 function buildKeywordMatch(querySpellings: Spellings[]): KeywordMatch {
   return {
     textQuery: formatTextQuery(querySpellings.map(listAlternatives)),
-    maxRouteCount: Math.min(...querySpellings.map(getRouteCount)),
+    isRare: Math.min(...querySpellings.map(getRouteCount)) <= MAX_RARE_ROUTE_COUNT,
   };
 }
 

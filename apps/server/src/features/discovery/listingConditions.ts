@@ -5,8 +5,6 @@ import { type BindParameters, joinWithAnd, joinWithOr } from '../../database/sea
 import { type GridRectangle, toGridRectangles } from './grid';
 import { isTownScale, type RouteSearch } from './routeSearch';
 
-// SQL conditions on a row of `route_listings` that has the alias `listing`.
-
 const MAX_SQL_INTEGER = 2 ** 31 - 1;
 
 const TAG_COLUMNS: Record<RouteTag, string> = {
@@ -29,11 +27,15 @@ export function buildStartCondition(rectangles: GridRectangle[], bind: BindParam
   );
 }
 
-/** Every part of `search` except the view. */
-export function buildFilterCondition(search: RouteSearch, bind: BindParameters): string {
-  const { activity = ACTIVITIES, minKm, maxKm, minScore, tags = [], makerIds, keywords } = search;
-  // The activity is the first key of the filter index, so it is named even when all are allowed.
-  const conditions = [`activity = ANY (${bind.add(activity)})`];
+function buildFilterCondition(search: RouteSearch, bind: BindParameters): string {
+  const { activity = ACTIVITIES, minKm, maxKm, minScore, tags = [], makerIds } = search;
+  const conditions = [
+    // The view index starts with the activity, so it is named even when all are allowed. The sorted
+    // indexes can test equality, but not a list.
+    activity.length === 1
+      ? `activity = ${bind.add(activity[0])}`
+      : `activity = ANY (${bind.add(activity)})`,
+  ];
   if (minKm) conditions.push(`distance_m >= ${bind.add(toWholeMeters(minKm))}`);
   if (maxKm !== undefined) conditions.push(`distance_m <= ${bind.add(toWholeMeters(maxKm))}`);
   if (minScore) conditions.push(`score >= ${bind.add(minScore)}`);
@@ -44,39 +46,70 @@ export function buildFilterCondition(search: RouteSearch, bind: BindParameters):
   if (search.blockedMakerIds.length > 0) {
     conditions.push(`owner_id <> ALL (${bind.add(search.blockedMakerIds)})`);
   }
-  if (keywords) {
-    const textQuery = `${bind.add(keywords.textQuery)}::tsquery`;
-    conditions.push(
-      `route_id IN (SELECT route_id FROM route_keywords WHERE words @@ ${textQuery})`,
-    );
-  }
   return joinWithAnd(conditions);
 }
 
-/** A route is in view when it meets both conditions. */
-interface ViewConditions {
-  indexCondition: string;
-  /** Reads the route's line, so it is slow and belongs after every other condition. */
+/** The matches of a search are `SELECT FROM table listing WHERE` all three conditions hold. */
+interface SearchSql {
+  table: string;
+  /** Tests the listing's own columns. */
+  columnCondition: string;
+  keywordCondition: string;
+  /** Reads the route's line, so it is the slowest. */
   lineCondition: string;
 }
 
-export function buildViewConditions(
-  bbox: BoundingBox | undefined,
+/** `index` finds the routes that have the words; `row` looks up the words of each listing. */
+type KeywordAccess = 'index' | 'row';
+
+function buildKeywordCondition(
+  { keywords, bbox }: RouteSearch,
+  access: KeywordAccess,
   bind: BindParameters,
-): ViewConditions {
-  if (!bbox) return { indexCondition: 'true', lineCondition: 'true' };
-  const startCondition = buildStartCondition(toGridRectangles(bbox), bind);
-  if (!isTownScale(bbox)) return { indexCondition: startCondition, lineCondition: 'true' };
+): string {
+  if (!keywords) return 'true';
+  const hasWords = `words @@ ${bind.add(keywords.textQuery)}::tsquery`;
+  if (access === 'row' || (bbox && isTownScale(bbox))) {
+    return `(SELECT ${hasWords} FROM route_keywords WHERE route_id = listing.route_id)`;
+  }
+  const routeIds = `SELECT route_id FROM route_keywords WHERE ${hasWords}`;
+  // The planner overestimates rare words. With an array it looks each route up by its id.
+  return keywords.isRare ? `route_id = ANY (ARRAY(${routeIds}))` : `route_id IN (${routeIds})`;
+}
+
+export function buildSearchSql(
+  search: RouteSearch,
+  bind: BindParameters,
+  keywordAccess: KeywordAccess = 'index',
+): SearchSql {
+  const { bbox } = search;
+  const sql: SearchSql = {
+    table: 'route_listings',
+    columnCondition: buildFilterCondition(search, bind),
+    keywordCondition: buildKeywordCondition(search, keywordAccess, bind),
+    lineCondition: 'true',
+  };
+  if (!bbox) return sql;
+
+  const startsInView = buildStartCondition(toGridRectangles(bbox), bind);
+  if (!isTownScale(bbox))
+    return { ...sql, columnCondition: `${sql.columnCondition} AND ${startsInView}` };
 
   const envelopes = splitAtAntimeridian(bbox).map(
     (part) => `ST_MakeEnvelope(${part.map((bound) => bind.add(bound)).join(', ')}, 4326)`,
   );
+  const overlapsView = joinWithOr(envelopes.map((envelope) => `bounds && box(${envelope})`));
   const crossesView = joinWithOr(envelopes.map((envelope) => `ST_Intersects(${envelope}, line)`));
   return {
-    indexCondition: joinWithOr(envelopes.map((envelope) => `bounds && box(${envelope})`)),
-    lineCondition: joinWithOr([
-      startCondition,
-      `(SELECT ${crossesView} FROM routes WHERE id = listing.route_id)`,
-    ]),
+    ...sql,
+    // OFFSET 0 keeps the planner from also scanning the far less selective index of a filter.
+    table: `(SELECT * FROM route_listings WHERE ${overlapsView} OFFSET 0)`,
+    lineCondition: `(${startsInView} OR (SELECT ${crossesView} FROM routes WHERE id = listing.route_id))`,
   };
+}
+
+/** The FROM and WHERE clauses that select the matches of `search`. */
+export function buildMatchClauses(search: RouteSearch, bind: BindParameters): string {
+  const { table, columnCondition, keywordCondition, lineCondition } = buildSearchSql(search, bind);
+  return `FROM ${table} listing WHERE ${columnCondition} AND ${keywordCondition} AND ${lineCondition}`;
 }

@@ -1,4 +1,4 @@
-import { type Database, queryRows } from '../../database';
+import { type Database, queryPreparedRows, queryRows } from '../../database';
 import { BindParameters, formatTextQuery, joinWithAnd } from '../../database/searchSql';
 
 /** The members whose display name holds one alternative of every group. */
@@ -22,13 +22,13 @@ export async function findMakerIdsByName(
 
 export async function listRelatedMakerIds(
   database: Database,
-  relationName: 'Follow' | 'Block',
+  tableName: 'follows' | 'blocks',
   userId: string,
 ): Promise<string[]> {
-  const relations = await database.models[relationName].findAll({
-    where: { userId },
-    attributes: ['makerId'],
-    raw: true,
+  const relations = await queryPreparedRows<{ makerId: string }>(database, {
+    name: `list_maker_ids_in_${tableName}`,
+    text: `SELECT maker_id AS "makerId" FROM ${tableName} WHERE user_id = $1`,
+    values: [userId],
   });
   return relations.map(({ makerId }) => makerId);
 }

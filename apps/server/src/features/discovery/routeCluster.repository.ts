@@ -2,12 +2,8 @@ import type { Activity } from '@fernmile/contracts';
 
 import { type Database, queryRows } from '../../database';
 import { BindParameters } from '../../database/searchSql';
-import { GRID_LEVEL, type GridPartition, toGridRectangles } from './grid';
-import {
-  buildFilterCondition,
-  buildStartCondition,
-  buildViewConditions,
-} from './listingConditions';
+import { GRID_LEVEL, type GridPartition } from './grid';
+import { buildMatchClauses, buildSearchSql, buildStartCondition } from './listingConditions';
 import type { RouteSearch } from './routeSearch';
 
 /** The routes that start in one cell. `x` and `y` are the mean of their starts, in grid units. */
@@ -25,10 +21,10 @@ export interface RouteStart {
 }
 
 /** Selects one row per cell of `level`, with the columns that `sumCellRows` expects. */
-function buildListingCellQuery(condition: string, level: number, sign = '+'): string {
+function buildListingCellQuery(matchClauses: string, level: number, sign = '+'): string {
   const shift = GRID_LEVEL - level;
   return `SELECT x >> ${shift}, y >> ${shift}, ${sign}count(*), ${sign}sum(x), ${sign}sum(y)
-    FROM route_listings listing WHERE ${condition} GROUP BY 1, 2`;
+    ${matchClauses} GROUP BY 1, 2`;
 }
 
 function sumCellRows(
@@ -54,9 +50,11 @@ export function groupListings(
   level: number,
 ): Promise<CellGroup[]> {
   const bind = new BindParameters();
-  const { indexCondition, lineCondition } = buildViewConditions(search.bbox, bind);
-  const condition = `${buildFilterCondition(search, bind)} AND ${indexCondition} AND ${lineCondition}`;
-  return sumCellRows(database, [buildListingCellQuery(condition, level)], bind);
+  return sumCellRows(
+    database,
+    [buildListingCellQuery(buildMatchClauses(search, bind), level)],
+    bind,
+  );
 }
 
 /**
@@ -70,7 +68,7 @@ export function groupStoredCounts(
   viewPartition: GridPartition,
 ): Promise<CellGroup[]> {
   const bind = new BindParameters();
-  const hasActivity = buildFilterCondition({ activity, blockedMakerIds: [] }, bind);
+  const activityMatches = buildMatchClauses({ activity, blockedMakerIds: [] }, bind);
   const isInRemainder = buildStartCondition(viewPartition.remainder, bind);
   const cellQueries = [
     // One index scan per column of cells. OFFSET 0 keeps the planner from joining in another way.
@@ -83,14 +81,11 @@ export function groupStoredCounts(
            AND activity = ANY (${bind.add(activity ?? ['all'])}) AND cell_y BETWEEN "minY" AND "maxY"
          OFFSET 0
        ) stored`,
-    buildListingCellQuery(`${hasActivity} AND ${isInRemainder}`, level),
+    buildListingCellQuery(`${activityMatches} AND ${isInRemainder}`, level),
   ];
   if (blockedMakerIds.length > 0) {
-    const isInView = bbox ? buildStartCondition(toGridRectangles(bbox), bind) : 'true';
-    const isBlocked = `owner_id = ANY (${bind.add(blockedMakerIds)})`;
-    cellQueries.push(
-      buildListingCellQuery(`${hasActivity} AND ${isInView} AND ${isBlocked}`, level, '-'),
-    );
+    const blockedSearch = { bbox, activity, makerIds: blockedMakerIds, blockedMakerIds: [] };
+    cellQueries.push(buildListingCellQuery(buildMatchClauses(blockedSearch, bind), level, '-'));
   }
   return sumCellRows(database, cellQueries, bind);
 }
@@ -104,13 +99,13 @@ export function findRouteStarts(
   const bind = new BindParameters();
   const xValues = bind.add(points.map(({ x }) => x));
   const yValues = bind.add(points.map(({ y }) => y));
-  const { indexCondition, lineCondition } = buildViewConditions(search.bbox, bind);
+  const { columnCondition, keywordCondition, lineCondition } = buildSearchSql(search, bind, 'row');
   return queryRows<RouteStart>(
     database,
     `SELECT route_id AS "routeId", activity, x, y
      FROM unnest(${xValues}::integer[], ${yValues}::integer[]) AS point (point_x, point_y),
        LATERAL (SELECT * FROM route_listings WHERE x = point_x AND y = point_y OFFSET 0) listing
-     WHERE ${buildFilterCondition(search, bind)} AND ${indexCondition} AND ${lineCondition}`,
+     WHERE ${columnCondition} AND ${keywordCondition} AND ${lineCondition}`,
     bind.values,
   );
 }

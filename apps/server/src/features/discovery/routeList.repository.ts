@@ -1,11 +1,10 @@
 import type { RouteSort } from '@fernmile/contracts';
 import type { LatLon } from '@fernmile/geometry';
-import { literal, Op } from 'sequelize';
 
-import { type Database, queryRows } from '../../database';
+import { type Database, queryPreparedRows, queryRows } from '../../database';
 import { BindParameters } from '../../database/searchSql';
 import { PUBLIC_ROUTE_SQL, type RouteSummaryRow } from '../routes';
-import { buildFilterCondition, buildViewConditions } from './listingConditions';
+import { buildSearchSql } from './listingConditions';
 import type { RouteSearch } from './routeSearch';
 
 /** An outline deviates from the line by at most this share of the route's diagonal. */
@@ -30,86 +29,129 @@ export interface ListRequest {
 
 interface OrderSql {
   sortKey: string;
-  sortKeyType: string;
-  direction: 'ASC' | 'DESC';
-  /** The part of the order that an index provides. */
-  indexOrder: string;
+  /** Refers to `sortKey` by the alias `sort_key`. */
+  orderBy: string;
+  isAfterCursor: string;
 }
 
-function buildOrderSql(order: ListOrder, bind: BindParameters): OrderSql {
-  if (order.sort === 'proximity') {
-    const origin = `ST_Point(${bind.add(order.origin.lon)}, ${bind.add(order.origin.lat)})`;
-    return {
-      sortKey: `ST_Point(start_lon, start_lat)::geography <-> ${origin}::geography`,
-      sortKeyType: 'float8',
-      direction: 'ASC',
-      indexOrder: 'sort_key',
-    };
-  }
-  const direction = order.sort === 'length' ? 'ASC' : 'DESC';
+function buildSortKey(order: ListOrder, bind: BindParameters): string {
+  if (order.sort !== 'proximity') return order.sort === 'score' ? 'rank' : 'distance_m';
+  const origin = `ST_Point(${bind.add(order.origin.lon)}, ${bind.add(order.origin.lat)})`;
+  return `ST_Point(start_lon, start_lat)::geography <-> ${origin}::geography`;
+}
+
+function buildOrderSql({ order, after }: ListRequest, bind: BindParameters): OrderSql {
+  const sortKey = buildSortKey(order, bind);
+  const sortKeyType = order.sort === 'proximity' ? 'float8' : 'bigint';
+  const isDescending = order.sort === 'score' || order.sort === 'length_desc';
+  const cursor =
+    after && `${bind.add(after.sortKey)}::${sortKeyType}, ${bind.add(after.routeId)}::uuid`;
   return {
-    sortKey: order.sort === 'score' ? 'rank' : 'distance_m',
-    sortKeyType: 'bigint',
-    direction,
-    indexOrder: `sort_key ${direction}, route_id ${direction}`,
+    sortKey,
+    orderBy: isDescending ? 'sort_key DESC, route_id DESC' : 'sort_key, route_id',
+    isAfterCursor: cursor
+      ? `(${sortKey}, route_id) ${isDescending ? '<' : '>'} (${cursor})`
+      : 'true',
   };
 }
 
-/**
- * Without `scanLimit`, selects the matching listings and sorts them, which is fast when few match.
- * With it, reads that many listings in sort order and keeps the matches, which is fast when many
- * match; a result shorter than `limit` may then be incomplete.
- */
-export function findListEntries(
+/** Whether more than `listingCount` listings pass the filters on their own columns. */
+export async function hasMoreListingsThan(
   database: Database,
-  { search, order, after, limit }: ListRequest,
-  scanLimit?: number,
+  search: RouteSearch,
+  listingCount: number,
+): Promise<boolean> {
+  const bind = new BindParameters();
+  const { table, columnCondition } = buildSearchSql(search, bind);
+  // The order selects a scan of the view index, which can stop early.
+  const rows = await queryRows(
+    database,
+    `SELECT true FROM ${table} listing WHERE ${columnCondition}
+     ORDER BY activity, x OFFSET ${bind.add(listingCount)} LIMIT 1`,
+    bind.values,
+  );
+  return rows.length > 0;
+}
+
+/** Selects all matches and sorts them, which is fast when they are few. */
+export function findEntriesBySorting(
+  database: Database,
+  request: ListRequest,
 ): Promise<ListEntry[]> {
   const bind = new BindParameters();
-  const { sortKey, sortKeyType, direction, indexOrder } = buildOrderSql(order, bind);
-  const { indexCondition, lineCondition } = buildViewConditions(search.bbox, bind);
-  const isMatch = `${buildFilterCondition(search, bind)} AND ${indexCondition}`;
-  const fullOrder = `sort_key ${direction}, route_id ${direction}`;
-  const comparison = direction === 'ASC' ? '>' : '<';
-  const isAfterCursor = after
-    ? `(${sortKey}, route_id) ${comparison}
-       (${bind.add(after.sortKey)}::${sortKeyType}, ${bind.add(after.routeId)}::uuid)`
-    : 'true';
-
-  // OFFSET 0 keeps the line condition outside the sort, so that it runs only until the page is full.
-  const sortedMatches =
-    scanLimit === undefined
-      ? `SELECT route_id, x, y, ${sortKey} AS sort_key FROM route_listings listing
-         WHERE ${isAfterCursor} AND ${isMatch} ORDER BY ${fullOrder} OFFSET 0`
-      : `SELECT * FROM (
-           SELECT *, ${sortKey} AS sort_key FROM route_listings WHERE ${isAfterCursor}
-           ORDER BY ${indexOrder} FETCH FIRST ${bind.add(scanLimit)} ROWS WITH TIES
-         ) listing WHERE ${isMatch}`;
+  const { sortKey, orderBy, isAfterCursor } = buildOrderSql(request, bind);
+  const { table, columnCondition, keywordCondition, lineCondition } = buildSearchSql(
+    request.search,
+    bind,
+  );
+  // The line condition is outside the sort, so that it runs only until the page is full.
   return queryRows<ListEntry>(
     database,
-    `SELECT route_id AS "routeId", sort_key AS "sortKey" FROM (${sortedMatches}) listing
-     WHERE ${lineCondition} ORDER BY ${fullOrder} LIMIT ${bind.add(limit)}`,
+    `SELECT route_id AS "routeId", sort_key AS "sortKey" FROM (
+       SELECT route_id, x, y, ${sortKey} AS sort_key FROM ${table} listing
+       WHERE ${isAfterCursor} AND ${columnCondition} AND ${keywordCondition}
+       ORDER BY ${orderBy} OFFSET 0
+     ) listing
+     WHERE ${lineCondition} ORDER BY ${orderBy} LIMIT ${bind.add(request.limit)}`,
     bind.values,
   );
 }
 
-const OUTLINE_PARTS_SQL = `ST_AsGeoJSON(
-  ST_Simplify(line, ST_Length(ST_BoundingDiagonal(line)) * ${OUTLINE_TOLERANCE_SHARE}, true), 5
-)::json -> 'coordinates'`;
+/**
+ * Follows a sorted index, which is fast when matches are common. It gives up after reading
+ * `maxRowCount` listings, so a result that is shorter than the limit may be incomplete.
+ */
+export function findEntriesByScanning(
+  database: Database,
+  request: ListRequest,
+  maxRowCount: number,
+): Promise<ListEntry[]> {
+  const bind = new BindParameters();
+  const { sortKey, orderBy, isAfterCursor } = buildOrderSql(request, bind);
+  const { table, columnCondition, keywordCondition, lineCondition } = buildSearchSql(
+    request.search,
+    bind,
+    'row',
+  );
+  // The proximity index holds neither the filter columns nor the id.
+  const [indexCondition, indexOrder] =
+    request.order.sort === 'proximity' ? ['true', 'sort_key'] : [columnCondition, orderBy];
+  return queryRows<ListEntry>(
+    database,
+    `SELECT route_id AS "routeId", sort_key AS "sortKey" FROM (
+       SELECT *, ${sortKey} AS sort_key FROM ${table} listing
+       WHERE ${isAfterCursor} AND ${indexCondition}
+       ORDER BY ${indexOrder} FETCH FIRST ${bind.add(maxRowCount)} ROWS WITH TIES
+     ) listing
+     WHERE ${columnCondition} AND ${keywordCondition} AND ${lineCondition}
+     ORDER BY ${orderBy} LIMIT ${bind.add(request.limit)}`,
+    bind.values,
+  );
+}
+
+const PUBLIC_ROUTES_SQL = `
+  SELECT routes.id, json_build_object('id', users.id, 'displayName', display_name) AS owner,
+    title, activity, visibility, verified, is_loop AS "isLoop", to_json(tags) AS tags,
+    distance_m AS "distanceM", duration_s AS "durationS",
+    ascent_m AS "ascentM", descent_m AS "descentM",
+    score_sum AS "scoreSum", score_count AS "scoreCount",
+    start_lon AS "startLon", start_lat AS "startLat", to_json(bbox) AS bbox,
+    routes.created_at AS "createdAt", routes.updated_at AS "updatedAt",
+    CASE WHEN $2 THEN ST_AsGeoJSON(
+      ST_Simplify(line, ST_Length(ST_BoundingDiagonal(line)) * ${OUTLINE_TOLERANCE_SHARE}, true), 5
+    )::json -> 'coordinates' END AS "outlineParts"
+  FROM routes JOIN users ON users.id = owner_id
+  WHERE routes.id = ANY ($1) AND ${PUBLIC_ROUTE_SQL}`;
 
 /** In no particular order. Omits a route that has become hidden since its listing was read. */
 export function findPublicRoutes(
   database: Database,
   routeIds: string[],
   includesOutline: boolean,
-): Promise<(RouteSummaryRow & { outlineParts?: [lon: number, lat: number][][] })[]> {
-  return database.models.Route.findAll({
-    where: { [Op.and]: [{ id: routeIds }, literal(PUBLIC_ROUTE_SQL)] },
-    attributes: {
-      exclude: ['description'],
-      include: includesOutline ? [[literal(OUTLINE_PARTS_SQL), 'outlineParts']] : [],
-    },
-    raw: true,
-    nest: true,
+): Promise<(RouteSummaryRow & { outlineParts: [lon: number, lat: number][][] | null })[]> {
+  return queryPreparedRows(database, {
+    name: 'find_public_routes',
+    text: PUBLIC_ROUTES_SQL,
+    values: [routeIds, includesOutline],
   });
 }

@@ -14,17 +14,20 @@ import type { ServerContext } from '../../shared/context';
 import type { AuthenticatedUser } from '../accounts';
 import { serializeRouteSummary } from '../routes';
 import {
-  findListEntries,
+  findEntriesByScanning,
+  findEntriesBySorting,
   findPublicRoutes,
+  hasMoreListingsThan,
   type ListEntry,
   type ListOrder,
   type ListRequest,
 } from './routeList.repository';
-import { isTownScale } from './routeSearch';
+import { isTownScale, type RouteSearch } from './routeSearch';
 import { resolveRouteSearch } from './routeSearch.service';
 
-/** About this many listings can be read, or sorted, in a few milliseconds. */
-const SCAN_LIMIT = 8000;
+// In a catalog of a million routes, sorting and scanning cost about the same at these numbers.
+const MAX_SORTED_LISTING_COUNT = 1500;
+const MAX_SCANNED_LISTING_COUNT = 15_000;
 
 function formatCursor(sort: RouteSort, { sortKey, routeId }: ListEntry): string {
   return Buffer.from([sort, sortKey, routeId].join(' ')).toString('base64url');
@@ -52,20 +55,25 @@ function getListOrder({ sort = 'score', lat, lon, bbox }: RouteListQuery): ListO
   );
 }
 
-/**
- * Tries a bounded scan in sort order first. If that does not fill the page, matches are rare, and
- * sorting all of them is cheap. Left to itself, the planner scans the whole catalog whenever it
- * overestimates a combination of filters.
- */
+async function hasManyMatches(database: Database, search: RouteSearch): Promise<boolean> {
+  if (search.bbox && isTownScale(search.bbox)) return false;
+  if (search.keywords?.isRare) return false;
+  return hasMoreListingsThan(database, search, MAX_SORTED_LISTING_COUNT);
+}
+
+/** Chooses the plan by real numbers, since PostgreSQL's estimates of combined filters are far off. */
 async function findPageEntries(database: Database, request: ListRequest): Promise<ListEntry[]> {
-  const { bbox, keywords } = request.search;
-  const hasFewMatches =
-    (bbox && isTownScale(bbox)) || (keywords && keywords.maxRouteCount <= SCAN_LIMIT);
-  if (!hasFewMatches) {
-    const entries = await findListEntries(database, request, SCAN_LIMIT);
-    if (entries.length === request.limit) return entries;
+  const { search, order, limit } = request;
+  if (await hasManyMatches(database, search)) {
+    const readsOnlyMatches = !search.keywords && order.sort !== 'proximity';
+    const entries = await findEntriesByScanning(
+      database,
+      request,
+      readsOnlyMatches ? limit : MAX_SCANNED_LISTING_COUNT,
+    );
+    if (entries.length === limit || readsOnlyMatches) return entries;
   }
-  return findListEntries(database, request);
+  return findEntriesBySorting(database, request);
 }
 
 export async function listRoutes(

@@ -37,7 +37,7 @@ async function resolveMakerIds(
   const namedIds = maker ? await resolveMaker(database, maker) : undefined;
   if (!following) return namedIds;
   if (!user) throw new ApiError('unauthorized', 'Parameter "following" requires a bearer token');
-  const followedIds = await listRelatedMakerIds(database, 'Follow', user.id);
+  const followedIds = await listRelatedMakerIds(database, 'follows', user.id);
   return namedIds ? followedIds.filter((makerId) => namedIds.includes(makerId)) : followedIds;
 }
 
@@ -49,7 +49,7 @@ export async function resolveRouteSearch(
   const search: RouteSearch = {
     ...filter,
     makerIds: await resolveMakerIds(database, filter, user),
-    blockedMakerIds: user ? await listRelatedMakerIds(database, 'Block', user.id) : [],
+    blockedMakerIds: user ? await listRelatedMakerIds(database, 'blocks', user.id) : [],
   };
   if (!filter.q) return search;
 

@@ -6,13 +6,13 @@ import {
   METERS_PER_DEGREE_LAT,
 } from '@fernmile/geometry';
 
-const MAX_TOWN_VIEW_SIDE_M = 30_000;
+const MAX_TOWN_VIEW_SIDE_M = 20_000;
 
 export interface KeywordMatch {
   /** A `tsquery` for `route_keywords.words`. */
   textQuery: string;
-  /** Upper bound of the number of matching routes in the whole catalog. */
-  maxRouteCount: number;
+  /** Few enough routes match to read them all. */
+  isRare: boolean;
 }
 
 /** A `RouteFilter` whose texts and relations to the caller are resolved. */
