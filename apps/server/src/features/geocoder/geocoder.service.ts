@@ -51,8 +51,11 @@ async function* generateLookups(database: Database, text: string): AsyncGenerato
   const typedQueries = await locateQueries(database, parsedQueries, (word) =>
     isUnfinished(word) ? [`${word}:*`] : listWholeSpellings(word),
   );
-  const nameFirstQueries = typedQueries.filter(({ isAreaFirst }) => !isAreaFirst);
-  yield [...typedQueries.flatMap(listTypedLookups), ...nameFirstQueries.flatMap(listTypoLookups)];
+  // A typo costs hundreds of lookups, so the unusual splits get theirs only in the last attempt.
+  const usualQueries = typedQueries.filter(
+    ({ isAreaFirst, nameWords }) => !isAreaFirst && !nameWords.some((word) => /^\d/.test(word)),
+  );
+  yield [...typedQueries.flatMap(listTypedLookups), ...usualQueries.flatMap(listTypoLookups)];
 
   const areaTypoQueries = await locateQueries(database, parsedQueries, (word) => [
     `${word}:*`,

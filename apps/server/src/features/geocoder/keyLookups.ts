@@ -5,10 +5,12 @@ import { getAbbreviatedKey } from './searchKeys';
 
 // Scores are on the scale of importance, where 1 is a tenfold population.
 const EXACT_SCORING: Scoring = { bonus: 2.5, penaltyWeight: 1, distanceWeight: 1.2 };
-const TYPO_SCORING: Scoring = { ...EXACT_SCORING, bonus: -1.5 };
+const TYPO_SCORING: Scoring = { ...EXACT_SCORING, bonus: -1.2 };
 /** An unfinished name says less, so proximity counts for more. */
 const PREFIX_SCORING: Scoring = { ...EXACT_SCORING, bonus: 0, distanceWeight: 1.8 };
 const ABBREVIATED_SCORING: Scoring = { ...EXACT_SCORING, bonus: 2.2 };
+/** Any one wrong or extra letter is less probable than a missing letter or a swap. */
+const WRONG_LETTER_PENALTY = 1;
 /** A query is more probably one name than a name with an area or a number. */
 const SPLIT_QUERY_PENALTY = 0.5;
 
@@ -64,11 +66,31 @@ export function listTypedLookups(query: LocatedQuery): KeyLookup[] {
   ]);
 }
 
+/** Whether `key` is `variant` with a letter missing or two letters swapped. */
+function isOmissionOrSwap(key: string, variant: string): boolean {
+  if (variant.length !== key.length) return variant.length > key.length;
+  let index = 0;
+  while (key[index] === variant[index]) index++;
+  return key[index + 1] !== variant[index + 1];
+}
+
 /** The whole name with one typo. */
 export function listTypoLookups(query: LocatedQuery): KeyLookup[] {
   const key = query.nameWords.join('');
-  const scoring = { ...TYPO_SCORING, penaltyWeight: getInexactPenaltyWeight(key) };
-  return toLookups(query, [{ keys: listTypoVariants(key), isPrefix: false, scoring }]);
+  const variants = listTypoVariants(key);
+  const scoring = { ...TYPO_SCORING, penaltyWeight: getInexactPenaltyWeight(key) + 1 };
+  return toLookups(query, [
+    {
+      keys: variants.filter((variant) => isOmissionOrSwap(key, variant)),
+      isPrefix: false,
+      scoring,
+    },
+    {
+      keys: variants.filter((variant) => !isOmissionOrSwap(key, variant)),
+      isPrefix: false,
+      scoring: { ...scoring, bonus: scoring.bonus - WRONG_LETTER_PENALTY },
+    },
+  ]);
 }
 
 /** A whole or unfinished name with one typo. */

@@ -5,7 +5,7 @@ import { getBoxAround } from './gazetteer';
 import type { PlaceCandidate } from './place.repository';
 
 const ADDRESS_BONUS = 3;
-const ADDRESS_RADIUS_M = 100;
+const ADDRESS_RADIUS_M = 300;
 const MAX_DUPLICATE_SETTLEMENT_DISTANCE_M = 5000;
 /** Candidates that score this much below the best one are noise. */
 const MAX_SCORE_GAP = 6;
