@@ -6,6 +6,7 @@ export {
   composeAnnouncementText,
   composeInstructionLabel,
   composeStartText,
+  composeThenLabel,
   getManeuver,
   type PhraseOptions,
 } from './phrases/composePhrase';

@@ -60,25 +60,23 @@ export function trackProgress(
   sample: MotionSample,
   passes: readonly LinePass[],
 ): Pick<GuidanceState, 'match' | 'trip' | 'odometer'> {
-  const observation = { sample, passes, averageSpeedMps: state.motion.averageSpeedMps };
+  const observation = { sample, passes };
   const match = state.match
     ? updateMatch(route.line, state.match, observation)
     : joinRoute(route.line, observation, state.trip.progressM);
   if (!match) return { match, trip: state.trip, odometer: null };
+  const isAfterJump = state.motion.samples.length === 0;
+  const previousOdometer = isAfterJump ? null : state.odometer;
+  const isSampleSkipped = match.isOnSection && match.missCount > 0;
+  if (isSampleSkipped) return { match, trip: state.trip, odometer: previousOdometer };
 
   const joinedTrip = updateJoiningPoint(route, state.trip, match.leader.entryM);
   const progressM = clampNumber(match.progressM, 0, joinedTrip.finishM);
-  const isAfterJump = state.motion.samples.length === 0;
   const isSameEntry = !state.match || state.match.leader.entryM === match.leader.entryM;
-  const { trip, odometer } = recordTravel(
-    route,
-    { ...joinedTrip, progressM },
-    isAfterJump ? null : state.odometer,
-    {
-      timestampMs: sample.timestampMs,
-      position: sample.position,
-      progressM: isFollowingRoute(match) && isSameEntry ? progressM : null,
-    },
-  );
+  const { trip, odometer } = recordTravel(route, { ...joinedTrip, progressM }, previousOdometer, {
+    timestampMs: sample.timestampMs,
+    position: sample.position,
+    progressM: isFollowingRoute(match) && isSameEntry ? progressM : null,
+  });
   return { match, trip, odometer };
 }

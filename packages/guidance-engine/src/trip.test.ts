@@ -222,6 +222,27 @@ describe('time estimate', () => {
     expect(getRemainingS(trip) / 2000).toBeLessThan(1.15);
   });
 
+  it('does not read a jump along the line as a fast pace', () => {
+    const trip = startTrip(LONG_LINE);
+    trip.followPath(
+      [
+        [0, 0],
+        [0, 10],
+      ],
+      { speedKmh: 4.5 },
+    );
+
+    trip.followPath(
+      [
+        [0, 4990],
+        [0, 5000],
+      ],
+      { speedKmh: 4.5 },
+    );
+
+    expect(getRemainingS(trip)).toBeCloseTo(4000, -2);
+  });
+
   it('is not changed by a 20 minute stop', () => {
     const trip = startTrip(LONG_LINE);
     trip.followPath([

@@ -1,4 +1,4 @@
-import { getDistanceM, type Position } from '@fernmile/geometry';
+import { clampNumber, getDistanceM, type Position } from '@fernmile/geometry';
 
 import { OFF_ROUTE_DISTANCE_M } from './deviation';
 import type { MotionSample } from './fixes/motion';
@@ -15,8 +15,8 @@ const MIN_ODOMETER_STEP_M = 30;
 /** The usual pace weighs as much as this much travel at the user's own. */
 const PACE_PRIOR_S = 300;
 const PACE_MEMORY_S = 3600;
-/** Time beyond this multiple of the expected time is a stop, not a slow pace. */
-const MAX_SLOWDOWN_RATIO = 3;
+/** A time that differs from the expected one by more than this factor is a stop or a shortcut. */
+const MAX_PACE_CHANGE_RATIO = 3;
 
 /** What a trip needs to continue in another process. Distances are along `GuidanceRoute.line`. */
 export interface Trip {
@@ -82,7 +82,12 @@ function getPaceRatio({ movingTimeS, nominalTimeS }: Trip): number {
 function addLineTravel(route: GuidanceRoute, trip: Trip, fromM: number, elapsedS: number): Trip {
   const advanceM = trip.progressM - fromM;
   const nominalS = getNominalDurationS(route, fromM, trip.progressM);
-  const movingS = Math.min(elapsedS, nominalS * MAX_SLOWDOWN_RATIO);
+  const expectedS = nominalS * getPaceRatio(trip);
+  const movingS = clampNumber(
+    elapsedS,
+    expectedS / MAX_PACE_CHANGE_RATIO,
+    expectedS * MAX_PACE_CHANGE_RATIO,
+  );
   const decay = Math.exp(-nominalS / PACE_MEMORY_S);
   return {
     ...trip,

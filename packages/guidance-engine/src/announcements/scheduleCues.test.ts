@@ -33,6 +33,24 @@ describe.each([
 });
 
 describe('speed average', () => {
+  it('follows a change from 4 to 60 km/h that only the positions show', () => {
+    const trip = startTrip(L_SHAPE);
+    trip.followPath([
+      [0, 400],
+      [0, 600],
+    ]);
+
+    trip.followPath(
+      [
+        [0, 617],
+        [0, 1000],
+      ],
+      { speedKmh: 60 },
+    );
+
+    expect(trip.listCues(1)[0].distanceM).toBeCloseTo(199.7, 0);
+  });
+
   it('spans the last 10 s', () => {
     const trip = startTrip(L_SHAPE);
     trip.followPath(

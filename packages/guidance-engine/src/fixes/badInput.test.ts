@@ -63,6 +63,22 @@ describe('outliers', () => {
     expect(trip.announcements).toEqual([]);
   });
 
+  it('raise no wrong-way warning when one lies just behind the user', () => {
+    const trip = startRide();
+
+    trip.reportPosition([0, 460]);
+    trip.followPath(
+      [
+        [0, 520],
+        [0, 540],
+      ],
+      { speedKmh: 36 },
+    );
+
+    expect(trip.progressM).toBeCloseTo(540, 0);
+    expect(trip.announcements).toEqual([]);
+  });
+
   it('are accepted when they persist', () => {
     const trip = startRide();
 

@@ -1,6 +1,7 @@
 import { getBearingDeg, getDistanceM, type Position, toPosition } from '@fernmile/geometry';
 
 import { getIntervalS, type LocationFix, readMeasurement } from './locationFix';
+import { MAX_REGULAR_INTERVAL_S } from './signal';
 
 const SPEED_AVERAGE_WINDOW_S = 10;
 const MAX_SPEED_MPS = 70;
@@ -10,7 +11,7 @@ const MIN_CONTRADICTING_SPEED_MPS = 1;
 const MIN_COURSE_DISPLACEMENT_M = 8;
 
 const OUTLIER_SIGMA_COUNT = 3;
-const OUTLIER_SPEED_MARGIN_MPS = 15;
+const OUTLIER_SPEED_MARGIN_MPS = 10;
 /** This many outliers in a row that agree with each other are the true position. */
 const JUMP_CONFIRMATION_COUNT = 4;
 
@@ -67,6 +68,16 @@ function getSpeedLimitMps(
   return Math.max(averageSpeedMps, speedMps ?? 0) + OUTLIER_SPEED_MARGIN_MPS;
 }
 
+/** A small outlier, or any outlier after a gap, is within reach, and only the next fix reveals it. */
+function wasPreviousOutlier({ samples }: Motion, sample: MotionSample, speedMps: number): boolean {
+  if (samples.length < 2) return false;
+  const [earlier, previous] = samples.slice(-2);
+  const isUnmatchedAfterGap =
+    !previous.lineStepM && getIntervalS(earlier, previous) > MAX_REGULAR_INTERVAL_S;
+  const isBackNearEarlier = getDistanceM(earlier.position, sample.position) < sample.stepM / 2;
+  return (isUnmatchedAfterGap || isBackNearEarlier) && isReachable(earlier, sample, speedMps);
+}
+
 /** Returns no sample for a fix that the user cannot have reached in the time since the last ones. */
 export function screenFix(
   motion: Motion,
@@ -77,16 +88,10 @@ export function screenFix(
   const speedLimitMps = getSpeedLimitMps(motion, sample);
   if (!previous || isReachable(previous, sample, speedLimitMps)) return { motion, sample };
 
-  // After a gap an outlier is within reach, and only the next fix reveals it.
-  const beforePrevious = motion.samples.at(-2);
-  const wasPreviousOutlier =
-    beforePrevious !== undefined &&
-    getIntervalS(beforePrevious, previous) > SPEED_AVERAGE_WINDOW_S &&
-    isReachable(beforePrevious, sample, speedLimitMps);
   const { pendingJump } = motion;
   const continuesJump = pendingJump && isReachable(pendingJump.sample, sample, MAX_SPEED_MPS);
   const fixCount = continuesJump ? pendingJump.fixCount + 1 : 1;
-  if (wasPreviousOutlier || fixCount >= JUMP_CONFIRMATION_COUNT) {
+  if (wasPreviousOutlier(motion, sample, speedLimitMps) || fixCount >= JUMP_CONFIRMATION_COUNT) {
     return { motion: { ...motion, samples: [] }, sample: createSample(fix) };
   }
   return { motion: { ...motion, pendingJump: { sample, fixCount } }, sample: null };

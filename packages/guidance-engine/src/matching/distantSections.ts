@@ -65,7 +65,7 @@ function observePass(
     const isOnSection = pass.offsetM <= BACK_ON_ROUTE_DISTANCE_M;
     return isOnSection ? { pass, firstSample: sample, advanceM: 0, wrongWayScore: 0 } : null;
   }
-  const lineStepM = getLineStepM(previous.pass.progressM, pass.progressM, sample);
+  const lineStepM = getLineStepM(previous.pass.progressM, pass.progressM, sample.stepM);
   const advanceM = previous.advanceM + lineStepM;
   const isRestarted = hasLeftLine && advanceM < 0;
   return {

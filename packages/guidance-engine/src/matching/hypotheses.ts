@@ -14,18 +14,20 @@ import {
 
 // A beam search over the passes near each fix. Costs are negative log likelihoods.
 
-export const MAX_HYPOTHESIS_COUNT = 5;
-const MAX_RELATIVE_COST = 40;
+export const MAX_HYPOTHESIS_COUNT = 6;
+const MAX_RELATIVE_COST = 60;
 const MIN_NOISE_M = 6;
 const NOISE_TO_JITTER_RATIO = 2;
 /** GPS error persists for many seconds, so consecutive offsets are not independent evidence. */
-const OFFSET_COST_WEIGHT = 0.2;
+const OFFSET_COST_WEIGHT = 0.35;
+/** The part of an offset beyond this range is too large to be such an error. */
+const PERSISTENT_ERROR_SIGMA_COUNT = 2.5;
 const OPPOSITE_HEADING_COST = 3;
 const BACKWARD_COST_PER_M = 0.5;
-/** A speed that differs from the 10 s average by this share of the noise per second has changed. */
-const SPEED_CHANGE_NOISE_RATIO = 0.5;
 /** During a gap the user may have traveled this many times faster than before it. */
 const MAX_SPEED_RATIO = 2;
+/** For a user who was standing still when the gap began. */
+const MIN_GAP_SPEED_MPS = 5;
 
 /** One explanation of the fixes so far. */
 export interface Hypothesis {
@@ -41,10 +43,9 @@ export interface Transition {
   /** The last sample that the hypotheses matched. */
   matchedSample: MotionSample;
   sample: MotionSample;
-  /** Time since the last good fix, whether it matched or not. */
+  /** Time in which the user may have followed the line unobserved. */
   gapS: number;
   noiseM: number;
-  averageSpeedMps: number;
 }
 
 /** Receivers can overstate their accuracy, so the observed jitter sets a second lower bound. */
@@ -58,7 +59,9 @@ function getObservationCost(
   sample: MotionSample,
   noiseM: number,
 ): number {
-  const offsetCost = (OFFSET_COST_WEIGHT * (pass.offsetM / noiseM) ** 2) / 2;
+  const sigmaCount = pass.offsetM / noiseM;
+  const excessSigmaCount = Math.max(0, sigmaCount - PERSISTENT_ERROR_SIGMA_COUNT);
+  const offsetCost = (OFFSET_COST_WEIGHT * sigmaCount ** 2) / 2 + excessSigmaCount ** 2;
   if (sample.headingDeg === null) return offsetCost;
   const angleDeg = sample.headingDeg - getSegmentBearingDeg(line, pass.segmentIndex);
   return offsetCost + (OPPOSITE_HEADING_COST * (1 - Math.cos(angleDeg * RADIANS_PER_DEGREE))) / 2;
@@ -88,7 +91,7 @@ interface Prediction {
 function extendToPass(
   predictions: readonly Prediction[],
   pass: LinePass,
-  { line, sample, noiseM }: Transition,
+  { line, sample, noiseM, gapS }: Transition,
 ): Hypothesis | null {
   let best: Prediction | null = null;
   let bestCost = Infinity;
@@ -104,7 +107,10 @@ function extendToPass(
   }
   if (!best) return null;
   const filter = correctProgress(best.filter, pass.progressM, noiseM);
-  const backwardM = Math.max(0, best.parent.filter.progressM - filter.progressM);
+  const backwardM =
+    gapS > MAX_REGULAR_INTERVAL_S
+      ? 0
+      : Math.max(0, best.parent.filter.progressM - filter.progressM);
   return {
     pass,
     filter,
@@ -115,11 +121,8 @@ function extendToPass(
 }
 
 function predictHypothesis(parent: Hypothesis, transition: Transition): Prediction {
-  const { matchedSample, sample, gapS, noiseM, averageSpeedMps } = transition;
-  // The filter's speed is too steady to follow a hard stop or start.
-  const hasSpeedChanged =
-    Math.abs(averageSpeedMps - parent.filter.speedMps) > noiseM * SPEED_CHANGE_NOISE_RATIO;
-  const filter = hasSpeedChanged ? { ...parent.filter, speedMps: averageSpeedMps } : parent.filter;
+  const { matchedSample, sample, gapS } = transition;
+  const { filter } = parent;
   const displacementM = getDistanceM(matchedSample.position, sample.position);
   const intervalS = getIntervalS(matchedSample, sample);
   const predicted = predictProgress(filter, intervalS, sample.speedMps);
@@ -136,7 +139,10 @@ function predictHypothesis(parent: Hypothesis, transition: Transition): Predicti
     },
     windowM:
       SEARCH_WINDOW_M +
-      Math.max(displacementM * MAX_DETOUR_RATIO, filter.speedMps * MAX_SPEED_RATIO * gapS),
+      Math.max(
+        displacementM * MAX_DETOUR_RATIO,
+        Math.max(MIN_GAP_SPEED_MPS, filter.speedMps, predicted.speedMps) * MAX_SPEED_RATIO * gapS,
+      ),
   };
 }
 

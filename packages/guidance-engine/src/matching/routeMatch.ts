@@ -1,4 +1,4 @@
-import { clampNumber } from '@fernmile/geometry';
+import { clampNumber, getDistanceM } from '@fernmile/geometry';
 
 import { OFF_ROUTE_DISTANCE_M } from '../deviation';
 import { getIntervalS } from '../fixes/locationFix';
@@ -30,17 +30,21 @@ const LEADER_CHANGE_COST = 3;
 const RIVAL_COST_PER_M = 0.2;
 /** A distant pass competes with the current one only when it is this much nearer to the fix. */
 const MIN_OFFSET_ADVANTAGE_M = 20;
+/** A fix that is this unlikely is skipped, unless the one before it was skipped too. */
+const OUTLIER_COST = 20;
+const MAX_OUTLIER_MISS_COUNT = 3;
 const WRONG_WAY_CLEAR_SCORE = 0.5;
 const JITTER_SMOOTHING_RATIO = 0.1;
 const MAX_SMOOTHING_JITTER_COUNT = 3;
 
 /** Which pass of the line the user is on. */
 export interface RouteMatch {
-  timestampMs: number;
   leader: Hypothesis;
   hypotheses: readonly Hypothesis[];
   /** The last sample that had a pass within the search window. */
   matchedSample: MotionSample;
+  /** Samples since `matchedSample`. */
+  missCount: number;
   /** The latest sample lies within the off-route distance of the leader. */
   isOnSection: boolean;
   isWrongWay: boolean;
@@ -57,16 +61,14 @@ export interface RouteMatch {
 export interface Observation {
   sample: MotionSample;
   passes: readonly LinePass[];
-  /** Up to the previous sample. */
-  averageSpeedMps: number;
 }
 
 function createMatch(hypotheses: Hypothesis[], sample: MotionSample): RouteMatch {
   return {
-    timestampMs: sample.timestampMs,
     leader: hypotheses[0],
     hypotheses,
     matchedSample: sample,
+    missCount: 0,
     isOnSection: true,
     isWrongWay: false,
     hasLeftLine: false,
@@ -116,30 +118,35 @@ function smoothProgressM({ pass, filter }: Hypothesis, jitterM: number): number 
 function followCurrentSection(
   line: RouteLine,
   match: RouteMatch,
-  { sample, passes, averageSpeedMps }: Observation,
+  { sample, passes }: Observation,
 ): RouteMatch {
-  const { timestampMs } = sample;
   const noiseM = estimateNoiseM(sample, match.jitterM);
   const extended = extendHypotheses(match.hypotheses, passes, {
     line,
     matchedSample: match.matchedSample,
     sample,
-    gapS: getIntervalS(match, sample),
+    // A few misses are outliers. More mean that the user has left the line, which is not a gap.
+    gapS: match.missCount <= MAX_OUTLIER_MISS_COUNT ? getIntervalS(match.matchedSample, sample) : 0,
     noiseM,
-    averageSpeedMps,
   });
-  if (extended.length === 0) return { ...match, timestampMs, isOnSection: false };
+  const missCount = match.missCount + 1;
+  if (extended.length === 0) return { ...match, missCount, isOnSection: false };
+  const isUnlikely = extended[0].cost - match.leader.cost > OUTLIER_COST;
+  if (isUnlikely && missCount === 1) return { ...match, missCount, lineStepM: 0 };
 
   const leader = selectLeader(extended, match.leader);
   const offsetChangeM = Math.abs(leader.pass.offsetM - match.leader.pass.offsetM);
   const jitterM = match.jitterM + (offsetChangeM - match.jitterM) * JITTER_SMOOTHING_RATIO;
   const progressM = smoothProgressM(leader, jitterM);
-  const lineStepM = getLineStepM(match.progressM, progressM, sample);
+  const lineStepM = getLineStepM(
+    match.progressM,
+    progressM,
+    getDistanceM(match.matchedSample.position, sample.position),
+  );
   const wrongWayScore = updateWrongWayScore(match.wrongWayScore, lineStepM, noiseM);
   const rivalCost = wrongWayScore === 0 ? lineStepM * RIVAL_COST_PER_M : 0;
   return {
     ...match,
-    timestampMs,
     leader,
     hypotheses: extended.map((hypothesis) =>
       Math.abs(hypothesis.pass.progressM - leader.pass.progressM) > SEARCH_WINDOW_M
@@ -147,6 +154,7 @@ function followCurrentSection(
         : hypothesis,
     ),
     matchedSample: sample,
+    missCount: 0,
     isOnSection: leader.pass.offsetM <= OFF_ROUTE_DISTANCE_M,
     jitterM,
     progressM,

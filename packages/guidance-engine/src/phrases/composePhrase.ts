@@ -111,6 +111,15 @@ export function composeStartText(language: VoiceLanguage): string {
   return `${capitalizeClause(PHRASEBOOKS[language].started)}.`;
 }
 
+/** The shortest wording of an instruction, such as "Then take the first exit". */
+export function composeThenLabel(instruction: GuidanceInstruction): string {
+  const { roundaboutExit } = instruction;
+  const clause = roundaboutExit
+    ? ENGLISH.describeRoundaboutExit(roundaboutExit)
+    : ENGLISH.maneuvers[getManeuver(instruction)];
+  return capitalizeClause(ENGLISH.addThen(clause));
+}
+
 /** The instruction as the screen shows it, such as "At 52 turn left, toward 47". */
 export function composeInstructionLabel(instruction: GuidanceInstruction): string {
   return capitalizeClause(describeInstruction(ENGLISH, instruction));
