@@ -1,5 +1,5 @@
 import {
-  composeInstructionLabel,
+  composeThenLabel,
   type Directions,
   findUpcomingHazard,
   getDirections,
@@ -20,13 +20,12 @@ import {
 import { HAZARD_LABELS } from '../../../shared/format';
 import { usePreference } from '../../../shared/hooks';
 import { useGuidanceSession, useGuidanceState } from '../hooks/useGuidanceSession';
+import { useMaxFontScale } from '../hooks/useIsShortScreen';
 import { describeDirections, formatCueDistance } from '../services/describeDirections';
 import { ManeuverSymbol } from './ManeuverSymbol';
 
 const SYMBOL_SIZE = 60;
 const STRIP_SYMBOL_SIZE = 24;
-/** The text is already large, and must leave room for the map. */
-const MAX_FONT_SCALE = 1.2;
 
 interface BannerColors {
   fill: ColorRole;
@@ -77,12 +76,13 @@ function BannerSymbol({
 
 function StripText({ text, color }: { text: string; color: ColorRole }): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   return (
     <AppText
       variant="subtitle"
       color={color}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={styles.text}
     >
       {text}
@@ -93,6 +93,7 @@ function StripText({ text, color }: { text: string; color: ColorRole }): ReactNo
 /** What to do next and, beneath it, a hazard or a second turn that follows closely. */
 export function DirectionsBanner(): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const palette = usePalette();
   const units = usePreference('units');
   const { guidanceRoute } = useGuidanceSession().plan;
@@ -122,7 +123,7 @@ export function DirectionsBanner(): ReactNode {
             color={colors.text}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={isGuiding && styles.distance}
           >
             {headline}
@@ -132,7 +133,7 @@ export function DirectionsBanner(): ReactNode {
             numberOfLines={2}
             adjustsFontSizeToFit
             minimumFontScale={0.8}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.detail}
           >
             {detail}
@@ -154,11 +155,8 @@ export function DirectionsBanner(): ReactNode {
       )}
       {thenInstruction && (
         <View style={[styles.strip, styles.thenStrip]}>
-          <AppText variant="subtitle" color="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            Then
-          </AppText>
           <ManeuverSymbol instruction={thenInstruction} size={STRIP_SYMBOL_SIZE} />
-          <StripText color="onHeader" text={composeInstructionLabel(thenInstruction)} />
+          <StripText color="onHeader" text={composeThenLabel(thenInstruction)} />
         </View>
       )}
     </View>

@@ -3,8 +3,8 @@ import { Text, View } from 'react-native';
 
 import { AppText } from '../../../shared/components';
 import { createThemedStyles, spacing } from '../../../shared/design';
+import { useMaxFontScale } from '../hooks/useIsShortScreen';
 
-const MAX_FONT_SCALE = 1.2;
 const UNIT_PATTERN = /(\s[a-z/]+\s?)/;
 
 /** Figures to read at arm's length. The units are small, so that three fit the narrowest phone. */
@@ -14,6 +14,7 @@ export function FigureRow({
   figures: readonly { value: string; caption: string }[];
 }): ReactNode {
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   return (
     <View style={styles.row}>
       {figures.map(({ value, caption }, figureIndex) => (
@@ -28,7 +29,7 @@ export function FigureRow({
             variant="display"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
             style={styles.value}
           >
             {value.split(UNIT_PATTERN).map((part, partIndex) =>
@@ -45,7 +46,7 @@ export function FigureRow({
             color="textMuted"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {caption}
           </AppText>
@@ -57,7 +58,13 @@ export function FigureRow({
 
 const useStyles = createThemedStyles((palette) => ({
   row: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '29%', alignItems: 'center' },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '29%',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   dividedFigure: { borderLeftWidth: 1, borderLeftColor: palette.divider },
   value: { fontVariant: ['tabular-nums'] },
   unit: { fontSize: 14, fontWeight: '600' },

@@ -1,19 +1,15 @@
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { spacing } from '../../../shared/design';
 import type { MapPadding, MapViewHandle } from '../../../shared/ports';
-import { useGuidanceService } from '../hooks/useGuidanceService';
 import { DirectionsBanner } from './DirectionsBanner';
-import { FloatingCard } from './FloatingCard';
 import { GuidanceMap } from './GuidanceMap';
 import { MapControls } from './MapControls';
 import { RecenterButton } from './RecenterButton';
 import { SessionNotice } from './SessionNotice';
 import { TripCard } from './TripCard';
-import { TripProfile } from './TripProfile';
 
 const EDGE_MARGIN = spacing.md;
 const MAX_COLUMN_WIDTH = 380;
@@ -24,31 +20,29 @@ const ARROW_HEIGHT_RATIO = 0.78;
 export function GuidanceLayout({ onEnd }: { onEnd: () => void }): ReactNode {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isProfileOn = useStore(useGuidanceService().togglesStore, (toggles) => toggles.isProfileOn);
   const mapRef = useRef<MapViewHandle>(null);
-  const [bottomCardHeight, setBottomCardHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
   const isLandscape = width > height;
   const columnWidth = Math.min(MAX_COLUMN_WIDTH, width / 2 - insets.left - EDGE_MARGIN);
 
   const mapPadding = useMemo((): MapPadding => {
-    const bottom = insets.bottom + (bottomCardHeight > 0 ? bottomCardHeight + EDGE_MARGIN : 0);
+    const bottom = insets.bottom + (isLandscape ? 0 : cardHeight + EDGE_MARGIN);
     return {
       top: Math.round((height - bottom) * (2 * ARROW_HEIGHT_RATIO - 1)),
       right: insets.right,
       bottom,
       left: insets.left + (isLandscape ? columnWidth + EDGE_MARGIN : 0),
     };
-  }, [bottomCardHeight, columnWidth, height, insets, isLandscape]);
+  }, [cardHeight, columnWidth, height, insets, isLandscape]);
 
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="dark-content" />
       <GuidanceMap mapRef={mapRef} padding={mapPadding} />
       <View style={[styles.overlay, insets]}>
         {isLandscape && (
           <View testID="guidance-side-column" style={[styles.sideColumn, { width: columnWidth }]}>
             <DirectionsBanner />
-            <TripCard showsProfile={false} onEnd={onEnd} />
+            <TripCard onEnd={onEnd} />
           </View>
         )}
         <View style={styles.mapColumn}>
@@ -58,14 +52,12 @@ export function GuidanceLayout({ onEnd }: { onEnd: () => void }): ReactNode {
             <MapControls onZoom={(deltaZoom) => mapRef.current?.changeZoom(deltaZoom)} />
             <RecenterButton />
           </View>
-          <View onLayout={(event) => setBottomCardHeight(event.nativeEvent.layout.height)}>
-            {!isLandscape && <TripCard showsProfile={isProfileOn} onEnd={onEnd} />}
-            {isLandscape && isProfileOn && (
-              <FloatingCard>
-                <TripProfile />
-              </FloatingCard>
-            )}
-          </View>
+          {!isLandscape && (
+            <TripCard
+              onEnd={onEnd}
+              onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
+            />
+          )}
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import { estimateRemainingS } from '@fernmile/guidance-engine';
 import type { ReactNode } from 'react';
 
-import { formatDistance, formatDuration, formatSpeed } from '../../../shared/format';
+import { formatDistance, formatDuration, formatSpeed, UNKNOWN_VALUE } from '../../../shared/format';
 import { usePreference } from '../../../shared/hooks';
 import { useDependencies } from '../../../shared/ports';
 import { useGuidanceSession, useGuidanceState } from '../hooks/useGuidanceSession';
@@ -25,7 +25,10 @@ export function TripFigures(): ReactNode {
   return (
     <FigureRow
       figures={[
-        { caption: 'Speed', value: speedMps === undefined ? '–' : formatSpeed(speedMps, units) },
+        {
+          caption: 'Speed',
+          value: speedMps === undefined ? UNKNOWN_VALUE : formatSpeed(speedMps, units),
+        },
         { caption: 'Remaining', value: formatDistance(trip.finishM - trip.progressM, units) },
         { caption: `Arrive ${arrivalTime}`, value: formatDuration(remainingS) },
       ]}

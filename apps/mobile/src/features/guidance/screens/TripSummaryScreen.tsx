@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppButton, AppText, IconTile, ScreenFooter } from '../../../shared/components';
@@ -36,7 +36,6 @@ export function TripSummaryScreen({
   const durationS = summary.elapsedMs / 1000;
   return (
     <View style={styles.screen}>
-      <StatusBar barStyle="dark-content" />
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={styles.map}>
           <RoutePreviewMap

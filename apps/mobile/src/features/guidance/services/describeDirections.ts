@@ -74,7 +74,7 @@ export function describeDirections(
     case 'off_route': {
       const distanceText = formatCueDistance(directions.distanceM, units);
       const compassPoint = formatCompassPoint(directions.bearingDeg);
-      return { headline: 'Off route', detail: `The route is ${distanceText} ${compassPoint}` };
+      return { headline: 'Off route', detail: `Head ${distanceText} ${compassPoint}` };
     }
     case 'wrong_way':
       return { headline: 'Wrong way', detail: 'Turn around' };

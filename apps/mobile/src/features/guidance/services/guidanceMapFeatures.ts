@@ -21,7 +21,9 @@ const GUIDED_LINE_STYLE = {
   width: 8,
 };
 /** In dp on the screen. */
-const TURN_ARROW = { armLength: 34, headLength: 12, headAngleDeg: 140 };
+const TURN_ARROW = { armLength: 32, headLength: 15, headAngleDeg: 138 };
+const MAX_ARROW_EXTENSION_STEPS = 8;
+const MIN_STRAIGHTNESS_RATIO = 0.97;
 
 /** The whole route, which shows as the traveled part where no other line covers it. */
 export function buildTraveledLine({ geometry }: TripPlan): MapLine {
@@ -37,21 +39,32 @@ export function buildNearLine({ line }: GuidanceRoute, fromM: number, toM: numbe
   return { id: 'near', positions: sliceLine(line, fromM, toM), ...GUIDED_LINE_STYLE };
 }
 
+/** The first distance from `startM` on that ends a stretch straight enough for an arrowhead. */
+function findStraightEndM({ line }: GuidanceRoute, startM: number, headM: number): number {
+  const stretchM = 2 * headM;
+  for (let step = 0; step < MAX_ARROW_EXTENSION_STEPS; step++) {
+    const endM = startM + (step * headM) / 2;
+    const chordM = getDistanceM(
+      getLinePosition(line, endM - stretchM),
+      getLinePosition(line, endM),
+    );
+    if (chordM >= stretchM * MIN_STRAIGHTNESS_RATIO) return endM;
+  }
+  return startM;
+}
+
 /** Shows which branch to take where the route meets itself. */
-export function buildTurnArrow(
-  { line }: GuidanceRoute,
-  turnM: number,
-  metersPerDp: number,
-): MapLine {
+export function buildTurnArrow(route: GuidanceRoute, turnM: number, metersPerDp: number): MapLine {
   const armM = TURN_ARROW.armLength * metersPerDp;
   const headM = TURN_ARROW.headLength * metersPerDp;
-  const tip = getLinePosition(line, turnM + armM);
-  const bearingDeg = getBearingDeg(getLinePosition(line, turnM + armM - headM), tip);
+  const tipM = findStraightEndM(route, turnM + armM, headM);
+  const tip = getLinePosition(route.line, tipM);
+  const bearingDeg = getBearingDeg(getLinePosition(route.line, tipM - headM), tip);
   const leftBarb = getDestination(tip, bearingDeg - TURN_ARROW.headAngleDeg, headM);
   const rightBarb = getDestination(tip, bearingDeg + TURN_ARROW.headAngleDeg, headM);
   return {
     id: 'turn',
-    positions: [...sliceLine(line, turnM - armM, turnM + armM), leftBarb, tip, rightBarb],
+    positions: [...sliceLine(route.line, turnM - armM, tipM), leftBarb, tip, rightBarb],
     color: mapColors.onMarker,
     casingColor: mapColors.routeCasing,
     width: 6,
