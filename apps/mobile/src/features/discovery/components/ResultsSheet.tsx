@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -61,7 +61,8 @@ function SheetResults(): ReactNode {
 }
 
 interface ResultsSheetProps {
-  ref: Ref<BottomSheet>;
+  /** One of `SHEET_STOPS`. The sheet moves there when it changes. */
+  index: number;
   /** At each of `SHEET_STOPS`. */
   heights: number[];
   /** The sheet keeps its stop and its scroll position while it is hidden. */
@@ -78,7 +79,6 @@ export function ResultsSheet({ heights, isHidden, ...sheetProps }: ResultsSheetP
       style={[StyleSheet.absoluteFill, styles.layer, isHidden && styles.hiddenLayer]}
     >
       <BottomSheet
-        index={SHEET_STOPS.half}
         snapPoints={heights}
         enableDynamicSizing={false}
         enableOverDrag={false}

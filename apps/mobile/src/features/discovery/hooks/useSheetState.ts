@@ -1,12 +1,17 @@
-import type BottomSheet from '@gorhom/bottom-sheet';
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { sizes } from '../../../shared/design';
 import { useDiscoveryService } from '../services/discoveryService';
 import { getSheetHeights, SHEET_STOPS } from '../services/screenLayout';
 
 interface SheetState {
-  sheetRef: RefObject<BottomSheet | null>;
+  /** A covered screen can have a height of 0, at which a mounted sheet would lose its stop. */
+  hasSpace: boolean;
+  stopIndex: number;
   heights: number[];
   animatedIndex: SharedValue<number>;
   isFull: boolean;
@@ -15,44 +20,51 @@ interface SheetState {
   raiseSheet: () => void;
   lowerSheet: () => void;
   handleChange: (stopIndex: number) => void;
+  handleScreenLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function useSheetState(availableHeight: number): SheetState {
+export function useSheetState(headerHeight: number): SheetState {
   const { mapStore } = useDiscoveryService();
-  const sheetRef = useRef<BottomSheet>(null);
+  const isFocused = useIsFocused();
+  const estimatedHeight = useWindowDimensions().height - sizes.tabBar - useSafeAreaInsets().bottom;
+  const [screenHeight, setScreenHeight] = useState(estimatedHeight);
+  const heights = useMemo(
+    () => getSheetHeights(screenHeight - headerHeight),
+    [screenHeight, headerHeight],
+  );
+  const [hasSpace, setHasSpace] = useState(true);
   const animatedIndex = useSharedValue(SHEET_STOPS.half);
   const [isFull, setIsFull] = useState(false);
   const [restingStop, setRestingStop] = useState(SHEET_STOPS.half);
-  const heights = useMemo(() => getSheetHeights(availableHeight), [availableHeight]);
 
-  // The user should see the map move to a place that they pick.
+  // A picked place shows both the map and what is there.
   useEffect(
     () =>
       mapStore.subscribe(({ searchedPlace }, previousState) => {
-        const isNewPlace = searchedPlace && searchedPlace !== previousState.searchedPlace;
-        if (isNewPlace) sheetRef.current?.snapToIndex(restingStop);
+        if (!searchedPlace || searchedPlace === previousState.searchedPlace) return;
+        setIsFull(false);
+        setRestingStop(SHEET_STOPS.half);
       }),
-    [mapStore, restingStop],
+    [mapStore],
   );
 
   return {
-    sheetRef,
+    hasSpace,
+    stopIndex: isFull ? SHEET_STOPS.full : restingStop,
     heights,
     animatedIndex,
     isFull,
     restingHeight: heights[restingStop],
-    raiseSheet: () => {
-      setIsFull(true);
-      sheetRef.current?.snapToIndex(SHEET_STOPS.full);
-    },
-    lowerSheet: () => {
-      setIsFull(false);
-      sheetRef.current?.snapToIndex(restingStop);
-    },
+    raiseSheet: () => setIsFull(true),
+    lowerSheet: () => setIsFull(false),
     handleChange: (stopIndex) => {
+      if (!isFocused || stopIndex < SHEET_STOPS.collapsed) return;
       setIsFull(stopIndex === SHEET_STOPS.full);
-      if (stopIndex === SHEET_STOPS.collapsed || stopIndex === SHEET_STOPS.half)
-        setRestingStop(stopIndex);
+      if (stopIndex !== SHEET_STOPS.full) setRestingStop(stopIndex);
+    },
+    handleScreenLayout: ({ nativeEvent: { layout } }) => {
+      setHasSpace(layout.height > 0);
+      if (layout.height > 0) setScreenHeight(layout.height);
     },
   };
 }

@@ -1,9 +1,8 @@
 import type { Route } from '@fernmile/contracts';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes } from '../../../shared/design';
 import { DiscoverControls } from '../components/DiscoverControls';
 import { DiscoverHeader } from '../components/DiscoverHeader';
 import { DiscoverMap } from '../components/DiscoverMap';
@@ -17,10 +16,8 @@ import { HEADER_HEIGHT } from '../services/screenLayout';
 
 export function DiscoverScreen(): ReactNode {
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const [screenHeight, setScreenHeight] = useState(windowHeight - sizes.tabBar - insets.bottom);
   const headerHeight = insets.top + HEADER_HEIGHT;
-  const sheet = useSheetState(screenHeight - headerHeight);
+  const sheet = useSheetState(headerHeight);
   const camera = useDiscoverCamera();
   const { references, selectCluster, clearSelection } = useRouteSelection(camera);
   const [previewedRoute, setPreviewedRoute] = useState<Route>();
@@ -49,11 +46,7 @@ export function DiscoverScreen(): ReactNode {
   }
 
   return (
-    <View
-      style={styles.screen}
-      // A covered screen can report a height of 0.
-      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height || screenHeight)}
-    >
+    <View style={styles.screen} onLayout={sheet.handleScreenLayout}>
       <View aria-hidden={isListOpen} style={styles.screen}>
         <DiscoverMap
           camera={camera}
@@ -74,13 +67,15 @@ export function DiscoverScreen(): ReactNode {
         isListOpen={isListOpen}
         onToggleList={toggleList}
       />
-      <ResultsSheet
-        ref={sheet.sheetRef}
-        heights={sheet.heights}
-        isHidden={isPreviewing}
-        animatedIndex={sheet.animatedIndex}
-        onChange={sheet.handleChange}
-      />
+      {sheet.hasSpace && (
+        <ResultsSheet
+          index={sheet.stopIndex}
+          heights={sheet.heights}
+          isHidden={isPreviewing}
+          animatedIndex={sheet.animatedIndex}
+          onChange={sheet.handleChange}
+        />
+      )}
       {isPreviewing && (
         <RoutePreview
           key={references.map(({ routeId }) => routeId).join()}
