@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -8,7 +9,10 @@ import ZipStream from 'zip-stream';
 import type { StorageConfig } from '../../shared/config';
 
 export const ARCHIVE_FILE_NAME = 'archive.zip';
-const WRITE_CHUNK_BYTES = 256 * 1024;
+/** zip-stream emits each header field as a buffer, and a queue of those takes much memory. */
+const FRAGMENTS_PER_CHUNK = 256;
+
+type FileConfig = Pick<StorageConfig, 'dataDirectory'>;
 
 export interface ArchiveEntry {
   name: string;
@@ -16,29 +20,37 @@ export interface ArchiveEntry {
 }
 
 /** Holds the archive, or the temporary file of the attempt that is writing it. */
-export function getArchiveDirectory({ dataDirectory }: StorageConfig, archiveId: string): string {
+export function getArchiveDirectory({ dataDirectory }: FileConfig, archiveId: string): string {
   return path.join(dataDirectory, 'archives', archiveId);
 }
 
-export function deleteArchiveFiles(config: StorageConfig, archiveId: string): Promise<void> {
+export function deleteArchiveFiles(config: FileConfig, archiveId: string): Promise<void> {
   return rm(getArchiveDirectory(config, archiveId), { recursive: true, force: true });
 }
 
 /** An uncompressed zip. Each entry's header holds its size, so a reader can stream it too. */
 async function* generateZipChunks(entries: AsyncIterable<ArchiveEntry>): AsyncGenerator<Buffer> {
-  const zip = new ZipStream({ store: true, highWaterMark: 2 * WRITE_CHUNK_BYTES });
+  const zip = new ZipStream({ store: true });
+  const fragments: Buffer[] = [];
+  const chunks: Buffer[] = [];
+  zip.on('data', (fragment: Buffer) => {
+    fragments.push(fragment);
+    if (fragments.length === FRAGMENTS_PER_CHUNK) chunks.push(Buffer.concat(fragments.splice(0)));
+  });
+
   const appendEntry = promisify(zip.entry.bind(zip));
   for await (const { name, content } of entries) {
     await appendEntry(content, { name });
-    while (zip.readableLength >= WRITE_CHUNK_BYTES) yield zip.read() as Buffer;
+    yield* chunks.splice(0);
   }
   zip.finalize();
-  yield* zip as AsyncIterable<Buffer>;
+  await once(zip, 'end');
+  yield* [...chunks, Buffer.concat(fragments)];
 }
 
 /** Publishes the archive by an atomic rename, and returns its size. */
 export async function writeArchiveFile(
-  config: StorageConfig,
+  config: FileConfig,
   archiveId: string,
   entries: AsyncIterable<ArchiveEntry>,
 ): Promise<number> {

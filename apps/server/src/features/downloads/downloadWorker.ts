@@ -34,6 +34,8 @@ async function runJobRunner(context: PackagingContext): Promise<void> {
       concurrency: JOB_CONCURRENCY,
       noHandleSignals: true,
       parsedCronItems: [],
+      // Only batched job releases are retried. An unbatched one that fails ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       logger: createJobLogger(context),
       taskList: {
         package_archive: (payload) =>

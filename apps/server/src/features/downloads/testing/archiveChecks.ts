@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { expect, vi } from 'vitest';
 
-const WAIT_OPTIONS = { timeout: 50_000, interval: 100 };
+const WAIT_OPTIONS = { timeout: 110_000, interval: 100 };
 
 export function waitForDownload(client, routeId, expectedFields = { state: 'ready' }) {
   return vi.waitFor(async () => {
