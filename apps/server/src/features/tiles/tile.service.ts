@@ -24,7 +24,7 @@ const TRANSPARENT_PNG = Buffer.from(
   'base64',
 );
 
-export interface TileImage {
+interface TileImage {
   /** `{z}/{x}/{y}`. */
   tilePath: string;
   pngBytes: Buffer;

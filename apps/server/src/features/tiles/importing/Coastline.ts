@@ -15,7 +15,7 @@ interface Chain {
   lengthM: number;
 }
 
-export interface SideSample {
+interface SideSample {
   point: MapPoint;
   side: 'land' | 'sea';
 }

@@ -135,7 +135,7 @@ class MapFeatureWriter implements RegionDataWriter {
 
   private addCoastline(line: MapPoint[]): void {
     this.coastline.addLine(line);
-    this.sizeModel.addLine({ layer: 'water', minZoom: MIN_TILE_ZOOM }, line);
+    this.sizeModel.addLine({ layer: 'waterway', minZoom: MIN_TILE_ZOOM }, line);
     this.addCoastRow('line', formatLineString(line));
     for (const { side, point } of listSideSamples(line)) this.addCoastRow(side, formatPoint(point));
   }

@@ -11,20 +11,19 @@ import { getMapDistanceM } from './mapGeometry';
 
 /** Detail for each tile width of outline; for `label`, for each label. */
 const DETAIL_BY_LAYER: Record<MapLayer, number> = {
-  ground: 0.5,
-  water: 0.5,
-  waterway: 0.5,
-  contour: 1,
-  building: 0.5,
+  ground: 0.1,
+  water: 0.16,
+  waterway: 0.71,
+  contour: 0.64,
+  building: 0.4,
   road: 1,
-  label: 1,
+  label: 0.35,
 };
-const DETAIL_PER_SHADE_STEP = 0.05;
+const DETAIL_PER_SHADE_STEP = 0.014;
 const EMPTY_TILE_BYTES = 110;
-/** The size levels off toward this, because dense features overlap. */
-const MAX_TILE_BYTES = 40_000;
-const HALF_SIZE_DETAIL = 50;
-const SIZE_EXPONENT = 0.9;
+const SIZE_FACTOR_BYTES = 2150;
+/** Below 1, because dense features overlap. */
+const SIZE_EXPONENT = 0.62;
 
 const PARTS_PER_CELL = 4;
 const ZOOM_COUNT = MAX_TILE_ZOOM - MIN_TILE_ZOOM + 1;
@@ -80,8 +79,7 @@ export class TileSizeModel {
       listCellKeys(tile),
       (cellKey) => this.detailsByCell.get(cellKey)?.[zoomIndex],
     );
-    const saturation = 1 - 1 / (1 + (detail / HALF_SIZE_DETAIL) ** SIZE_EXPONENT);
-    return Math.round(EMPTY_TILE_BYTES + MAX_TILE_BYTES * saturation);
+    return Math.round(EMPTY_TILE_BYTES + SIZE_FACTOR_BYTES * detail ** SIZE_EXPONENT);
   }
 
   /** An outline is half as long, in pixels, at each lower zoom level. */
