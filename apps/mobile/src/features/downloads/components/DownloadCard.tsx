@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppButton, AppIconButton, AppText, Icon, RouteCard } from '../../../shared/components';
 import { spacing, TONE_COLORS } from '../../../shared/design';
@@ -11,6 +11,9 @@ import { FAILURE_MESSAGES, getOverallPercent, STATE_APPEARANCES } from '../servi
 import { getDownloadState } from '../store/downloadStores';
 import type { DownloadEntry } from '../types';
 import { ProgressBar } from './ProgressBar';
+
+/** With less room than this, the buttons move to a row of their own. */
+const MIN_STATUS_WIDTH = 150;
 
 function DownloadStatus({ entry }: { entry: DownloadEntry }): ReactNode {
   const { route, copy, transfer } = entry;
@@ -56,27 +59,36 @@ export function DownloadCard({
 }): ReactNode {
   const { route, shareToken } = entry;
   const navigation = useRootNavigation();
+  const { fontScale } = useWindowDimensions();
   const nextStep = useNextDownloadStep(entry);
   return (
     <RouteCard
       route={route}
       onPress={() => navigation.navigate('RouteDetail', { routeId: route.id, shareToken })}
       footer={
-        <>
-          <DownloadStatus entry={entry} />
-          {nextStep && <AppButton {...nextStep} variant="text" />}
-          {nextStep?.label !== 'Cancel' && (
-            <AppIconButton
-              icon="trash-can-outline"
-              color="textMuted"
-              accessibilityLabel={`Delete download of ${route.title}`}
-              onPress={onDelete}
-            />
-          )}
-        </>
+        <View style={styles.footer}>
+          <View style={[styles.row, { flexGrow: 1, flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
+            <DownloadStatus entry={entry} />
+          </View>
+          <View style={styles.row}>
+            {nextStep && <AppButton {...nextStep} variant="text" />}
+            {nextStep?.label !== 'Cancel' && (
+              <AppIconButton
+                icon="trash-can-outline"
+                color="textMuted"
+                accessibilityLabel={`Delete download of ${route.title}`}
+                onPress={onDelete}
+              />
+            )}
+          </View>
+        </View>
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ status: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  footer: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  status: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -30,7 +30,7 @@ function describeDownload(entry: DownloadEntry): string {
   if (transfer?.state === 'failed') {
     return [FAILURE_MESSAGES[transfer.failure], ...(copy ? [PREVIOUS_COPY_NOTE] : [])].join(' ');
   }
-  if (transfer || !copy) return 'You can close this and follow the download in your Library.';
+  if (transfer || !copy) return 'You can close this. It continues in your Library.';
   if (getDownloadState(entry) === 'stale') {
     return `The route has changed since you downloaded it. ${PREVIOUS_COPY_NOTE}`;
   }
