@@ -13,7 +13,6 @@ import {
   openRouteCard,
   pressButton,
   pressControl,
-  pressDialogButton,
   pullToRefresh,
   settleApp,
   typeText,
@@ -81,7 +80,7 @@ it('acceptance check 10: a planned private route is visible through its link unt
   await openRouteCard('Family outing');
   await pressButton('Share');
   await pressButton('Revoke link');
-  await pressDialogButton('Revoke');
+  await pressButton('Revoke');
 
   await launchApp(recipientPhone);
   expect(await screen.findByText('No longer available')).toBeVisible();
@@ -216,7 +215,7 @@ describe('reopening an own route', () => {
   it('keeps an unsaved plan unless the user agrees to replace it', async () => {
     await editLine(await planRoute(START, DETOUR), {});
 
-    await pressDialogButton('Keep it');
+    await pressButton('Keep it');
 
     expect(getLine()).toEqual([START, DETOUR]);
   });
