@@ -16,7 +16,7 @@ export function createTemporaryDirectory() {
 }
 
 /** `nodes` are `{ id, position, tags? }`; ways and relations are as the reader reports them. */
-export function buildBlock({ nodes = [], ways = [], relations = [] }) {
+function buildBlock({ nodes = [], ways = [], relations = [] }) {
   return {
     nodes: {
       ids: nodes.map(({ id }) => id),

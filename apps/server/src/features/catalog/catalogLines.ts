@@ -19,7 +19,7 @@ export interface CatalogLine extends RoutePart {
   directedEdges: number[];
 }
 
-export interface CatalogRegion {
+interface CatalogRegion {
   graph: RoadGraph;
   /**
    * Set for a clipped extract. Clipping removes the outside members from relations, so that cut routes

@@ -39,7 +39,7 @@ export interface Arc {
 export type MemberNetwork = Map<number, Arc[]>;
 
 /** The last arc of the shortest path to each node, in order of increasing cost. */
-export type PathTree = Map<number, Arc | null>;
+type PathTree = Map<number, Arc | null>;
 
 function createArcs(
   graph: RoadGraph,

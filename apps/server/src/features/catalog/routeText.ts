@@ -14,7 +14,7 @@ const SCOPES_BY_NETWORK_PREFIX: Partial<Record<string, string>> = {
 const NETWORK_PATTERN = /^([inrl])[a-z]n$/;
 
 /** Position among the sections of a route, or among the stages of a line; `number` starts at 1. */
-export interface Ordinal {
+interface Ordinal {
   number: number;
   count: number;
 }

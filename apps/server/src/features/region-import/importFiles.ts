@@ -7,7 +7,7 @@ import { OperatorError } from '../../shared/OperatorError';
 import { getRegionDirectory } from '../../shared/regionData';
 import type { ImportContext } from './importContext';
 
-export interface StagingArea {
+interface StagingArea {
   importId: string;
   spoolDirectory: string;
   outputDirectory: string;

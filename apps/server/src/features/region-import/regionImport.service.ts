@@ -43,7 +43,7 @@ export interface ImportOptions {
   reportProgress: ProgressReporter;
 }
 
-export interface ImportResult {
+interface ImportResult {
   catalogChanges: CatalogChanges;
   /** Share of the graph's points that have an elevation, from 0 to 1. */
   elevationShare: number;

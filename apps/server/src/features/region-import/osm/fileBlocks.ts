@@ -22,7 +22,7 @@ interface BlobHeader {
   blobBytes: number;
 }
 
-export interface DataBlock {
+interface DataBlock {
   /** An uncompressed `PrimitiveBlock` message. */
   content: Uint8Array;
   /** Share of the file that has been read, from 0 to 1. */
