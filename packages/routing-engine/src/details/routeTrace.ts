@@ -14,7 +14,7 @@ import type { WayRule } from '../profiles/wayRule';
 import { getEdgePoint, POINT_TOLERANCE_M, RouteLine } from './routeLine';
 
 /** A part of a route that is not on the graph. Its points and elevations are kept as given. */
-export interface OffNetworkStretch {
+interface OffNetworkStretch {
   points: readonly RoutePoint[];
 }
 

@@ -1,5 +1,5 @@
 /** Index of the first of `sortedValues[0, length)` that is not below `value`, or `length`. */
-export function findLowerBound(
+function findLowerBound(
   sortedValues: ArrayLike<number>,
   value: number,
   length: number = sortedValues.length,

@@ -16,7 +16,7 @@ export interface WayFactors {
   surface?: Partial<Record<Surface, number>>;
 }
 
-export interface Penalty {
+interface Penalty {
   /** Multiplies the cost of the section. */
   factor: number;
   /** Detour that is worth taking to avoid entering the section, or passing the node, at all. */

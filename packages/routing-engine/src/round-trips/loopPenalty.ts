@@ -15,6 +15,13 @@ const SCENIC_WEIGHT = 1.5;
 const SUFFICIENT_COMPACTNESS = 0.35;
 const COMPACTNESS_WEIGHT = 1.5;
 
+/** A loop beyond any of these limits is not what the user asked for. */
+const MAX_LENGTH_ERROR = 0.3;
+const MAX_REPEATED_SHARE = 0.4;
+const MAX_OVERLAP_SHARE = 0.6;
+/** Keeps the search from trading a true loop for an out-and-back of exactly the right length. */
+const OUT_AND_BACK_PENALTY = 10;
+
 function getSharePenalty(share: number, criterion: ShareCriterion): number {
   return (
     share * criterion.weight + Math.max(0, share - criterion.tolerance) * criterion.excessWeight
@@ -32,6 +39,18 @@ export function isWithinTolerance(loop: LoopMeasures, targetM: number): boolean 
   );
 }
 
+export function isAcceptable(
+  loop: LoopMeasures,
+  targetM: number,
+  selectedLoops: readonly LoopMeasures[],
+): boolean {
+  return (
+    getLengthError(loop, targetM) <= MAX_LENGTH_ERROR &&
+    loop.repeatedShare <= MAX_REPEATED_SHARE &&
+    getOverlapShare(loop, selectedLoops) <= MAX_OVERLAP_SHARE
+  );
+}
+
 /** The objective of the loop search; lower is better. `selectedLoops` are already suggested. */
 export function getLoopPenalty(
   loop: LoopMeasures,
@@ -42,6 +61,7 @@ export function getLoopPenalty(
     getSharePenalty(getLengthError(loop, targetM), LENGTH_ERROR) +
     getSharePenalty(loop.repeatedShare, REPETITION) +
     getSharePenalty(getOverlapShare(loop, selectedLoops), OVERLAP) +
+    (loop.repeatedShare > MAX_REPEATED_SHARE ? OUT_AND_BACK_PENALTY : 0) +
     SCENIC_WEIGHT * Math.log(loop.relativeCost) +
     COMPACTNESS_WEIGHT * Math.max(0, SUFFICIENT_COMPACTNESS - loop.compactness)
   );

@@ -6,8 +6,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { PlanningError } from '../planning/PlanningError';
 import { buildPlannedDraft } from '../planning/planRoute';
 import type { Router } from '../search';
-import { getOverlapShare } from './loopMeasures';
-import { getLengthError, getLoopPenalty, isWithinTolerance } from './loopPenalty';
+import { getLoopPenalty, isAcceptable, isWithinTolerance } from './loopPenalty';
 import { createLoopPlanner, type Loop } from './loopPlanner';
 import { type LoopSearch, type MoveBudget, refineLoop, sketchInitialLoops } from './loopSearch';
 
@@ -18,24 +17,11 @@ const LATER_BUDGET: MoveBudget = { min: 10, max: 30 };
 /** In a sparse network, hill climbing often ends in a local optimum, so the first loop restarts. */
 const MAX_RESTART_COUNT = 4;
 
-/** A loop beyond any of these limits is not what the user asked for. */
-const MAX_LENGTH_ERROR = 0.3;
-const MAX_REPEATED_SHARE = 0.4;
-const MAX_OVERLAP_SHARE = 0.6;
-
 function sortByPenalty(loops: Loop[], targetM: number, selectedLoops: readonly Loop[]): Loop[] {
   return loops
     .map((loop) => ({ loop, penalty: getLoopPenalty(loop, targetM, selectedLoops) }))
     .sort((first, second) => first.penalty - second.penalty)
     .map(({ loop }) => loop);
-}
-
-function isAcceptable(loop: Loop, targetM: number, selectedLoops: readonly Loop[]): boolean {
-  return (
-    getLengthError(loop, targetM) <= MAX_LENGTH_ERROR &&
-    loop.repeatedShare <= MAX_REPEATED_SHARE &&
-    getOverlapShare(loop, selectedLoops) <= MAX_OVERLAP_SHARE
-  );
 }
 
 /** Refines `candidates`, best first, until a loop is within tolerance. */

@@ -2,7 +2,7 @@ import type { OsmTags } from '../osmFeatures';
 import { MODE_KEYS, type TravelMode, VEHICLE_MODES } from './travelMode';
 
 /** `no` forbids the mapped maneuver; `only` forbids every other. */
-export type RestrictionType = 'no' | 'only';
+type RestrictionType = 'no' | 'only';
 
 function parseRestrictionType(tags: OsmTags, mode: TravelMode): string | undefined {
   const modeKeys = MODE_KEYS[mode];

@@ -11,7 +11,7 @@ const SIMPLIFICATION_TOLERANCE_M = 10;
 /** Straight-line distance, so that the scribble of a pause in a recording has no effect. */
 const ARM_LENGTH_M = 30;
 /** Bounds the search for the end of an arm through a long pause. */
-const MAX_ARM_POINT_COUNT = 500;
+const MAX_ARM_POINT_COUNT = 250;
 const MIN_CORNER_ANGLE_DEG = 40;
 const MIN_U_TURN_ANGLE_DEG = 165;
 /** Douglas-Peucker takes quadratic time on some lines, so a long line is simplified in parts. */

@@ -8,7 +8,7 @@ import { densifyLine, getNodeElevations, getPointElevations } from './pointEleva
 import { splitWays } from './splitWays';
 import { addTurnTable } from './turnTable';
 
-export interface GraphBuilder extends Required<OsmFeatureHandler> {
+interface GraphBuilder extends Required<OsmFeatureHandler> {
   /** Call once, after the last feature. */
   buildGraph(): RoadGraph;
 }

@@ -15,9 +15,9 @@ const BICYCLE_PENALTIES = {
 const SAFE_ROAD_FACTORS: WayFactors['roadClass'] = { via_ferrata: CLOSED };
 
 const SCENIC_ROAD_FACTORS: WayFactors['roadClass'] = {
-  trunk: 4.8,
-  primary: 3.6,
-  secondary: 3.2,
+  trunk: 6.5,
+  primary: 4.7,
+  secondary: 3.8,
   tertiary: 1.4,
   unclassified: 1.1,
   residential: 1.2,
