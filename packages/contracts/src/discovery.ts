@@ -95,7 +95,7 @@ export type RouteCluster = z.infer<typeof routeClusterSchema>;
 
 export const routeClusterPageSchema = createPageSchema(routeClusterSchema);
 
-export const PLACE_TYPES = [
+const PLACE_TYPES = [
   'country',
   'region',
   'city',

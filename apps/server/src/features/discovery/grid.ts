@@ -24,7 +24,7 @@ export interface GridRectangle {
 }
 
 /** A rectangle whose bounds are cell indexes of `level`. */
-export interface CellRange extends GridRectangle {
+interface CellRange extends GridRectangle {
   level: number;
 }
 

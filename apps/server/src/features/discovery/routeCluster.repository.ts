@@ -13,7 +13,7 @@ export interface CellGroup {
   y: number;
 }
 
-export interface RouteStart {
+interface RouteStart {
   routeId: string;
   activity: Activity;
   x: number;

@@ -4,6 +4,8 @@ import { afterAll, afterEach, describe, expect, it } from 'vitest';
 import { createInjectClient } from '../../../../../test/support/apiClient';
 import { signInMember } from '../../../../../test/support/members';
 import { createTestServer } from '../../../../../test/support/testServer';
+import { findEntriesByScanning, findEntriesBySorting } from './routeList.repository';
+import { resolveRouteSearch } from './routeSearch.service';
 import { filterRoutes, getSortKey } from './testing/catalogOracle';
 import { createCatalogSampler } from './testing/randomCatalog';
 
@@ -110,6 +112,21 @@ describe.each([
       }
     }
   });
+});
+
+// This catalog is too small for the service to choose the scanning plan.
+it('gives the same page by scanning as by sorting', async () => {
+  const { database } = context;
+  for (const query of pickQueries(60)) {
+    const search = await resolveRouteSearch(context, query, member);
+    const firstPageRequest = { search, order: { sort: query.sort, origin: query }, limit: 10 };
+    const after = (await findEntriesBySorting(database, firstPageRequest)).at(4);
+    const request = { ...firstPageRequest, after };
+
+    expect(await findEntriesByScanning(database, request, routes.length)).toEqual(
+      await findEntriesBySorting(database, request),
+    );
+  }
 });
 
 describe('concurrent writes', () => {

@@ -18,6 +18,8 @@ import { abbreviateWord } from './searchKeys';
 const DEFAULT_PLACE_COUNT = 10;
 /** Duplicates are dropped, and addresses promoted, after the database has chosen the candidates. */
 const EXTRA_CANDIDATE_COUNT = 20;
+/** An address has a handful of splits that match an area; a text of only numbers has over a hundred. */
+const MAX_SPLIT_COUNT = 16;
 /** Shorter area words are codes such as "TX", which one edit turns into other codes. */
 const MIN_CORRECTED_AREA_WORD_LENGTH = 4;
 
@@ -32,12 +34,13 @@ async function locateQueries(
   const areaIdLists = words.length > 0 ? await findAreaIds(database, textQueries) : [];
   const areaIdSets = areaIdLists.map((areaIds) => new Set(areaIds));
 
-  return queries.flatMap((query): LocatedQuery[] => {
+  const locatedQueries = queries.flatMap((query): LocatedQuery[] => {
     if (query.areaWords.length === 0) return [{ ...query, areaIds: null }];
     const [firstSet, ...otherSets] = query.areaWords.map((word) => areaIdSets[words.indexOf(word)]);
     const areaIds = [...firstSet].filter((areaId) => otherSets.every((set) => set.has(areaId)));
     return areaIds.length > 0 ? [{ ...query, areaIds }] : [];
   });
+  return locatedQueries.slice(0, MAX_SPLIT_COUNT);
 }
 
 /** Yields ever more lenient ways to match `text`. */

@@ -16,7 +16,7 @@ const CLUSTER_ZOOM_STEP = 2;
 /** Routes that start this close together share a trailhead, which no zoom would separate. */
 const TRAILHEAD_RADIUS_M = 100;
 
-export interface RouteSelection {
+interface RouteSelection {
   /** The previewed routes: none, one, or all that share a trailhead. */
   references: RouteReference[];
   selectCluster: (cluster: RouteCluster) => void;

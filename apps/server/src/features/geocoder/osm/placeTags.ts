@@ -15,7 +15,7 @@ const NON_STREET_HIGHWAYS = new Set([
   'elevator',
 ]);
 
-export interface PlaceClass {
+interface PlaceClass {
   featureType: PlaceType;
   importance: number;
 }
