@@ -8,6 +8,8 @@ import { COST_PER_M, createCostModel } from '../profiles';
 
 export const MIN_COST_PER_M = 0.85;
 export const U_TURN_COST = 80;
+/** Keeps a few points beside a redrawn way from forcing a detour on an otherwise exact line. */
+export const MAX_EMISSION_COST = 70;
 /** Paid on leaving the network for the user's own line, and again on returning. */
 export const NETWORK_SWITCH_COST = 150;
 /** Above the largest plausible detour, so that the own line wins only where no route fits. */

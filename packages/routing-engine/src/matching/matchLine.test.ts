@@ -75,6 +75,17 @@ describe('a line along the ways', () => {
     ).toHaveLength(2);
   });
 
+  it('gains no U-turn from crossing a side street 12 m beside its own street', () => {
+    const junction = getPosition('B');
+    const crossing = [-2, 0, 2].map((eastM) => [
+      ...getDestination(getDestination(junction, 180, 12), 90, eastM),
+      null,
+    ]);
+    const line = [...drawLine('AB').slice(0, -3), ...crossing, ...drawLine('BC').slice(3)];
+
+    expect(matchWalk(line).instructions).toHaveLength(2);
+  });
+
   it('keeps both directions of an out-and-back recording', () => {
     expectLength(matchWalk(recordLine('ABEBA')), 'ABEBA', 60);
   });

@@ -1,16 +1,18 @@
 import type { Activity } from '@fernmile/contracts';
 
-import { type RoadGraph, toDirectedEdge } from '../graph';
+import { type RoadGraph, toDirectedEdge, toEdge } from '../graph';
 import type { RoutingNetwork } from '../search';
 import type { EdgeProjection } from '../search/edgeIndex';
 import { createCandidateFinder } from './candidates';
 import {
   getEmissionCost,
+  MAX_EMISSION_COST,
   NETWORK_SWITCH_COST,
   OFF_NETWORK_COST_PER_M,
   U_TURN_COST,
 } from './matchCosts';
 import type { Observation } from './observations';
+import { canReverseAt } from './reversals';
 import { findCheapestStep, OFF_NETWORK, type Step } from './step';
 import { createTransitionSearch } from './transitions';
 
@@ -61,12 +63,20 @@ function createStates(graph: RoadGraph, candidates: EdgeProjection[], ownLine: S
   return states;
 }
 
-function addEmission(state: Step, emissionCost: number): void {
-  state.cost += emissionCost;
-  // A point that lies behind the previous one is noise: only a U-turn moves a state backward.
-  if (state.previous?.directedEdge === state.directedEdge) {
-    state.offsetM = Math.max(state.offsetM, state.previous.offsetM);
-  }
+function addEmissionCosts(
+  states: Step[],
+  candidates: EdgeProjection[],
+  noiseM: number,
+  maxCost: number,
+): void {
+  states.forEach((state, index) => {
+    const { distanceM } = candidates[Math.floor(index / 2)];
+    state.cost += Math.min(getEmissionCost(distanceM, noiseM), maxCost);
+    // A point that lies behind the previous one is noise: only a U-turn moves a state backward.
+    if (state.previous?.directedEdge === state.directedEdge) {
+      state.offsetM = Math.max(state.offsetM, state.previous.offsetM);
+    }
+  });
 }
 
 function relaxUTurn(from: Step, to: Step, edgeLengthM: number): void {
@@ -76,21 +86,12 @@ function relaxUTurn(from: Step, to: Step, edgeLengthM: number): void {
   to.previous = from;
 }
 
-function finishStates(
-  graph: RoadGraph,
-  states: Step[],
-  candidates: EdgeProjection[],
-  noiseM: number,
-): void {
-  candidates.forEach(({ edge, distanceM }, index) => {
-    const forward = states[2 * index];
-    const backward = states[2 * index + 1];
-    const emissionCost = getEmissionCost(distanceM, noiseM);
-    addEmission(forward, emissionCost);
-    addEmission(backward, emissionCost);
-    relaxUTurn(forward, backward, graph.edgeLengthsM[edge]);
-    relaxUTurn(backward, forward, graph.edgeLengthsM[edge]);
-  });
+function relaxUTurns(graph: RoadGraph, states: Step[]): void {
+  for (let index = 0; index < states.length; index += 2) {
+    const edgeLengthM = graph.edgeLengthsM[toEdge(states[index].directedEdge)];
+    relaxUTurn(states[index], states[index + 1], edgeLengthM);
+    relaxUTurn(states[index + 1], states[index], edgeLengthM);
+  }
 }
 
 function pruneStates(states: Step[]): Step[] {
@@ -112,13 +113,17 @@ export function createViterbiDecoder(
   return (observations) => {
     let ownLine = FIRST_STEP;
     let previousStates: Step[] = [];
-    for (const observation of observations) {
+    for (const [index, observation] of observations.entries()) {
       ownLine = followOwnLine(ownLine, previousStates, observation);
       const candidates = findCandidates(observation.position, radiusM);
       const states = createStates(network.graph, candidates, ownLine);
       searchTransitions(previousStates, states, observation);
-      finishStates(network.graph, states, candidates, noiseM);
-      ownLine.cost += getEmissionCost(radiusM, noiseM);
+      const canReverse = states.length > 0 && canReverseAt(observations, index, noiseM);
+      // The turning point can be the only evidence of a short spur, so it counts in full.
+      const maxEmissionCost = canReverse ? Infinity : MAX_EMISSION_COST;
+      addEmissionCosts(states, candidates, noiseM, maxEmissionCost);
+      if (canReverse) relaxUTurns(network.graph, states);
+      ownLine.cost += Math.min(getEmissionCost(radiusM, noiseM), maxEmissionCost);
       previousStates = pruneStates(states);
     }
     return findCheapestStep([ownLine, ...previousStates]);
