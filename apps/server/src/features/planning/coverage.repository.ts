@@ -1,6 +1,6 @@
 import type { Position } from '@fernmile/geometry';
 
-import { type Database, queryRows } from '../../database';
+import { type Database, queryPreparedRows } from '../../database';
 
 export interface RegionCoverage {
   name: string;
@@ -14,15 +14,15 @@ export function listRegionCoverage(
   database: Database,
   positions: readonly Position[],
 ): Promise<RegionCoverage[]> {
-  return queryRows<RegionCoverage>(
-    database,
-    `SELECT name, import_id AS "importId", ARRAY(
+  return queryPreparedRows<RegionCoverage>(database, {
+    name: 'list_region_coverage',
+    text: `SELECT name, import_id AS "importId", ARRAY(
        SELECT ordinal::integer - 1
-       FROM unnest($lons::float8[], $lats::float8[]) WITH ORDINALITY AS position(lon, lat, ordinal)
+       FROM unnest($1::float8[], $2::float8[]) WITH ORDINALITY AS position(lon, lat, ordinal)
        WHERE ST_Intersects(coverage, ST_SetSRID(ST_MakePoint(lon, lat), 4326))
      ) AS "coveredIndexes"
      FROM regions
      ORDER BY id DESC`,
-    { lons: positions.map(([lon]) => lon), lats: positions.map(([, lat]) => lat) },
-  );
+    values: [positions.map(([lon]) => lon), positions.map(([, lat]) => lat)],
+  });
 }

@@ -29,6 +29,14 @@ function listSearchedMetrics(request: MetricRequest): MetricRequest[] {
   }));
 }
 
+/**
+ * V8 does not count shared memory when it schedules garbage collections, so evicted metrics would
+ * pile up. It does count this ordinary buffer, whose pages are never touched.
+ */
+function reportMemoryPressure(byteLength: number): void {
+  new ArrayBuffer(byteLength);
+}
+
 /** The most recently used metrics, up to a size in bytes. Concurrent requests share a customization. */
 export class MetricCache {
   private readonly cache: LRUCache<string, Metric, MetricRequest>;
@@ -41,6 +49,7 @@ export class MetricCache {
       fetchMethod: (_key, _staleMetric, { context }) => customizeMetric(context),
       // A request still gets its metric when the pending entry is evicted.
       ignoreFetchAbort: true,
+      disposeAfter: (metric) => reportMemoryPressure(getMetricByteLength(metric)),
     });
   }
 
