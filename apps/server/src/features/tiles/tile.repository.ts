@@ -1,7 +1,7 @@
 import type { DownloadEstimate } from '@fernmile/contracts';
 import type { Tile, TileSpan } from '@fernmile/geometry';
 
-import { type Database, queryRows } from '../../database';
+import { type Database, queryPreparedRows, queryRows } from '../../database';
 import { getMetatileAncestor, type Metatile } from './metatile';
 import { getTileBounds } from './webMercator';
 
@@ -22,16 +22,14 @@ const SPAN_TILES_SQL = `
 /** The metatile that holds `tile`, or `null` where no region has map data. */
 export async function findMetatile(database: Database, tile: Tile): Promise<Metatile | null> {
   const ancestor = getMetatileAncestor(tile);
-  const [minX, minY, maxX, maxY] = getTileBounds(ancestor);
-  const rows = await queryRows<{ importId: string }>(
-    database,
-    `SELECT DISTINCT import_id AS "importId"
-     FROM map_features JOIN regions ON regions.id = region_id
-     WHERE layer = 'extent'
-       AND ST_Intersects(geometry, ST_MakeEnvelope($minX, $minY, $maxX, $maxY, 3857))
-     ORDER BY 1`,
-    { minX, minY, maxX, maxY },
-  );
+  const rows = await queryPreparedRows<{ importId: string }>(database, {
+    name: 'find_metatile_imports',
+    text: `SELECT DISTINCT import_id AS "importId"
+           FROM map_features JOIN regions ON regions.id = region_id
+           WHERE layer = 'extent' AND ST_Intersects(geometry, ST_MakeEnvelope($1, $2, $3, $4, 3857))
+           ORDER BY 1`,
+    values: getTileBounds(ancestor),
+  });
   if (rows.length === 0) return null;
   return { ancestor, zoom: tile.zoom, importIds: rows.map((row) => row.importId) };
 }

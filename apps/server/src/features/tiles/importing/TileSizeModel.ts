@@ -21,7 +21,7 @@ const DETAIL_BY_LAYER: Record<MapLayer, number> = {
 };
 const DETAIL_PER_SHADE_STEP = 0.014;
 const EMPTY_TILE_BYTES = 110;
-const SIZE_FACTOR_BYTES = 2150;
+const SIZE_FACTOR_BYTES = 2040;
 /** Below 1, because dense features overlap. */
 const SIZE_EXPONENT = 0.62;
 
