@@ -1,7 +1,7 @@
 import { type Database, queryRows } from '../../database';
 import { buildPrefixCondition } from '../../database/searchSql';
 
-const MAX_LISTED_WORD_COUNT = 20;
+const MAX_LISTED_WORD_COUNT = 100;
 
 /** The catalog's words that start with `prefix`. */
 export interface PrefixUsage {
@@ -27,13 +27,18 @@ export function findPrefixUsages(database: Database, prefixes: string[]): Promis
   );
 }
 
-export async function hasKeywordMatch(database: Database, textQuery: string): Promise<boolean> {
-  // Under a plain LIMIT the planner would scan the table, expecting an early match.
-  const rows = await queryRows(
+/** Stops counting at `maxCount`. */
+export async function countKeywordMatches(
+  database: Database,
+  textQuery: string,
+  maxCount: number,
+): Promise<number> {
+  // Under a plain LIMIT the planner would scan the table, expecting early matches.
+  const [{ routeCount }] = await queryRows<{ routeCount: number }>(
     database,
     `WITH matches AS MATERIALIZED (SELECT FROM route_keywords WHERE words @@ $textQuery::tsquery)
-     SELECT true FROM matches LIMIT 1`,
-    { textQuery },
+     SELECT count(*)::integer AS "routeCount" FROM (SELECT FROM matches LIMIT $maxCount) counted`,
+    { textQuery, maxCount },
   );
-  return rows.length > 0;
+  return routeCount;
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../../database';
 import { formatTextQuery } from '../../database/searchSql';
 import { listTypoVariants } from '../../shared/searchText';
-import { findPrefixUsages, hasKeywordMatch, type PrefixUsage } from './keyword.repository';
+import { countKeywordMatches, findPrefixUsages, type PrefixUsage } from './keyword.repository';
 import type { KeywordMatch } from './routeSearch';
 
 /** A large catalog contains most typos, so a word that exists also gets its far commoner variants. */
@@ -75,8 +75,11 @@ export async function resolveKeywords(database: Database, words: string[]): Prom
   for (const word of words) querySpellings.push(await findSpellings(database, word));
 
   const likelyMatch = buildKeywordMatch(querySpellings.map(keepLikelyCorrections));
-  const widestMatch = buildKeywordMatch(querySpellings);
-  if (words.length === 1 || likelyMatch.textQuery === widestMatch.textQuery) return likelyMatch;
+  if (words.length === 1) return likelyMatch;
+
+  const { textQuery } = likelyMatch;
+  const routeCount = await countKeywordMatches(database, textQuery, MAX_RARE_ROUTE_COUNT + 1);
   // A typo that forms another word shows only in that the words never occur together.
-  return (await hasKeywordMatch(database, likelyMatch.textQuery)) ? likelyMatch : widestMatch;
+  if (routeCount === 0) return buildKeywordMatch(querySpellings);
+  return { textQuery, isRare: routeCount <= MAX_RARE_ROUTE_COUNT };
 }
