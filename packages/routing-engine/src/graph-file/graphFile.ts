@@ -6,7 +6,10 @@ import { buildRoutingNetwork, type RoutingNetwork } from '../search';
 // Layout: a text header of fixed length, then the arrays. The header's first line is the signature.
 // Its second line is the `RoutingNetwork` as JSON, with a `Section` in place of each array.
 
-/** Increment when the layout or the meaning of a `RoutingNetwork` field changes. */
+/**
+ * Increment when the layout or the meaning of a `RoutingNetwork` field changes. That includes a
+ * change in which ways an activity may use, because the stored components depend on it.
+ */
 const FILE_FORMAT_VERSION = 1;
 const SIGNATURE = `fernmile-graph ${FILE_FORMAT_VERSION}.${ROAD_GRAPH_VERSION}`;
 const HEADER_BYTE_LENGTH = 16_384;

@@ -56,8 +56,12 @@ function searchAStar(
   const predecessors = new Int32Array(edgeCosts.length);
   const queue = new FlatQueue<number>();
 
+  function isImprovement(vertex: number, cost: number): boolean {
+    return cost < (states[vertex] === UNREACHED ? Infinity : costs[vertex]);
+  }
+
   function relaxVertex(vertex: number, cost: number, predecessor: number): void {
-    if (cost === Infinity || (states[vertex] !== UNREACHED && cost >= costs[vertex])) return;
+    if (!isImprovement(vertex, cost)) return;
     states[vertex] = QUEUED;
     costs[vertex] = cost;
     predecessors[vertex] = predecessor;
@@ -79,7 +83,7 @@ function searchAStar(
     const costAtNode = costs[vertex] + edgeCosts[vertex];
     for (let index = nodeOutgoingOffsets[node]; index < nodeOutgoingOffsets[node + 1]; index++) {
       const nextEdge = outgoingEdges[index];
-      if (states[nextEdge] === SETTLED || edgeCosts[nextEdge] === Infinity) continue;
+      if (edgeCosts[nextEdge] === Infinity || !isImprovement(nextEdge, costAtNode)) continue;
       relaxVertex(nextEdge, costAtNode + getTurnCost(vertex, nextEdge), vertex);
     }
   }
