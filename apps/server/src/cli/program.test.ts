@@ -40,6 +40,14 @@ it('prints the progress and result of an import', async () => {
   );
 });
 
+it('lists the rejected relations on request', async () => {
+  const filePath = writeExtract(buildTrailExtract({ lastWay: 1 }));
+
+  expect(
+    await runCommand('import-region', filePath, '--name', 'Rhön', '--list-rejected'),
+  ).toContain('relation 1 "Ridge Trail" is too short within this extract');
+});
+
 it('lists a region until it is removed', async () => {
   await importTrail('Spessart');
   expect(await runCommand('list-regions')).toContain('Spessart');

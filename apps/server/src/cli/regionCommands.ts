@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { type Command, InvalidArgumentError } from 'commander';
 
-import type { CatalogChanges } from '../features/catalog';
+import type { CatalogChanges, RejectedRelation } from '../features/catalog';
 import {
   createSrtmElevationSource,
   type ImportContext,
@@ -18,10 +18,17 @@ const MAX_REGION_NAME_LENGTH = 80;
 /** Below this, a tile is probably missing. Voids alone cost a few percent. */
 const EXPECTED_ELEVATION_SHARE = 0.9;
 
+const REJECTION_LABELS: Record<RejectedRelation['reason'], string> = {
+  gap: 'has a gap',
+  branches: 'is a network of branches',
+  too_short: 'is too short within this extract',
+};
+
 interface ImportArguments {
   name: string;
   elevation?: string;
   markVerified?: boolean;
+  listRejected?: boolean;
 }
 
 function parseRegionName(input: string): string {
@@ -39,13 +46,23 @@ function formatCatalogChanges({ added, updated, unchanged, withdrawn }: CatalogC
   return `Signposted routes: ${added} added, ${updated} updated, ${unchanged} unchanged, ${withdrawn} withdrawn.`;
 }
 
+function printRejectedRelations(relations: RejectedRelation[], listsEach: boolean): void {
+  if (relations.length === 0) return;
+  const hint = listsEach ? '' : ' To see why, add --list-rejected.';
+  console.log(`Route relations not published: ${relations.length}.${hint}`);
+  if (!listsEach) return;
+  for (const { id, name, reason } of relations) {
+    console.log(`  relation ${id} "${name}" ${REJECTION_LABELS[reason]}`);
+  }
+}
+
 async function runImportCommand(
   context: ImportContext,
   filePath: string,
-  { name, elevation, markVerified = false }: ImportArguments,
+  { name, elevation, markVerified = false, listRejected = false }: ImportArguments,
 ): Promise<void> {
   const reportProgress = createProgressPrinter();
-  const { catalogChanges, elevationShare } = await importRegion(context, {
+  const { catalogChanges, rejectedRelations, elevationShare } = await importRegion(context, {
     filePath,
     name,
     elevationSource: elevation ? createSrtmElevationSource(elevation) : NO_ELEVATION,
@@ -54,6 +71,7 @@ async function runImportCommand(
   });
   reportProgress('Done');
   console.log(`Imported region "${name}". ${formatCatalogChanges(catalogChanges)}`);
+  printRejectedRelations(rejectedRelations, listRejected);
   if (elevationShare >= EXPECTED_ELEVATION_SHARE) return;
   console.warn(
     elevation
@@ -85,6 +103,7 @@ export function registerRegionCommands(program: Command): void {
     .requiredOption('--name <name>', 'name of the region, which users see', parseRegionName)
     .option('--elevation <directory>', 'directory of SRTM tiles', resolveCallerPath)
     .option('--mark-verified', 'verify each signposted route that is wholly on open ways')
+    .option('--list-rejected', 'list the route relations that are not published, with the reason')
     .action((filePath: string, importArguments: ImportArguments) =>
       runWithContext((context) => runImportCommand(context, filePath, importArguments)),
     );

@@ -12,15 +12,15 @@ import type { Transaction } from 'sequelize';
 import type { Database } from '../../database';
 import type { CatalogContent } from '../../database/models/catalog.model';
 import type { RegionPublication } from '../../shared/regionData';
-import { findRoutePois } from '../pois';
-import { assembleCatalogLines, type CatalogLine, createCatalogRegion } from './catalogLines';
+import { findRoutePois, listSightNames } from '../pois';
+import type { CatalogLine } from './catalogLines';
+import type { CatalogRoute } from './catalogRoutes';
 import { getCellKeys } from './lineCells';
-import type { RouteRelation } from './RouteRelationCollector';
-import { formatRouteDescription, formatRouteTitle } from './routeText';
+import { formatRouteDescription } from './routeText';
 
 interface CandidateOptions {
   graph: RoadGraph;
-  relations: RouteRelation[];
+  routes: CatalogRoute[];
   markVerified: boolean;
   reportProgress: (progress: number) => void;
 }
@@ -36,50 +36,43 @@ function isLineOpen(graph: RoadGraph, activity: Activity, line: CatalogLine): bo
 async function buildContent(
   publication: RegionPublication,
   graph: RoadGraph,
-  { name, tags, kind }: RouteRelation,
-  line: CatalogLine,
+  { relation: { tags, kind }, line, title, otherNames }: CatalogRoute,
 ): Promise<CatalogContent> {
   const { activity } = kind;
   const stretches = [createWholeEdgePath(graph, line.directedEdges)];
   const { suggestedTags, ...details } = buildRouteDetails({ graph, activity, stretches });
-  return {
-    ...details,
-    activity,
-    title: formatRouteTitle(name, line),
-    description: formatRouteDescription(tags, kind, line),
-    tags: suggestedTags,
-    // From this region alone, so that importing a neighbor does not change the route.
-    pois: await findRoutePois(publication.database, details.geometry, publication),
-  };
+  // From this region alone, so that importing a neighbor does not change the route.
+  const pois = await findRoutePois(publication.database, details.geometry, publication);
+  const sightNames = listSightNames(pois);
+  const description = formatRouteDescription(tags, kind, { ...line, otherNames, sightNames });
+  return { ...details, activity, title, description, tags: suggestedTags, pois };
 }
 
 /** Stores the lines that a region offers to the catalog. Its POIs must be stored already. */
 export async function storeCatalogCandidates(
   publication: RegionPublication,
-  { graph, relations, markVerified, reportProgress }: CandidateOptions,
+  { graph, routes, markVerified, reportProgress }: CandidateOptions,
 ): Promise<void> {
   const { database, transaction, regionId } = publication;
-  const region = createCatalogRegion(graph, relations);
-  for (const [index, relation] of relations.entries()) {
-    reportProgress(index / relations.length);
-    for (const line of assembleCatalogLines(region, relation)) {
-      const content = await buildContent(publication, graph, relation, line);
-      const { activity, geometry, distanceM } = content;
-      await database.models.CatalogCandidate.create(
-        {
-          regionId,
-          relationId: String(relation.id),
-          distanceM,
-          isWholeRoute: !line.section && !line.stage,
-          cellKeys: getCellKeys(geometry),
-          lineHash: hashJson([activity, geometry.map(([lon, lat]) => [lon, lat])]),
-          contentHash: hashJson(content),
-          isApproved: markVerified && isLineOpen(graph, activity, line),
-          content,
-        },
-        { transaction, returning: false },
-      );
-    }
+  for (const [index, route] of routes.entries()) {
+    reportProgress(index / routes.length);
+    const { relation, line } = route;
+    const content = await buildContent(publication, graph, route);
+    const { activity, geometry, distanceM } = content;
+    await database.models.CatalogCandidate.create(
+      {
+        regionId,
+        relationId: String(relation.id),
+        distanceM,
+        isWholeRoute: !line.section && !line.stage,
+        cellKeys: getCellKeys(geometry),
+        lineHash: hashJson([activity, geometry.map(([lon, lat]) => [lon, lat])]),
+        contentHash: hashJson(content),
+        isApproved: markVerified && isLineOpen(graph, activity, line),
+        content,
+      },
+      { transaction, returning: false },
+    );
   }
 }
 

@@ -1,54 +1,29 @@
-import { type BoundingBox, containsPosition, expandBoundingBox } from '@fernmile/geometry';
-import { E7_PER_DEGREE, getNodePosition, type RoadGraph } from '@fernmile/routing-engine';
-
+import { type CatalogRegion, isBorderNode } from './catalogRegion';
 import { findMainLine, getExpectedLengthM } from './mainLine';
 import { type Arc, buildMemberNetwork, getWalkLengthM, splitIntoComponents } from './memberNetwork';
+import { addMissingMembers } from './missingMembers';
 import { orientWalk } from './orientation';
 import type { RouteRelation } from './RouteRelationCollector';
 import type { RoutePart } from './routeText';
+import { addReturnTrip, isIncompleteWalk } from './statedExtent';
 
 /** A section must be this many times as long as a whole route, to be worth a trip. */
 const SECTION_LENGTH_FACTOR = 4;
 /** A component with this share of the members is the whole route; the rest are stray members. */
 const MIN_WHOLE_ROUTE_SHARE = 0.97;
 const MIN_MAIN_PART_SHARE = 0.8;
-const BORDER_WIDTH_M = 500;
 
 /** A continuous line that becomes one catalog route. */
 export interface CatalogLine extends RoutePart {
   directedEdges: number[];
 }
 
-interface CatalogRegion {
-  graph: RoadGraph;
-  /**
-   * Set for a clipped extract. Clipping removes the outside members from relations, so that cut routes
-   * look complete. A route that reaches a dead end outside this box is taken to be cut.
-   */
-  interiorBbox: BoundingBox | null;
-}
+export type RejectionReason = 'gap' | 'branches' | 'too_short';
 
-function getRangeDeg(valuesE7: Int32Array): [min: number, max: number] {
-  return [
-    valuesE7.reduce((min, value) => Math.min(min, value), Infinity) / E7_PER_DEGREE,
-    valuesE7.reduce((max, value) => Math.max(max, value), -Infinity) / E7_PER_DEGREE,
-  ];
-}
-
-export function createCatalogRegion(graph: RoadGraph, relations: RouteRelation[]): CatalogRegion {
-  if (!relations.some(({ hasClippedWay }) => hasClippedWay)) return { graph, interiorBbox: null };
-  const [west, east] = getRangeDeg(graph.nodeLonsE7);
-  const [south, north] = getRangeDeg(graph.nodeLatsE7);
-  return { graph, interiorBbox: expandBoundingBox([west, south, east, north], -BORDER_WIDTH_M) };
-}
-
-function isBorderNode({ graph, interiorBbox }: CatalogRegion, node: number): boolean {
-  const isDeadEnd = graph.nodeOutgoingOffsets[node + 1] - graph.nodeOutgoingOffsets[node] === 1;
-  return (
-    isDeadEnd &&
-    interiorBbox !== null &&
-    !containsPosition(interiorBbox, getNodePosition(graph, node))
-  );
+interface AssemblyResult {
+  lines: CatalogLine[];
+  /** Set when `lines` is empty. */
+  rejectionReason?: RejectionReason;
 }
 
 /** Splits a very long walk at junctions into stages of about equal length. */
@@ -65,34 +40,47 @@ function splitIntoStages(walk: Arc[], stageLengthM: number): Arc[][] {
   return stages.filter((stage) => stage.length > 0);
 }
 
+function buildLines({ kind }: RouteRelation, walks: Arc[][], isSection: boolean): CatalogLine[] {
+  const minLengthM = kind.minLengthM * (isSection ? SECTION_LENGTH_FACTOR : 1);
+  const longWalks = walks.filter((walk) => getWalkLengthM(walk) >= minLengthM);
+  return longWalks.flatMap((walk, sectionIndex) =>
+    splitIntoStages(walk, kind.stageLengthM).map((stage, stageIndex, stages) => ({
+      directedEdges: stage.map(({ directedEdge }) => directedEdge),
+      section: isSection ? { number: sectionIndex + 1, count: longWalks.length } : undefined,
+      stage: stages.length > 1 ? { number: stageIndex + 1, count: stages.length } : undefined,
+    })),
+  );
+}
+
 /**
- * The continuous lines of a relation. A route that the extract's edge cuts gives one per section. A
- * route with a gap of its own gives its main part as a section, or nothing. No gap is ever bridged.
+ * The continuous lines of a relation, wholly on mapped ways. A route that the extract's edge cuts gives
+ * one per section. A route with a gap of its own gives its main part as a section, or nothing.
  */
 export function assembleCatalogLines(
   region: CatalogRegion,
   relation: RouteRelation,
-): CatalogLine[] {
+): AssemblyResult {
   const { graph } = region;
-  const { minLengthM, stageLengthM } = relation.kind;
   const network = buildMemberNetwork(graph, relation);
-  const networkLengthM = getExpectedLengthM(network);
-  const components = splitIntoComponents(network).map((component) => ({
-    component,
-    share: getExpectedLengthM(component) / networkLengthM,
-  }));
+  addMissingMembers(graph, relation.kind.activity, network);
   const isCut = relation.isCut || [...network.keys()].some((node) => isBorderNode(region, node));
-  const isSection = isCut || components.every(({ share }) => share < MIN_WHOLE_ROUTE_SHARE);
-  const walks = components
-    .filter(({ share }) => isCut || share >= MIN_MAIN_PART_SHARE)
-    .map(({ component }) => findMainLine(component) ?? [])
-    .filter((walk) => getWalkLengthM(walk) >= minLengthM * (isSection ? SECTION_LENGTH_FACTOR : 1))
-    .map((walk) => orientWalk(graph, relation, walk));
-  return walks.flatMap((walk, sectionIndex) =>
-    splitIntoStages(walk, stageLengthM).map((stage, stageIndex, stages) => ({
-      directedEdges: stage.map(({ directedEdge }) => directedEdge),
-      section: isSection ? { number: sectionIndex + 1, count: walks.length } : undefined,
-      stage: stages.length > 1 ? { number: stageIndex + 1, count: stages.length } : undefined,
-    })),
-  );
+  const networkLengthM = getExpectedLengthM(network);
+  const parts = splitIntoComponents(network)
+    .map((component) => ({ component, share: getExpectedLengthM(component) / networkLengthM }))
+    .filter(({ share }) => isCut || share >= MIN_MAIN_PART_SHARE);
+  if (parts.length === 0) return { lines: [], rejectionReason: isCut ? 'too_short' : 'gap' };
+
+  const walks = parts
+    .map(({ component }) => findMainLine(component))
+    .filter((walk) => walk !== null)
+    .map((walk) => orientWalk(graph, relation, walk))
+    .map((walk) => (isCut ? walk : addReturnTrip(relation.tags, walk)));
+  if (walks.length === 0) return { lines: [], rejectionReason: 'branches' };
+
+  const isSection =
+    isCut ||
+    parts[0].share < MIN_WHOLE_ROUTE_SHARE ||
+    isIncompleteWalk(graph, relation.tags, walks[0]);
+  const lines = buildLines(relation, walks, isSection);
+  return lines.length > 0 ? { lines } : { lines, rejectionReason: 'too_short' };
 }

@@ -41,13 +41,18 @@ export type MemberNetwork = Map<number, Arc[]>;
 /** The last arc of the shortest path to each node, in order of increasing cost. */
 type PathTree = Map<number, Arc | null>;
 
-function createArcs(
+/** How a relation lists a way: where first, and the role of each listing. */
+interface WayListing {
+  memberIndex: number;
+  roles: string[];
+}
+
+export function createArcs(
   graph: RoadGraph,
   activity: Activity,
   forwardEdge: number,
-  listing: { memberIndex: number; roles: string[] },
+  { memberIndex, roles }: WayListing,
 ): Arc[] {
-  const { memberIndex, roles } = listing;
   const lengthM = graph.edgeLengthsM[toEdge(forwardEdge)];
   const edge = { lengthM, memberIndex, useCount: roles.length, isOneWay: false };
   const arcs = [forwardEdge, reverseEdge(forwardEdge)].map((directedEdge) => {
@@ -68,7 +73,7 @@ function createArcs(
 }
 
 export function buildMemberNetwork(graph: RoadGraph, { ways, kind }: RouteRelation): MemberNetwork {
-  const listingsByWayId = new Map<number, { memberIndex: number; roles: string[] }>();
+  const listingsByWayId = new Map<number, WayListing>();
   for (const [memberIndex, { id, role }] of ways.entries()) {
     const listing = listingsByWayId.get(id) ?? { memberIndex, roles: [] };
     listing.roles.push(role);
@@ -76,13 +81,17 @@ export function buildMemberNetwork(graph: RoadGraph, { ways, kind }: RouteRelati
   }
   const network: MemberNetwork = new Map();
   for (const [wayId, listing] of listingsByWayId) {
-    const arcs = findWayEdges(graph, wayId).flatMap((forwardEdge) =>
-      createArcs(graph, kind.activity, forwardEdge, listing),
-    );
-    for (const arc of arcs)
-      network.set(arc.tailNode, [...getOutgoingArcs(network, arc.tailNode), arc]);
+    for (const forwardEdge of findWayEdges(graph, wayId)) {
+      addArcs(network, createArcs(graph, kind.activity, forwardEdge, listing));
+    }
   }
   return network;
+}
+
+export function addArcs(network: MemberNetwork, arcs: Arc[]): void {
+  for (const arc of arcs) {
+    network.set(arc.tailNode, [...getOutgoingArcs(network, arc.tailNode), arc]);
+  }
 }
 
 export function getOutgoingArcs(network: MemberNetwork, node: number): Arc[] {

@@ -34,7 +34,7 @@ function getStartAffinityM(positions: Position[], start: Position, end: Position
   return Math.min(startM, endM) > MAX_LANDMARK_DISTANCE_M ? 0 : endM - startM;
 }
 
-function reverseWalk(walk: Arc[]): Arc[] {
+export function reverseWalk(walk: Arc[]): Arc[] {
   return walk.toReversed().map((arc) => ({
     ...arc,
     directedEdge: reverseEdge(arc.directedEdge),

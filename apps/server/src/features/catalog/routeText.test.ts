@@ -39,3 +39,28 @@ it('describes a route from its tags', () => {
     'Along the dike.\n\nSignposted regional cycle route 35 from Ruggell to Balzers, via Schaan, Vaduz. Waymark: red arrow.',
   );
 });
+
+it('uses the English name of a route that has no default name', () => {
+  expect(getRouteName({ 'name:en': 'Lakes Route' }, CYCLING)).toBe('Lakes Route');
+});
+
+it.each([
+  ['sights', {}, { sightNames: ['Burg', 'Spitz', 'Dom'] }, ' It passes Burg, Spitz and Dom.'],
+  ['other names', {}, { otherNames: ['EuroVelo 2'] }, ' It is also part of EuroVelo 2.'],
+  [
+    'coded waymark',
+    { 'osmc:symbol': 'red:white:red_bar:7:black' },
+    {},
+    ' Waymark: red bar on white.',
+  ],
+])("adds a route's %s to its description", (_subject, tags, facts, expectedSentence) => {
+  expect(formatRouteDescription(tags, CYCLING, facts)).toBe(
+    `Signposted cycle route.${expectedSentence}`,
+  );
+});
+
+it('omits a description that repeats the name', () => {
+  const tags = { name: 'Stage 2: Chur - Buchs', description: 'Chur - Buchs' };
+
+  expect(formatRouteDescription(tags, CYCLING, {})).toBe('Signposted cycle route.');
+});

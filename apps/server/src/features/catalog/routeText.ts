@@ -12,6 +12,10 @@ const SCOPES_BY_NETWORK_PREFIX: Partial<Record<string, string>> = {
 };
 /** Values such as `lwn` and `icn`, whose first letter is the scope. */
 const NETWORK_PATTERN = /^([inrl])[a-z]n$/;
+/** `WAY_COLOR:BACKGROUND:FOREGROUND`, such as `red:white_round:red_bar`, and then optional fields. */
+const OSMC_SYMBOL_PATTERN =
+  /^\w*:([a-z]*)\w*:((?:black|blue|brown|gray|green|orange|purple|red|white|yellow)_\w+)/;
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
 
 /** Position among the sections of a route, or among the stages of a line; `number` starts at 1. */
 interface Ordinal {
@@ -25,10 +29,20 @@ export interface RoutePart {
   stage?: Ordinal;
 }
 
+/** What a description says about a line, beyond the tags of its relation. */
+interface LineFacts extends RoutePart {
+  otherNames?: string[];
+  sightNames?: string[];
+}
+
 /** Mappers write "fixme" in place of what they have not surveyed. */
 function readTag(tags: OsmTags, key: string): string {
   const value = cleanText(tags[key] ?? '');
   return /\bfixme\b/i.test(value) ? '' : value;
+}
+
+function readListTag(tags: OsmTags, key: string): string[] {
+  return readTag(tags, key).split(/\s*;\s*/);
 }
 
 function capitalizeText(text: string): string {
@@ -41,10 +55,24 @@ function endSentence(text: string): string {
 
 /** Returns `null` for a route that nothing identifies to a user. */
 export function getRouteName(tags: OsmTags, { noun }: RouteKind): string | null {
-  const [name, ref, from, to] = ['name', 'ref', 'from', 'to'].map((key) => readTag(tags, key));
+  const name = readTag(tags, 'name') || readTag(tags, 'name:en') || readTag(tags, 'osmc:name');
+  const [ref, from, to] = ['ref', 'from', 'to'].map((key) => readTag(tags, key));
   if (name.length >= MIN_TITLE_LENGTH && /\p{L}/u.test(name)) return name.replaceAll(' - ', ' – ');
   if (from && to) return from === to ? `${from} loop` : `${from} – ${to}`;
   return name || ref ? `${capitalizeText(noun)} ${name || ref}` : null;
+}
+
+/** Adds to `name` the first of the route's ends, via points and number that it lacks. */
+export function qualifyRouteName(name: string, tags: OsmTags): string {
+  const [ref, from, to] = ['ref', 'from', 'to'].map((key) => readTag(tags, key));
+  const via = readListTag(tags, 'via').join(', ');
+  if (from && to && from !== to && !name.includes(from)) return `${name}: ${from} – ${to}`;
+  if (via && !name.includes(via)) return `${name} via ${via}`;
+  return ref && !name.includes(ref) ? `${name}, route ${ref}` : name;
+}
+
+export function isRoundTrip({ roundtrip, from, to }: OsmTags): boolean {
+  return from && to ? from === to : roundtrip === 'yes';
 }
 
 export function formatRouteTitle(name: string, { section, stage }: RoutePart): string {
@@ -57,32 +85,45 @@ export function formatRouteTitle(name: string, { section, stage }: RoutePart): s
 }
 
 function formatItinerary(tags: OsmTags): string {
-  const [from, to, via] = ['from', 'to', 'via'].map((key) => readTag(tags, key));
-  const isRoundTrip = from === to || (!to && tags.roundtrip === 'yes');
+  const [from, to] = ['from', 'to'].map((key) => readTag(tags, key));
+  const via = readListTag(tags, 'via').join(', ');
   // A name that has the places may have them in the opposite order.
-  if (!from || (!isRoundTrip && (!to || tags.name?.includes(from)))) return '';
-  const ends = isRoundTrip ? `starting and ending at ${from}` : `from ${from} to ${to}`;
-  return via ? `${ends}, via ${via.replace(/\s*;\s*/g, ', ')}` : ends;
+  if (!from || (!isRoundTrip(tags) && (!to || tags.name?.includes(from)))) return '';
+  const ends = isRoundTrip(tags) ? `starting and ending at ${from}` : `from ${from} to ${to}`;
+  return via ? `${ends}, via ${via}` : ends;
 }
 
 function formatSummary(tags: OsmTags, { noun }: RouteKind): string {
   const scope = SCOPES_BY_NETWORK_PREFIX[NETWORK_PATTERN.exec(tags.network ?? '')?.[1] ?? ''];
-  const ref = tags.ref === tags.name ? '' : readTag(tags, 'ref').replace(/\s*;\s*/g, ' / ');
+  const ref = tags.ref === tags.name ? '' : readListTag(tags, 'ref').join(' / ');
   return ['Signposted', scope, noun, ref, formatItinerary(tags)].filter(Boolean).join(' ');
 }
 
-export function formatRouteDescription(tags: OsmTags, kind: RouteKind, part: RoutePart): string {
-  const [symbol, operator] = ['symbol', 'operator'].map((key) => readTag(tags, key));
+function formatWaymark(tags: OsmTags): string {
+  const [, background, foreground] = OSMC_SYMBOL_PATTERN.exec(tags['osmc:symbol'] ?? '') ?? [];
+  const osmcText = [foreground, background].filter(Boolean).join(' on ').replaceAll('_', ' ');
+  return readTag(tags, 'symbol') || osmcText;
+}
+
+export function formatRouteDescription(
+  tags: OsmTags,
+  kind: RouteKind,
+  { section, stage, otherNames = [], sightNames = [] }: LineFacts,
+): string {
+  const [description, operator] = ['description', 'operator'].map((key) => readTag(tags, key));
   const website = readTag(tags, 'website') || readTag(tags, 'url');
+  const waymark = formatWaymark(tags);
   const sentences = [
     formatSummary(tags, kind),
-    part.section ? 'This is one section; the signs continue beyond it' : '',
-    part.stage ? `It is divided into ${part.stage.count} stages of about a day each` : '',
-    symbol && `Waymark: ${symbol}`,
+    section ? 'This is one section; the signs continue beyond it' : '',
+    stage ? `This is one of ${stage.count} stages of about a day each` : '',
+    otherNames.length > 0 ? `It is also part of ${LIST_FORMAT.format(otherNames)}` : '',
+    sightNames.length > 0 ? `It passes ${LIST_FORMAT.format(sightNames)}` : '',
+    waymark && `Waymark: ${waymark}`,
     operator && `Maintained by ${operator}`,
   ];
   const paragraphs = [
-    readTag(tags, 'description'),
+    tags.name?.includes(description) ? '' : description,
     sentences.filter(Boolean).map(endSentence).join(' '),
     website && `More information: ${website}`,
   ];

@@ -1,2 +1,3 @@
 export { findRoutePois } from './poi.service';
+export { listSightNames } from './poiSelection';
 export { createPoiWriter } from './poiWriter';

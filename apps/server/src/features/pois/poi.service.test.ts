@@ -6,6 +6,7 @@ import { importExtract, removeTestRegion } from '../../../../../test/support/reg
 import { buildTrailExtract, writeExtract } from '../../../../../test/support/regionsExtract';
 import { createTestContext } from '../../../../../test/support/testServer';
 import { findRoutePois } from './poi.service';
+import { listSightNames } from './poiSelection';
 
 const START = [10, 50.01];
 const LINE = [START, getDestination(START, 0, 10_000)];
@@ -104,6 +105,17 @@ it('prefers the notable one of two neighboring churches', async () => {
   ]);
 
   expect(await findPois()).toMatchObject([{ name: 'Dom' }]);
+});
+
+it('counts a castle as a sight, but no cafe, station or unnamed viewpoint', async () => {
+  await importNodes([
+    [1000, 10, CAFE],
+    [2000, 10, { railway: 'station', name: 'Nord' }],
+    [3000, 10, { historic: 'castle', name: 'Burg' }],
+    [4000, 10, { tourism: 'viewpoint' }],
+  ]);
+
+  expect(listSightNames(await findPois())).toEqual(['Burg']);
 });
 
 it('omits private facilities', async () => {

@@ -1,5 +1,7 @@
 import type { Poi, PoiCategory } from '@fernmile/contracts';
 
+import { isSight } from './poiTypes';
+
 /** The line is divided into intervals, so that a town does not take the whole list. */
 const MIN_INTERVAL_LENGTH_M = 1500;
 const MAX_INTERVAL_COUNT = 15;
@@ -13,6 +15,7 @@ const MAX_COUNT_PER_INTERVAL: Record<PoiCategory, number> = {
 };
 /** Two POIs of one name within this distance along the line are one place that is mapped twice. */
 const DUPLICATE_SPACING_M = 500;
+const MAX_SIGHT_NAME_COUNT = 5;
 
 export interface PoiCandidate {
   poi: Poi;
@@ -44,4 +47,11 @@ export function selectPois(candidates: PoiCandidate[], lineLengthM: number): Poi
     selectedPois.push(candidate.poi);
   }
   return selectedPois.sort((first, second) => first.distanceAlongM - second.distanceAlongM);
+}
+
+/** The names of a few of a route's sights, spread along it. */
+export function listSightNames(pois: Poi[]): string[] {
+  const names = [...new Set(pois.filter(isSight).map(({ name }) => name))];
+  const stride = Math.ceil(names.length / MAX_SIGHT_NAME_COUNT);
+  return names.filter((_name, index) => index % stride === 0);
 }

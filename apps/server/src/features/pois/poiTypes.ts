@@ -1,4 +1,4 @@
-import { POI_CATEGORIES, type PoiCategory } from '@fernmile/contracts';
+import { type Poi, POI_CATEGORIES, type PoiCategory } from '@fernmile/contracts';
 import type { OsmTags } from '@fernmile/routing-engine';
 
 /** How much a kind of POI matters to someone on a route. */
@@ -131,6 +131,12 @@ const osmKeys = new Set([...typesByOsmTag.keys()].map((osmTag) => osmTag.split('
 
 export function findPoiType(subtype: string): PoiType | undefined {
   return typesBySubtype.get(subtype);
+}
+
+/** A named place that people make a trip for. */
+export function isSight({ subtype, category, name }: Poi): boolean {
+  const poiType = findPoiType(subtype);
+  return poiType?.importance === HIGH && category !== 'transport' && name !== poiType.defaultName;
 }
 
 /** The most important type that the tags describe. */

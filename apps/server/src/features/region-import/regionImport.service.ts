@@ -14,8 +14,10 @@ import type { RegionRecord } from '../../database/models/region.model';
 import { OperatorError } from '../../shared/OperatorError';
 import { GRAPH_FILE_NAME } from '../../shared/regionData';
 import {
+  assembleCatalogRoutes,
   type CatalogChanges,
   findRegionRelationIds,
+  type RejectedRelation,
   RouteRelationCollector,
   storeCatalogCandidates,
   synchronizeCatalog,
@@ -45,6 +47,7 @@ export interface ImportOptions {
 
 interface ImportResult {
   catalogChanges: CatalogChanges;
+  rejectedRelations: RejectedRelation[];
   /** Share of the graph's points that have an elevation, from 0 to 1. */
   elevationShare: number;
 }
@@ -97,6 +100,11 @@ async function runImport(context: ImportContext, options: ImportOptions): Promis
   const graph = await readRoadGraph(options, coverageGrid, [relationCollector, ...writers]);
   const graphPath = path.join(staging.outputDirectory, GRAPH_FILE_NAME);
   await writeFile(graphPath, createGraphFile(graph), { flush: true });
+  reportProgress('Assembling signposted routes');
+  const { routes, rejectedRelations } = assembleCatalogRoutes(
+    graph,
+    relationCollector.getRelations(),
+  );
   const coverage = await buildCoverage(database, coverageGrid.getCellRuns());
   const bbox = coverageGrid.getBoundingBox();
   const replacedRegion = await database.models.Region.findOne({ where: { name } });
@@ -113,9 +121,9 @@ async function runImport(context: ImportContext, options: ImportOptions): Promis
     }
     await storeCatalogCandidates(publication, {
       graph,
-      relations: relationCollector.getRelations(),
+      routes,
       markVerified,
-      reportProgress: (progress) => reportProgress('Assembling signposted routes', progress),
+      reportProgress: (progress) => reportProgress('Storing signposted routes', progress),
     });
 
     reportProgress('Publishing');
@@ -128,7 +136,7 @@ async function runImport(context: ImportContext, options: ImportOptions): Promis
     return synchronizeCatalog({ database, transaction, now: clock.getNow() }, relationIds);
   });
   await updateTableStatistics(database);
-  return { catalogChanges, elevationShare: getElevationShare(graph) };
+  return { catalogChanges, rejectedRelations, elevationShare: getElevationShare(graph) };
 }
 
 function changeRegions<Result>(

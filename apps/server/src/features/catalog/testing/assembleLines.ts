@@ -1,25 +1,25 @@
 import { createWholeEdgePath } from '@fernmile/routing-engine';
 
 import { buildTestNetwork } from '../../../../../../packages/routing-engine/src/testing';
-import { assembleCatalogLines } from '../catalogLines';
+import { assembleCatalogRoutes } from '../catalogRoutes';
 import { RouteRelationCollector } from '../RouteRelationCollector';
-import { formatRouteTitle } from '../routeText';
+
+function parseMembers(members) {
+  return members.split(' ').map((member) => member.split(':'));
+}
 
 /**
- * Assembles a route relation on a drawn map, into `{ title, nodeNames }` lines. `members` lists its
- * ways as `NODES` or `NODES:role`. A node that is not drawn lies outside the extract.
+ * Assembles route relations on a drawn map. Each relation is its tags and `members`, which lists its
+ * ways as `NODES` or `NODES:role`; ids count from 1. A node that is not drawn lies outside the extract.
+ * `wayTags` may also add ways that belong to no relation.
  */
-export function assembleLines({
-  diagram,
-  members,
-  tags = {},
-  wayTags = {},
-  nodes = {},
-  cellSizeM = 500,
-}) {
-  const listedWays = members.split(' ').map((member) => member.split(':'));
+export function assembleCatalog({ diagram, relations, wayTags = {}, nodes = {}, cellSizeM = 500 }) {
+  const memberNames = relations.flatMap(({ members }) =>
+    parseMembers(members).map(([name]) => name),
+  );
+  const wayNames = [...memberNames, ...Object.keys(wayTags)];
   const ways = Object.fromEntries(
-    listedWays.map(([name]) => [name, { highway: 'residential', ...wayTags[name] }]),
+    wayNames.map((name) => [name, { highway: 'residential', ...wayTags[name] }]),
   );
   const { graph, getPosition, getWayId, getNodeNames } = buildTestNetwork({
     diagram,
@@ -27,25 +27,38 @@ export function assembleLines({
     cellSizeM,
   });
   const findWayGeometry = (wayId) => {
-    const wayName = Object.keys(ways).find((name) => getWayId(name) === wayId);
+    const wayName = wayNames.find((name) => getWayId(name) === wayId);
     return { positions: [...wayName].map((nodeName) => getPosition(nodeName) ?? null) };
   };
 
   const collector = new RouteRelationCollector();
-  for (const name in nodes)
+  for (const name in nodes) {
     collector.handleNode({ tags: nodes[name], position: getPosition(name) });
-  collector.handleRelation(
-    {
-      id: 1,
+  }
+  for (const [index, { members, ...tags }] of relations.entries()) {
+    const relation = {
+      id: index + 1,
       tags: { type: 'route', route: 'bicycle', name: 'Trail', ...tags },
-      members: listedWays.map(([name, role = '']) => ({ type: 'way', id: getWayId(name), role })),
-    },
-    { findWayGeometry },
-  );
-  return collector.getRelations().flatMap((relation) =>
-    assembleCatalogLines({ graph, interiorBbox: null }, relation).map((line) => ({
-      title: formatRouteTitle(relation.name, line),
-      nodeNames: getNodeNames(createWholeEdgePath(graph, line.directedEdges)),
+      members: parseMembers(members).map(([name, role = '']) => ({
+        type: 'way',
+        id: getWayId(name),
+        role,
+      })),
+    };
+    collector.handleRelation(relation, { findWayGeometry });
+  }
+  const { routes, rejectedRelations } = assembleCatalogRoutes(graph, collector.getRelations());
+  return {
+    rejectedRelations,
+    routes: routes.map((route) => ({
+      ...route,
+      nodeNames: getNodeNames(createWholeEdgePath(graph, route.line.directedEdges)),
     })),
-  );
+  };
+}
+
+/** The `{ title, nodeNames }` lines of one relation. */
+export function assembleLines({ members, tags = {}, ...mapOptions }) {
+  const { routes } = assembleCatalog({ ...mapOptions, relations: [{ members, ...tags }] });
+  return routes.map(({ title, nodeNames }) => ({ title, nodeNames }));
 }
