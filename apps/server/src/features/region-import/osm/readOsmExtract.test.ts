@@ -174,6 +174,15 @@ describe('unreadable files', () => {
     await expect(readFeatures(filePath)).rejects.toThrow(`Cannot read ${filePath}: ${cause}`);
   });
 
+  it('says that a file is truncated when it ends with a full block of ways', async () => {
+    const ways = Array.from({ length: 8000 }, (_value, index) => ({
+      id: index + 1,
+      nodeIds: [1, 2],
+    }));
+
+    await expect(readFeatures(writeExtract({ ways }))).rejects.toThrow('the file is truncated');
+  });
+
   it('says that a file does not exist', async () => {
     await expect(readFeatures('missing.osm.pbf')).rejects.toThrow(
       'missing.osm.pbf: the file does not exist',

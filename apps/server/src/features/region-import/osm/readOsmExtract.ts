@@ -14,6 +14,9 @@ import {
   type PrimitiveBlock,
 } from './primitiveBlock';
 
+/** The common writers start a new block after this many elements. */
+const FULL_BLOCK_ELEMENT_COUNT = 8000;
+
 function describeReadError(error: NodeJS.ErrnoException): string {
   if (error.code === 'ENOENT') return 'the file does not exist.';
   if (error.syscall) return error.message;
@@ -41,6 +44,12 @@ function checkSingleVersions({ ways }: PrimitiveBlock): void {
   );
 }
 
+/** The format has no end marker, but a complete extract has more ways or relations after a full block. */
+function checkLastBlock({ ways, relations }: PrimitiveBlock): void {
+  if (ways.length !== FULL_BLOCK_ELEMENT_COUNT || relations.length > 0) return;
+  throw new ExtractError('the file is truncated: it ends among its ways. Download it again.');
+}
+
 /** An error that the consumer throws ends the generator without entering its `catch` clause. */
 async function* readPrimitiveBlocks(
   filePath: string,
@@ -53,6 +62,7 @@ async function* readPrimitiveBlocks(
       const block = decodePrimitiveBlock(content);
       typeRank = checkTypeOrder(block, typeRank);
       checkSingleVersions(block);
+      if (progress === 1) checkLastBlock(block);
       yield { block, progress };
     }
   } catch (error) {
