@@ -10,11 +10,12 @@ import { AlongRouteRow } from './AlongRouteRow';
 const COLLAPSED_ROW_COUNT = 4;
 const MIN_SHOWN_LENGTH_M = 10;
 
-function describeHazard({ type, lengthM, season }: Hazard, units: Units): string {
+function describeHazard({ type, lengthM, season, closedTimes }: Hazard, units: Units): string {
   return [
     HAZARD_LABELS[type],
     lengthM >= MIN_SHOWN_LENGTH_M && formatDistance(lengthM, units),
     season && `season: ${season}`,
+    closedTimes && `no access: ${closedTimes}`,
   ]
     .filter(Boolean)
     .join(', ');
