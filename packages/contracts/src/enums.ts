@@ -61,6 +61,7 @@ export const HAZARD_TYPES = [
   'demanding_path',
   'lock',
   'portage',
+  'closure',
 ] as const;
 export type HazardType = (typeof HAZARD_TYPES)[number];
 

@@ -68,6 +68,8 @@ const hazardSchema = routeSectionSchema.extend({
   type: z.enum(HAZARD_TYPES),
   /** Operating period of a seasonal ferry, as mapped. */
   season: z.string().optional(),
+  /** When the section is closed to the activity, as mapped: `Nov-Apr` or `Sa,Su`. */
+  closedTimes: z.string().optional(),
 });
 export type Hazard = z.infer<typeof hazardSchema>;
 

@@ -94,6 +94,16 @@ describe('hazards', () => {
     expect(hazards).toEqual([{ type: 'ford', atDistanceM: 300, lengthM: 0 }]);
   });
 
+  it('give the times at which a way is closed', () => {
+    const { hazards } = describeMiddleSection(
+      { ...STREET, 'access:conditional': 'no @ (Nov-Apr)' },
+      'walk',
+    );
+    expect(hazards).toEqual([
+      { type: 'closure', atDistanceM: 100, lengthM: 200, closedTimes: 'Nov-Apr' },
+    ]);
+  });
+
   it('give the season of a ferry', () => {
     const ferry = { route: 'ferry', bicycle: 'yes', opening_hours: 'Jul-Aug 10:00-17:00' };
     expect(describeMiddleSection(ferry, 'cycle').hazards).toMatchObject([{ season: 'Jul-Aug' }]);

@@ -14,6 +14,7 @@ const HAZARD_MERGE_GAPS_M: Record<HazardType, number> = {
   demanding_path: 100,
   lock: 250,
   portage: 30,
+  closure: 100,
 };
 
 function toSection(startM: number, endM: number): RouteSection {
@@ -33,7 +34,9 @@ function mergeSection(
 
 function addHazard(hazards: Hazard[], hazard: Hazard): void {
   const previous = hazards.findLast(({ type }) => type === hazard.type);
-  const mergeable = previous?.season === hazard.season ? previous : undefined;
+  const hasSameTimes =
+    previous?.season === hazard.season && previous?.closedTimes === hazard.closedTimes;
+  const mergeable = hasSameTimes ? previous : undefined;
   if (!mergeSection(mergeable, hazard, HAZARD_MERGE_GAPS_M[hazard.type])) hazards.push(hazard);
 }
 
@@ -45,10 +48,12 @@ export function listHazards(activityGraph: ActivityGraph, spans: readonly EdgeSp
     if (nodeHazard) addHazard(hazards, { type: nodeHazard, ...toSection(startM, startM) });
     if (!rule.hazard) return;
     const season = rule.way.ferrySeason;
+    const closedTimes = rule.way.closedTimes?.[activityGraph.profile.mode];
     addHazard(hazards, {
       type: rule.hazard,
       ...toSection(startM, endM),
       ...(season && { season }),
+      ...(closedTimes && { closedTimes }),
     });
   });
   return hazards;

@@ -13,10 +13,12 @@ import {
   toEdge,
 } from '../graph';
 import type { NodePassage } from '../tags/nodeAttributes';
+import { isWaterwayClass } from '../tags/roadClass';
 import { isVehicleMode } from '../tags/travelMode';
 import { ACTIVITY_PROFILES } from './activities';
 import type { ActivityProfile } from './activityProfile';
 import { getPaceFactor } from './paceCurves';
+import { exceedsDescentGradient, isTorrent } from './steepness';
 import { createWayRule, type WayRule } from './wayRule';
 
 /** Time lost at the start of a hazard. A lock has two gates, and often a mapped chamber. */
@@ -25,9 +27,6 @@ const HAZARD_DELAYS_S: Partial<Record<HazardType, number>> = {
   lock: 360,
   portage: 300,
 };
-
-/** Allowance for terrain model noise, which makes level streets look like short, steep slopes. */
-const DESCENT_TOLERANCE_M = 1;
 
 /** A road graph as one activity experiences it, whatever the preference. */
 export class ActivityGraph {
@@ -59,7 +58,7 @@ export class ActivityGraph {
   isOpen(directedEdge: number): boolean {
     const rule = this.getRule(directedEdge);
     const isWayOpen = isReversedEdge(directedEdge) ? rule.isBackwardOpen : rule.isForwardOpen;
-    return isWayOpen && !this.isUnusedCopy(directedEdge) && !this.isTooSteep(directedEdge);
+    return isWayOpen && !this.isUnusedCopy(directedEdge) && !this.isTooSteep(directedEdge, rule);
   }
 
   /** Time per meter, with the gradient. */
@@ -88,11 +87,11 @@ export class ActivityGraph {
     );
   }
 
-  private isTooSteep(directedEdge: number): boolean {
+  private isTooSteep(directedEdge: number, { way }: WayRule): boolean {
+    if (isWaterwayClass(way.roadClass)) return isTorrent(this.graph, toEdge(directedEdge));
     const { maxDescentGradient } = this.profile.safety;
     if (maxDescentGradient === undefined) return false;
-    const maxDescentM = maxDescentGradient * this.graph.edgeLengthsM[toEdge(directedEdge)];
-    return this.graph.ascentsM[reverseEdge(directedEdge)] > maxDescentM + DESCENT_TOLERANCE_M;
+    return exceedsDescentGradient(this.graph, directedEdge, maxDescentGradient);
   }
 }
 

@@ -56,7 +56,8 @@ function findHazard(profile: ActivityProfile, way: WayAttributes): HazardType | 
   if (isDemanding && profile.mode === 'foot') return 'demanding_path';
   if (way.roadClass === 'steps') return 'steps';
   if (isOnFoot) return 'dismount';
-  return isDemanding ? 'demanding_path' : undefined;
+  if (isDemanding) return 'demanding_path';
+  return way.closedTimes?.[profile.mode] ? 'closure' : undefined;
 }
 
 function getSpeedKph({ speed }: ActivityProfile, way: WayAttributes): number {

@@ -41,6 +41,24 @@ describe('parseAccess', () => {
     expect(parseAccess({ foot: 'private' }, 'footway', 'DE')).toEqual({});
   });
 
+  it('treats a path that is signed for walkers as a footway', () => {
+    const access = parseAccess({ foot: 'designated' }, 'path', 'DE');
+    expect(access).toEqual({ foot: 'yes', bicycle: 'dismount', inline_skates: 'yes' });
+  });
+
+  it.each([
+    [{ bicycle: 'no' }, 'discouraged'],
+    [{ bicycle: 'use_sidepath' }, 'discouraged'],
+    [{ bicycle: 'no', sidewalk: 'both' }, 'yes'],
+    [{ bicycle: 'no', foot: 'yes' }, 'yes'],
+  ])('gives walkers on a main road with %j the access %s', (tags, expected) => {
+    expect(parseAccess(tags, 'primary', 'NL').foot).toBe(expected);
+  });
+
+  it('closes a road over ice', () => {
+    expect(parseAccess({ ice_road: 'yes' }, 'unclassified', 'SE')).toEqual({});
+  });
+
   it('closes a way under construction whatever its access tags say', () => {
     expect(parseAccess({ highway: 'construction', bicycle: 'yes' }, 'other', 'DE')).toEqual({});
   });

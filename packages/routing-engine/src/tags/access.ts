@@ -1,9 +1,10 @@
 import type { OsmTags } from '../osmFeatures';
 import { type Access, ACCESS_LEVELS, type AccessByMode, getDefaultAccess } from './defaultAccess';
 import { isPortage } from './portage';
-import { isWaterwayClass, type RoadClass } from './roadClass';
+import { isBusyRoadClass, isWaterwayClass, type RoadClass } from './roadClass';
+import { parseSidePathModes } from './sidePath';
 import { createValueLookup } from './tagValues';
-import { isWaterMode, MODE_KEYS, TRAVEL_MODES, type TravelMode } from './travelMode';
+import { isVehicleMode, isWaterMode, MODE_KEYS, TRAVEL_MODES, type TravelMode } from './travelMode';
 
 const ACCESS_VALUES = createValueLookup<Access>({
   yes: ['yes', 'designated', 'official', 'permissive', 'public', 'optional_sidepath', 'mtb'],
@@ -19,12 +20,11 @@ const ACCESS_VALUES = createValueLookup<Access>({
 /** These keys cover several modes, so they restrict a way but never open it to a new mode. */
 const GENERAL_KEYS = ['vehicle', 'access'];
 
-function getMorePermissive(first: Access, second: Access): Access {
-  return ACCESS_LEVELS.indexOf(first) <= ACCESS_LEVELS.indexOf(second) ? first : second;
-}
+const DESIGNATED_VALUES = ['designated', 'official'];
+const OUT_OF_SERVICE_KEYS = ['disused', 'abandoned', 'impassable', 'ice_road', 'winter_road'];
 
 function getLessPermissive(first: Access, second: Access): Access {
-  return getMorePermissive(first, second) === first ? second : first;
+  return ACCESS_LEVELS.indexOf(first) >= ACCESS_LEVELS.indexOf(second) ? first : second;
 }
 
 /** The most permissive level in a semicolon-separated list; `undefined` if none is recognized. */
@@ -44,6 +44,38 @@ export function resolveAccess(tags: OsmTags, mode: TravelMode, defaultAccess: Ac
   return defaultAccess;
 }
 
+/** The class whose default access applies. A sign for walkers or cyclists excludes all others. */
+function getLegalClass(tags: OsmTags, roadClass: RoadClass): RoadClass {
+  if (tags.motorroad === 'yes') return 'motorway';
+  const isSigned = [tags.foot, tags.bicycle].some((value) =>
+    DESIGNATED_VALUES.includes(value ?? ''),
+  );
+  return roadClass === 'path' && isSigned ? 'footway' : roadClass;
+}
+
+/** A main road that cyclists must stay off is no safer on foot, unless it has a sidewalk. */
+function isUnsafeWithoutVehicle(tags: OsmTags, roadClass: RoadClass): boolean {
+  return (
+    (isBusyRoadClass(roadClass) || roadClass === 'tertiary') &&
+    (tags.bicycle === 'no' || tags.bicycle === 'use_sidepath') &&
+    !parseSidePathModes(tags).includes('foot')
+  );
+}
+
+/** The access of `mode` where no tag addresses it. */
+function getImpliedAccess(
+  tags: OsmTags,
+  roadClass: RoadClass,
+  mode: TravelMode,
+  countryCode: string,
+): Access {
+  if (roadClass === 'ferry' && mode === 'motorcycle') return resolveAccess(tags, 'motorcar', 'no');
+  const defaultAccess = getDefaultAccess(getLegalClass(tags, roadClass), mode, countryCode);
+  if (defaultAccess === 'dismount' && resolveAccess(tags, 'foot', 'yes') === 'no') return 'no';
+  const isDiscouraged = !isVehicleMode(mode) && isUnsafeWithoutVehicle(tags, roadClass);
+  return isDiscouraged ? getLessPermissive(defaultAccess, 'discouraged') : defaultAccess;
+}
+
 function parseModeAccess(
   tags: OsmTags,
   roadClass: RoadClass,
@@ -53,31 +85,24 @@ function parseModeAccess(
   if (mode === 'canoe' && isPortage(tags)) return 'dismount';
   if (isWaterMode(mode) !== isWaterwayClass(roadClass)) return 'no';
   if (mode === 'inline_skates') {
-    // Skaters count as pedestrians in most countries, and are also admitted to cycleways.
-    const footAccess = parseModeAccess(tags, roadClass, 'foot', countryCode);
-    const bicycleAccess =
-      roadClass === 'cycleway' ? parseModeAccess(tags, roadClass, 'bicycle', countryCode) : 'no';
-    return parseAccessValue(tags.inline_skates) ?? getMorePermissive(footAccess, bicycleAccess);
+    // Skaters count as pedestrians, and also use the cycleways that do not ban pedestrians.
+    const legalMode = roadClass === 'cycleway' && tags.foot === undefined ? 'bicycle' : 'foot';
+    return (
+      parseAccessValue(tags.inline_skates) ??
+      parseModeAccess(tags, roadClass, legalMode, countryCode)
+    );
   }
-  const legalClass = tags.motorroad === 'yes' ? 'motorway' : roadClass;
-  const defaultAccess = getDefaultAccess(legalClass, mode, countryCode);
-  const isPushingForbidden =
-    defaultAccess === 'dismount' && resolveAccess(tags, 'foot', 'yes') === 'no';
-  return resolveAccess(tags, mode, isPushingForbidden ? 'no' : defaultAccess);
+  return resolveAccess(tags, mode, getImpliedAccess(tags, roadClass, mode, countryCode));
 }
 
-function isOutOfService(tags: OsmTags): boolean {
-  return tags.disused === 'yes' || tags.abandoned === 'yes' || tags.impassable === 'yes';
-}
-
-/** Legal access to a way. Time-dependent (`:conditional`) restrictions are not evaluated. */
+/** Legal access to a way, outside the times that `parseClosedTimes` gives. */
 export function parseAccess(
   tags: OsmTags,
   roadClass: RoadClass,
   countryCode: string,
 ): AccessByMode {
   const accessByMode: AccessByMode = {};
-  if (isOutOfService(tags)) return accessByMode;
+  if (OUT_OF_SERVICE_KEYS.some((key) => tags[key] === 'yes')) return accessByMode;
   for (const mode of TRAVEL_MODES) {
     const access = parseModeAccess(tags, roadClass, mode, countryCode);
     // Ways under construction often carry the access tags that they will have when finished.

@@ -13,6 +13,8 @@ describe('parseBarrierAccess', () => {
     [{ barrier: 'bollard', access: 'yes' }, 'motorcar', 'no'],
     [{ barrier: 'bollard', access: 'no', foot: 'yes' }, 'inline_skates', 'yes'],
     [{ barrier: 'stile', foot: 'yes' }, 'inline_skates', 'no'],
+    [{ barrier: 'cattle_grid', horse: 'yes' }, 'horse', 'no'],
+    [{ entrance: 'yes', access: 'private' }, 'foot', 'no'],
     [{ barrier: 'kerb' }, 'bicycle', 'yes'],
   ])('reads %j for %s as %s', (tags, mode, expected) => {
     expect(parseBarrierAccess(tags, mode)).toBe(expected);

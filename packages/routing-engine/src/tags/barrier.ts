@@ -11,12 +11,12 @@ const BARRIER_TYPES = createValueLookup<BarrierType>({
   boom: ['lift_gate', 'swing_gate'],
   bollard: [
     ...['bollard', 'block', 'chain', 'log', 'planter', 'jersey_barrier', 'horse_stile'],
-    ...['bus_trap', 'sump_buster'],
+    ...['bus_trap', 'sump_buster', 'bar', 'rope', 'boulder', 'rock', 'tank_trap'],
   ],
   chicane: ['cycle_barrier', 'motorcycle_barrier', 'wicket_gate'],
   stile: ['stile', 'kissing_gate', 'turnstile', 'full-height_turnstile', 'debris'],
   cattle_grid: ['cattle_grid'],
-  wall: ['wall', 'retaining_wall', 'fence', 'hedge', 'ditch'],
+  wall: ['wall', 'retaining_wall', 'city_wall', 'fence', 'guard_rail', 'hedge', 'ditch'],
 });
 
 const MOTOR_MODES: readonly TravelMode[] = ['motorcycle', 'motorcar'];
@@ -38,9 +38,16 @@ function parseBarrierType(tags: OsmTags): BarrierType {
   return barrierType === 'boom' || barrierType === 'bollard' ? 'bollard' : 'wall';
 }
 
+/** An entrance counts as a gate, since it can be private or locked. */
+export function isBarrier(tags: OsmTags): boolean {
+  return isTagSet(tags.barrier) || isTagSet(tags.entrance);
+}
+
 /** Whether a land mode may pass a node. A tag for the mode itself overrides the barrier type. */
 export function parseBarrierAccess(tags: OsmTags, mode: TravelMode): Access {
-  if (!isTagSet(tags.barrier)) return 'yes';
+  if (!isBarrier(tags)) return 'yes';
+  // `horse=yes` gives the right of way, but does not make either of these safe for hooves.
+  if (mode === 'horse' && (tags.barrier === 'cattle_grid' || tags.barrier === 'stile')) return 'no';
   const defaultAccess = BLOCKED_MODES[parseBarrierType(tags)].includes(mode) ? 'no' : 'yes';
   const passesAsPedestrian =
     mode === 'inline_skates' && defaultAccess === 'yes' && tags.inline_skates === undefined;

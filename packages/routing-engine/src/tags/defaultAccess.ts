@@ -58,14 +58,14 @@ interface CountryException {
 const COUNTRY_EXCEPTIONS: Partial<Record<RoadClass, readonly CountryException[]>> = {
   trunk: [
     {
-      countryCodes: ['AT', 'CH', 'DK', 'FR', 'HU', 'LI', 'NL', 'SK'],
+      countryCodes: ['AT', 'BE', 'CH', 'DK', 'FR', 'HU', 'LI', 'NL', 'SK'],
       access: { foot: 'no', bicycle: 'no', horse: 'no' },
     },
   ],
   track: [{ countryCodes: ['DK'], access: { motorcycle: 'no', motorcar: 'no' } }],
   cycleway: [
     {
-      countryCodes: 'AU BE CA CH DK FI GB HU IE IS LI LU NL NO NZ SE US'.split(' '),
+      countryCodes: 'AU BE BY CA CH DK FI GB GR HU IE IS LI LU NL NO NZ PH SE TH TR US'.split(' '),
       access: { foot: 'yes' },
     },
   ],
@@ -76,7 +76,7 @@ const COUNTRY_EXCEPTIONS: Partial<Record<RoadClass, readonly CountryException[]>
     { countryCodes: ['DK'], access: { horse: 'no' } },
   ],
   bridleway: [
-    { countryCodes: ['GB', 'US'], access: { foot: 'yes', bicycle: 'yes' } },
+    { countryCodes: ['GB', 'IE', 'US'], access: { foot: 'yes', bicycle: 'yes' } },
     { countryCodes: ['NL', 'NO', 'SE'], access: { foot: 'yes' } },
   ],
 };

@@ -1,4 +1,6 @@
 import type { OsmTags } from '../osmFeatures';
+import { parseAccessValue } from './access';
+import { parseConditionalValues } from './conditional';
 
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(?: \\d{1,2}(?![\\d:]))?';
 const MONTH_RANGE_PATTERN = new RegExp(`${MONTH}(?: ?- ?${MONTH})?`, 'g');
@@ -6,11 +8,16 @@ const CONDITIONAL_SUFFIX = ':conditional';
 
 /** The tags such as `bicycle:conditional=yes @ (Jul-Aug)`, as pairs of base key and condition. */
 function listConditionalPermissions(tags: OsmTags): [key: string, condition: string][] {
-  return Object.entries(tags).flatMap(([key, value]): [string, string][] => {
-    const condition = value?.match(/^(?:yes|designated|permissive) ?@(.+)/)?.[1];
-    if (!condition || !key.endsWith(CONDITIONAL_SUFFIX)) return [];
-    return [[key.slice(0, -CONDITIONAL_SUFFIX.length), condition]];
-  });
+  return Object.keys(tags)
+    .filter((key) => key.endsWith(CONDITIONAL_SUFFIX))
+    .flatMap((key) =>
+      parseConditionalValues(tags[key])
+        .filter(({ value }) => parseAccessValue(value) === 'yes')
+        .map(({ condition }): [string, string] => [
+          key.slice(0, -CONDITIONAL_SUFFIX.length),
+          condition,
+        ]),
+    );
 }
 
 /** The tags of a ferry as they apply while it operates. */

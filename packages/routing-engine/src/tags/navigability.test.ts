@@ -7,7 +7,8 @@ describe('isUnnavigable', () => {
     [{ tunnel: 'culvert' }, true],
     [{ usage: 'headrace' }, true],
     [{ intermittent: 'yes' }, true],
-    [{ tunnel: 'yes' }, false],
+    [{ tunnel: 'yes' }, true],
+    [{ tunnel: 'yes', boat: 'yes' }, false],
   ])('reads %j as %j', (tags, expected) => {
     expect(isUnnavigable(tags)).toEqual(expected);
   });

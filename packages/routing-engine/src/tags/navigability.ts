@@ -1,15 +1,24 @@
 import type { OsmTags } from '../osmFeatures';
+import { isTagSet } from './tagValues';
 
 const POWER_PLANT_USAGES = ['headrace', 'tailrace', 'penstock', 'spillway'];
-const WATER_BARRIERS = ['weir', 'dam', 'waterfall', 'sluice_gate', 'check_dam'];
+const WATER_BARRIERS = [
+  ...['weir', 'dam', 'waterfall', 'sluice_gate', 'check_dam'],
+  ...['floating_barrier', 'pumping_station'],
+];
 
-/** Whether a waterway is a pipe, a power plant channel or usually dry. */
+/** Most covered waterways are drains without headroom. A navigable tunnel has boat tags. */
+function isBuried(tags: OsmTags): boolean {
+  const hasBoatTag = [tags.boat, tags.motorboat, tags.canoe].some(isTagSet);
+  return (
+    tags.tunnel === 'culvert' || tags.tunnel === 'flooded' || (tags.tunnel === 'yes' && !hasBoatTag)
+  );
+}
+
+/** Whether a waterway is buried, a power plant channel or usually dry. */
 export function isUnnavigable(tags: OsmTags): boolean {
   return (
-    tags.tunnel === 'culvert' ||
-    tags.tunnel === 'flooded' ||
-    tags.intermittent === 'yes' ||
-    POWER_PLANT_USAGES.includes(tags.usage ?? '')
+    isBuried(tags) || tags.intermittent === 'yes' || POWER_PLANT_USAGES.includes(tags.usage ?? '')
   );
 }
 

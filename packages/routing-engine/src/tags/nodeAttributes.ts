@@ -1,7 +1,7 @@
 import type { HazardType } from '@fernmile/contracts';
 
 import type { OsmTags } from '../osmFeatures';
-import { parseBarrierAccess } from './barrier';
+import { isBarrier, parseBarrierAccess } from './barrier';
 import type { Access } from './defaultAccess';
 import { isLock, isWaterBarrier } from './navigability';
 import { type NodeRefs, parseNodeRefs } from './nodeRefs';
@@ -41,7 +41,7 @@ function parseLandPassage(tags: OsmTags, mode: TravelMode): NodePassage {
 /** `null` for a node that has no effect on routing or instructions. */
 export function parseNodeAttributes(tags: OsmTags): NodeAttributes | null {
   const passages: NodeAttributes['passages'] = {};
-  if (isTagSet(tags.barrier) || isFordNode(tags) || isLock(tags) || isWaterBarrier(tags)) {
+  if (isBarrier(tags) || isFordNode(tags) || isLock(tags) || isWaterBarrier(tags)) {
     for (const mode of TRAVEL_MODES) {
       const parsePassage = isWaterMode(mode) ? parseWaterPassage : parseLandPassage;
       const passage = parsePassage(tags, mode);

@@ -1,9 +1,11 @@
 import type { OsmTags } from '../osmFeatures';
 import { parseAccessValue } from './access';
+import { parseConditionalValues } from './conditional';
+import { parseDifficulty } from './difficulty';
 import { isRoundabout } from './roundabout';
 import { CYCLEWAY_KEYS } from './sidePath';
 import { createValueLookup } from './tagValues';
-import { MODE_KEYS, type TravelMode } from './travelMode';
+import { isWaterMode, MODE_KEYS, type TravelMode } from './travelMode';
 
 /** The directions in which a way may be traveled, relative to the order of its nodes. */
 export type TravelDirections = 'both' | 'forward' | 'backward' | 'neither';
@@ -16,14 +18,29 @@ const ONE_WAY_VALUES = createValueLookup<TravelDirections>({
   neither: ['reversible'],
 });
 
+/** Stronger rapids cannot be paddled upstream. */
+const MAX_UPSTREAM_WHITEWATER_GRADE = 1;
+
 export function allowsDirection(directions: TravelDirections, isReversed: boolean): boolean {
   return directions === 'both' || directions === (isReversed ? 'backward' : 'forward');
 }
 
-/** The directions of general traffic. */
+/** The directions that are open to general traffic at all times. */
 export function parseTrafficDirections(tags: OsmTags): TravelDirections {
   const isImplied = isRoundabout(tags) || tags.highway === 'motorway';
-  return ONE_WAY_VALUES.get(tags.oneway) ?? (isImplied ? 'forward' : 'both');
+  let directions = ONE_WAY_VALUES.get(tags.oneway) ?? (isImplied ? 'forward' : 'both');
+  for (const { value } of parseConditionalValues(tags['oneway:conditional'])) {
+    const conditionalDirections = ONE_WAY_VALUES.get(value) ?? 'both';
+    if (conditionalDirections === 'both' || conditionalDirections === directions) continue;
+    directions = directions === 'both' ? conditionalDirections : 'neither';
+  }
+  return directions;
+}
+
+/** `oneway` addresses vehicles, except on steps, which carry none. */
+function parsePedestrianDirections(tags: OsmTags): TravelDirections {
+  if (tags.conveying === 'forward' || tags.conveying === 'backward') return tags.conveying;
+  return tags.highway === 'steps' ? parseTrafficDirections(tags) : 'both';
 }
 
 /** A lane or track on the left is not contraflow in itself: only its tagged direction counts. */
@@ -41,8 +58,13 @@ function parseSignedDirections(tags: OsmTags, mode: TravelMode): TravelDirection
     if (directions) return directions;
   }
   const isPedestrian = mode === 'foot' || (mode === 'inline_skates' && tags.highway !== 'cycleway');
+  if (isPedestrian) return parsePedestrianDirections(tags);
+  // A waterway is drawn in the direction of its flow.
+  if (isWaterMode(mode) && parseDifficulty(tags).whitewaterGrade > MAX_UPSTREAM_WHITEWATER_GRADE) {
+    return 'forward';
+  }
   const trafficDirections = parseTrafficDirections(tags);
-  if (isPedestrian || trafficDirections === 'both') return 'both';
+  if (trafficDirections === 'both') return 'both';
   const isExempt = mode === 'bicycle' && hasContraflowCycleway(tags, trafficDirections);
   return isExempt ? 'both' : trafficDirections;
 }

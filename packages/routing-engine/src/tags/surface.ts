@@ -2,17 +2,27 @@ import type { OsmTags } from '../osmFeatures';
 import { isWaterwayClass, type RoadClass } from './roadClass';
 import { createValueLookup } from './tagValues';
 
-export type Surface =
-  'asphalt' | 'pavers' | 'cobblestones' | 'compacted' | 'gravel' | 'ground' | 'sand' | 'water';
+/** From the firmest to the loosest. */
+const SURFACES = [
+  'asphalt',
+  'pavers',
+  'cobblestones',
+  'compacted',
+  'gravel',
+  'ground',
+  'sand',
+  'water',
+] as const;
+export type Surface = (typeof SURFACES)[number];
 
 export interface SurfaceEstimate {
   surface: Surface;
-  /** The value is only typical of the road class, and is not reported to users. */
+  /** The value is an assumption, and is not reported to users. */
   isSurfaceGuessed: boolean;
 }
 
 const SURFACE_VALUES = createValueLookup<Surface>({
-  asphalt: ['asphalt', 'paved', 'concrete', 'chipseal', 'tartan'],
+  asphalt: ['asphalt', 'paved', 'concrete', 'chipseal', 'tartan', 'rubber'],
   pavers: [
     ...['paving_stones', 'bricks', 'brick', 'concrete:plates', 'concrete:lanes'],
     ...['wood', 'metal', 'metal_grid'],
@@ -42,9 +52,13 @@ const GUESSED_SURFACES: Partial<Record<RoadClass, Surface>> = {
   other: 'ground',
 };
 
-/** Also reads refined values (`paving_stones:30`) and the first of a list (`gravel;grass`). */
-function parseSurfaceValue(value: string | undefined): Surface | undefined {
-  return SURFACE_VALUES.get(value) ?? SURFACE_VALUES.get(value?.split(/[:;,/]/)[0]);
+/** Also reads refined values (`paving_stones:30`). Of a list (`asphalt;grass`), the loosest counts. */
+function parseSurfaceValue(value = ''): Surface | undefined {
+  const surfaces = value
+    .toLowerCase()
+    .split(/\s*[;,/]\s*/)
+    .map((part) => SURFACE_VALUES.get(part) ?? SURFACE_VALUES.get(part.split(':')[0]));
+  return SURFACES.findLast((surface) => surfaces.includes(surface));
 }
 
 export function parseSurface(tags: OsmTags, roadClass: RoadClass): SurfaceEstimate {
@@ -53,6 +67,8 @@ export function parseSurface(tags: OsmTags, roadClass: RoadClass): SurfaceEstima
   }
   const surface = parseSurfaceValue(tags.surface) ?? TRACK_TYPE_SURFACES.get(tags.tracktype);
   if (surface) return { surface, isSurfaceGuessed: false };
+  // Nearly all paving has a standard value, so another one is more likely a local stone or soil.
+  if (tags.surface !== undefined) return { surface: 'gravel', isSurfaceGuessed: true };
   const isCyclePath = roadClass === 'path' && tags.bicycle === 'designated';
   const guessedSurface = isCyclePath ? 'asphalt' : GUESSED_SURFACES[roadClass];
   // By OSM convention, a road or cycleway without a surface tag is paved.

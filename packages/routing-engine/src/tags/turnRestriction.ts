@@ -1,8 +1,15 @@
 import type { OsmTags } from '../osmFeatures';
+import { parseConditionalValues } from './conditional';
 import { MODE_KEYS, type TravelMode, VEHICLE_MODES } from './travelMode';
 
 /** `no` forbids the mapped maneuver; `only` forbids every other. */
 type RestrictionType = 'no' | 'only';
+
+/** A planned route has no time of day, so a restriction that applies at times always applies. */
+function getRestrictionValue(tags: OsmTags, key: string): string | undefined {
+  const conditionalValues = parseConditionalValues(tags[`${key}:conditional`]);
+  return tags[key] ?? conditionalValues.find(({ value }) => value !== 'none')?.value;
+}
 
 function parseRestrictionType(tags: OsmTags, mode: TravelMode): string | undefined {
   const modeKeys = MODE_KEYS[mode];
@@ -11,7 +18,8 @@ function parseRestrictionType(tags: OsmTags, mode: TravelMode): string | undefin
   const isAddressed =
     tags.type === 'restriction' || modeKeys.some((key) => tags.type === `restriction:${key}`);
   if (!isAddressed) return undefined;
-  const value = modeKeys.map((key) => tags[`restriction:${key}`]).find(Boolean) ?? tags.restriction;
+  const keys = [...modeKeys.map((key) => `restriction:${key}`), 'restriction'];
+  const value = keys.map((key) => getRestrictionValue(tags, key)).find(Boolean);
   return value?.endsWith('_on_red') ? undefined : value?.split('_')[0];
 }
 

@@ -1,5 +1,6 @@
 import type { OsmTags } from '../osmFeatures';
 import { parseAccess } from './access';
+import { parseClosedTimes } from './closedTimes';
 import type { AccessByMode } from './defaultAccess';
 import { type Difficulty, parseDifficulty } from './difficulty';
 import { getInSeasonTags, parseFerrySeason } from './ferrySeason';
@@ -40,6 +41,7 @@ export interface WayAttributes extends SurfaceEstimate {
   isLock: boolean;
   maxSpeedKph?: number;
   ferrySeason?: string;
+  closedTimes?: Partial<Record<TravelMode, string>>;
 }
 
 function parseDirectionsByMode(tags: OsmTags, access: AccessByMode): WayAttributes['directions'] {
@@ -49,6 +51,11 @@ function parseDirectionsByMode(tags: OsmTags, access: AccessByMode): WayAttribut
     if (directions !== 'both') directionsByMode[mode] = directions;
   }
   return directionsByMode;
+}
+
+function parseClosedTimesByMode(tags: OsmTags, access: AccessByMode): WayAttributes['closedTimes'] {
+  const modes = Object.keys(access) as TravelMode[];
+  return Object.fromEntries(modes.map((mode) => [mode, parseClosedTimes(tags, mode)]));
 }
 
 export function parseWayAttributes(
@@ -78,6 +85,7 @@ export function parseWayAttributes(
     isLock: isWaterway && isLock(tags),
     maxSpeedKph: parseMaxSpeedKph(tags),
     ferrySeason: isFerry ? parseFerrySeason(tags) : undefined,
+    closedTimes: parseClosedTimesByMode(tags, access),
     ...parseSurface(tags, roadClass),
   };
 }

@@ -27,6 +27,10 @@ describe.each(['cycle', 'race_bike', 'gravel', 'mtb'])('%s', (activity) => {
     expect(choosePath(activity, { shortcut })).toBe(DETOUR);
   });
 
+  it('does not cut through a destination-only area', () => {
+    expect(choosePath(activity, { shortcut: { ...STREET, access: 'customers' } })).toBe(DETOUR);
+  });
+
   it('passes a bollard', () => {
     expect(choosePath(activity, { node: { barrier: 'bollard' } })).toBe(SHORTCUT);
   });

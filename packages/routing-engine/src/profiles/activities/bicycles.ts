@@ -8,8 +8,9 @@ const BICYCLE_PENALTIES = {
     steps: { factor: 12, detourM: 600 },
     dismount: { factor: 5, detourM: 200 },
     demanding_path: { factor: 3, detourM: 200 },
+    closure: { factor: 1, detourM: 1000 },
   },
-  destinationPenalty: { factor: 1.3, detourM: 0 },
+  destinationPenalty: { factor: 3, detourM: 500 },
 };
 
 const SAFE_ROAD_FACTORS: WayFactors['roadClass'] = { via_ferrata: CLOSED };

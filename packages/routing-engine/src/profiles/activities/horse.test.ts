@@ -17,6 +17,7 @@ describe('horse', () => {
   it.each([
     { highway: 'footway' },
     { highway: 'cycleway' },
+    { highway: 'path', foot: 'designated', bicycle: 'designated' },
     { highway: 'steps', horse: 'yes' },
     { highway: 'track', horse: 'no' },
   ])('never uses %j', (tags) => {

@@ -15,8 +15,9 @@ export const HORSE: ActivityProfile = {
       ferry: { factor: 3, detourM: 3000 },
       ford: { factor: 1.5, detourM: 50 },
       dismount: { factor: 2, detourM: 200 },
+      closure: { factor: 1, detourM: 1000 },
     },
-    destinationPenalty: { factor: 1.3, detourM: 0 },
+    destinationPenalty: { factor: 3, detourM: 500 },
   },
   scenic: {
     factors: {

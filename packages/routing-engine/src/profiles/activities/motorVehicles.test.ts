@@ -45,8 +45,13 @@ describe.each(['motorcycle', 'antique_car'])('%s', (activity) => {
     expect(isWayPassable(activity, tags)).toBe(false);
   });
 
-  it('takes a vehicle ferry', () => {
-    expect(isWayPassable(activity, { route: 'ferry', motor_vehicle: 'yes' })).toBe(true);
+  it.each(['motor_vehicle', 'motorcar'])('takes a ferry with %s=yes', (key) => {
+    expect(isWayPassable(activity, { route: 'ferry', [key]: 'yes' })).toBe(true);
+  });
+
+  it('avoids a road that is closed on weekends', () => {
+    const shortcut = { ...STREET, 'motor_vehicle:conditional': 'no @ Sa,Su' };
+    expect(choosePath(activity, { shortcut })).toBe(DETOUR);
   });
 });
 

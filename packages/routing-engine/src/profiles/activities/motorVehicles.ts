@@ -53,6 +53,7 @@ export const MOTORCYCLE: ActivityProfile = {
       ferry: { factor: 1.5, detourM: 3000 },
       ford: { factor: 5, detourM: 5000 },
       dismount: { factor: CLOSED, detourM: CLOSED },
+      closure: { factor: 1, detourM: 5000 },
     },
     destinationPenalty: { factor: 5, detourM: 20_000 },
   },

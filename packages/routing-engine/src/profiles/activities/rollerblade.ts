@@ -27,8 +27,9 @@ export const ROLLERBLADE: ActivityProfile = {
       ferry: { factor: 2, detourM: 1500 },
       ford: { factor: CLOSED, detourM: CLOSED },
       dismount: { factor: 5, detourM: 500 },
+      closure: { factor: 1, detourM: 1000 },
     },
-    destinationPenalty: { factor: 1.2, detourM: 0 },
+    destinationPenalty: { factor: 2, detourM: 100 },
   },
   scenic: {
     factors: {

@@ -16,8 +16,9 @@ export const WALK: ActivityProfile = {
       ferry: { factor: 2, detourM: 800 },
       ford: { factor: 2, detourM: 150 },
       demanding_path: { factor: 1.8, detourM: 100 },
+      closure: { factor: 1, detourM: 500 },
     },
-    destinationPenalty: { factor: 1.2, detourM: 0 },
+    destinationPenalty: { factor: 2, detourM: 100 },
   },
   scenic: {
     factors: {

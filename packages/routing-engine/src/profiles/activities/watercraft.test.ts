@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import {
   buildShortcutNetwork,
+  buildSingleWayNetwork,
   buildTestNetwork,
   describeNodePath,
   DETOUR,
@@ -42,6 +43,14 @@ describe.each(['boat', 'canoe', 'kayak'])('%s', (activity) => {
   ])('never uses %j', (tags) => {
     expect(isWayPassable(activity, tags)).toBe(false);
   });
+
+  it.each(['AB', 'BA'])(
+    'stays off an ungraded river that falls 60 m per km, going %s',
+    ([from, to]) => {
+      const network = buildSingleWayNetwork(RIVER, { elevations: { A: 960, B: 900 } });
+      expect(findNodePath(network, { activity, from, to })).toBeNull();
+    },
+  );
 
   it.each(['weir', 'dam', 'waterfall'])('stops at a %s node', (waterway) => {
     const network = buildRiverNetwork({ AXB: RIVER }, { X: { waterway } });

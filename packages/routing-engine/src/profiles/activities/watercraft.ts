@@ -6,7 +6,7 @@ export const BOAT: ActivityProfile = {
   safety: {
     factors: {},
     maxDifficulty: { whitewaterGrade: 0 },
-    hazardPenalties: { lock: { factor: 1, detourM: 100 } },
+    hazardPenalties: { lock: { factor: 1, detourM: 100 }, closure: { factor: 1, detourM: 1000 } },
     destinationPenalty: { factor: 2, detourM: 500 },
   },
   scenic: { factors: {}, signpostFactors: { boating: 0.8 } },
