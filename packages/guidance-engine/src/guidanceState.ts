@@ -12,7 +12,7 @@ import { createTrip, type Odometer, type Trip } from './trip';
 
 export type GuidanceStatus = 'active' | 'off_route' | 'paused' | 'finished';
 
-export interface UserLocation {
+interface UserLocation {
   /** As measured. Snapping it to the line would hide a wrong turn. */
   position: Position;
   headingDeg: number | null;

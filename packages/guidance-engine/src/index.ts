@@ -1,14 +1,13 @@
 export { type Announcement, isAlert } from './announcements/announcement';
 export { type Directions, findUpcomingHazard, getDirections } from './directions';
 export type { LocationFix } from './fixes/locationFix';
-export { createGuidanceState, type GuidanceState, type GuidanceStatus } from './guidanceState';
+export { createGuidanceState, type GuidanceState } from './guidanceState';
 export {
   composeAnnouncementText,
   composeInstructionLabel,
   composeStartText,
   composeThenLabel,
   getManeuver,
-  type PhraseOptions,
 } from './phrases/composePhrase';
 export type { Maneuver } from './phrases/phrasebook';
 export { roundDistance } from './phrases/roundDistance';
@@ -19,7 +18,6 @@ export {
   getNominalDurationS,
   type GuidanceInstruction,
   type GuidanceRoute,
-  type NavigableRoute,
   prepareGuidanceRoute,
   toRouteDistanceM,
 } from './route/guidanceRoute';

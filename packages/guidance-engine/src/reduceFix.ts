@@ -1,14 +1,19 @@
 import { type Position, toPosition } from '@fernmile/geometry';
 
 import type { Announcement } from './announcements/announcement';
-import { rearmCues, scheduleArrival, scheduleCues } from './announcements/scheduleCues';
+import {
+  rearmCues,
+  scheduleArrival,
+  scheduleCues,
+  scheduleUnheardTurns,
+} from './announcements/scheduleCues';
 import { hasTraveledEnough, isAtFinish } from './arrival';
 import { OFF_ROUTE_DISTANCE_M, updateDeviation } from './deviation';
 import { isAccurateFix, isValidFix, type LocationFix } from './fixes/locationFix';
 import { type MotionSample, screenFix } from './fixes/motion';
 import { isOutdatedFix, isSignalWarningAllowed, type Signal, updateSignal } from './fixes/signal';
 import type { GuidanceResult, GuidanceState } from './guidanceState';
-import { isFollowingRoute } from './matching/routeMatch';
+import { getProgressErrorM, isFollowingRoute } from './matching/routeMatch';
 import type { GuidanceRoute } from './route/guidanceRoute';
 import { findNearestPass, findPasses, selectNearestPass } from './route/routeLine';
 import { type NearbyPasses, trackLocation, trackProgress } from './trackPosition';
@@ -85,21 +90,21 @@ function announceCues(
   state: GuidanceState,
 ): GuidanceResult {
   const { trip, match, motion } = state;
-  if (state.status !== 'active' || !isFollowingRoute(match)) return { state, effects: [] };
+  if (state.status !== 'active' || !match || !isFollowingRoute(match))
+    return { state, effects: [] };
   const mayHaveGoneBack =
-    previous.match?.isWrongWay || previous.match?.leader.entryM !== match?.leader.entryM;
+    previous.match?.isWrongWay || previous.match?.leader.entryM !== match.leader.entryM;
   const cueHistory = mayHaveGoneBack
     ? rearmCues(state.cueHistory, trip.progressM, motion.averageSpeedMps)
     : state.cueHistory;
   // An arrival that would be refused is not announced.
   const finishM = hasTraveledEnough(route, trip) ? trip.finishM : Infinity;
-  const { announcements, history } = scheduleCues(
-    route,
-    { ...trip, finishM },
-    motion.averageSpeedMps,
-    cueHistory,
-  );
-  return { state: { ...state, cueHistory: history }, effects: announcements };
+  const unheard = scheduleUnheardTurns(route, trip.progressM, getProgressErrorM(match), cueHistory);
+  const due = scheduleCues(route, { ...trip, finishM }, motion.averageSpeedMps, unheard.history);
+  return {
+    state: { ...state, cueHistory: due.history },
+    effects: [...unheard.announcements, ...due.announcements],
+  };
 }
 
 function advanceTrip(

@@ -1,7 +1,6 @@
 import { clampNumber, getDistanceM, type Position } from '@fernmile/geometry';
 
 import { OFF_ROUTE_DISTANCE_M } from './deviation';
-import type { MotionSample } from './fixes/motion';
 import { getNominalDurationS, type GuidanceRoute } from './route/guidanceRoute';
 import { getLinePosition } from './route/routeLine';
 

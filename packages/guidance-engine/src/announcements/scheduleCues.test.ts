@@ -161,6 +161,28 @@ it('drops the advance announcement when the turn is already imminent', () => {
   expect(trip.announcements.map(({ text }) => text)).toEqual(['Turn right.']);
 });
 
+it.each([
+  { passedM: 6, expectedTexts: ['Turn right.'] },
+  { passedM: 30, expectedTexts: [] },
+])(
+  'says $expectedTexts when the first noisy fix after a gap is $passedM m past a turn',
+  ({ passedM, expectedTexts }) => {
+    const trip = startTrip(L_SHAPE);
+    trip.followPath(
+      [
+        [0, 850],
+        [0, 900],
+      ],
+      { noiseM: 3 },
+    );
+
+    trip.skipTime(90);
+    trip.reportPosition([passedM, 1002]);
+
+    expect(trip.announcements.map(({ text }) => text)).toEqual(expectedTexts);
+  },
+);
+
 it('announces a turn again after the user has gone far back', () => {
   const trip = startTrip(L_SHAPE);
 

@@ -20,7 +20,7 @@ export interface AnnouncedCue {
   atDistanceM: number;
 }
 
-export interface CueSchedule {
+interface CueSchedule {
   announcements: Announcement[];
   history: readonly AnnouncedCue[];
 }
@@ -59,6 +59,20 @@ function addInstruction(schedule: CueSchedule, announcement: InstructionAnnounce
   if (stage === 'imminent') cues.push(toCue(instruction, 'imminent'));
   if (thenInstruction) cues.push(toCue(thenInstruction, 'advance'));
   return addAnnouncement(schedule, announcement, cues);
+}
+
+function createImminentCue(
+  instruction: GuidanceInstruction,
+  distanceM: number,
+  isAfterPendingTurn: boolean,
+): InstructionAnnouncement {
+  return {
+    announcementType: 'instruction',
+    instruction,
+    stage: 'imminent',
+    distanceM,
+    isAfterPendingTurn,
+  };
 }
 
 function scheduleInstructions(
@@ -109,7 +123,7 @@ function scheduleHazards(
   return schedule;
 }
 
-/** The instructions and hazards that are due at `trip.progressM`. Passed ones are never announced. */
+/** The instructions and hazards that are due at `trip.progressM`. */
 export function scheduleCues(
   route: GuidanceRoute,
   trip: Trip,
@@ -120,23 +134,37 @@ export function scheduleCues(
   return scheduleHazards(route, trip, speedMps, schedule);
 }
 
+/**
+ * At the start and after a gap, the position error can put the user just past a turn that they have
+ * neither reached nor heard of.
+ */
+export function scheduleUnheardTurns(
+  route: GuidanceRoute,
+  progressM: number,
+  errorM: number,
+  history: readonly AnnouncedCue[],
+): CueSchedule {
+  return route.turns
+    .slice(
+      findUpcomingIndex(route.turns, progressM - errorM),
+      findUpcomingIndex(route.turns, progressM),
+    )
+    .filter((instruction) => !hasCue(history, toCue(instruction, 'advance')))
+    .map((instruction, index) => createImminentCue(instruction, 0, index > 0))
+    .reduce(addInstruction, { announcements: [], history });
+}
+
 /** Guidance ends a few meters before the finish, so everything still ahead is imminent. */
 export function scheduleArrival(
   route: GuidanceRoute,
   trip: Trip,
   history: readonly AnnouncedCue[],
 ): CueSchedule {
-  return listUpcomingInstructions(route, trip, LOOKAHEAD_COUNT).reduce<CueSchedule>(
-    (schedule, instruction, index) =>
-      addInstruction(schedule, {
-        announcementType: 'instruction',
-        instruction,
-        stage: 'imminent',
-        distanceM: instruction.atDistanceM - trip.progressM,
-        isAfterPendingTurn: index > 0,
-      }),
-    { announcements: [], history },
-  );
+  return listUpcomingInstructions(route, trip, LOOKAHEAD_COUNT)
+    .map((instruction, index) =>
+      createImminentCue(instruction, instruction.atDistanceM - trip.progressM, index > 0),
+    )
+    .reduce(addInstruction, { announcements: [], history });
 }
 
 /** After the user has gone back, cues that are again well ahead may fire on the new approach. */

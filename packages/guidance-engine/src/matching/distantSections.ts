@@ -27,7 +27,7 @@ export interface DistantSection {
   wrongWayScore: number;
 }
 
-export interface SectionObservation {
+interface SectionObservation {
   passes: readonly LinePass[];
   sample: MotionSample;
   currentProgressM: number;

@@ -38,7 +38,7 @@ export interface Hypothesis {
   entryM: number;
 }
 
-export interface Transition {
+interface Transition {
   line: RouteLine;
   /** The last sample that the hypotheses matched. */
   matchedSample: MotionSample;

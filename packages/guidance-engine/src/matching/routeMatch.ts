@@ -36,6 +36,7 @@ const MAX_OUTLIER_MISS_COUNT = 3;
 const WRONG_WAY_CLEAR_SCORE = 0.5;
 const JITTER_SMOOTHING_RATIO = 0.1;
 const MAX_SMOOTHING_JITTER_COUNT = 3;
+const PROGRESS_ERROR = { accuracyRatio: 1.75, jitterRatio: 40 };
 
 /** Which pass of the line the user is on. */
 export interface RouteMatch {
@@ -58,7 +59,7 @@ export interface RouteMatch {
   wrongWayScore: number;
 }
 
-export interface Observation {
+interface Observation {
   sample: MotionSample;
   passes: readonly LinePass[];
 }
@@ -89,9 +90,9 @@ export function joinRoute(
   if (passes.every(({ offsetM }) => offsetM > OFF_ROUTE_DISTANCE_M)) return null;
   const candidates = sortByProximity(passes, expectedM);
   // At the start of a loop, the end must not be a rival that a little noise could promote.
-  const isAtExpectedPass = Math.abs(candidates[0].progressM - expectedM) <= SEARCH_WINDOW_M;
+  const isAtStart = expectedM === 0 && candidates[0].progressM <= SEARCH_WINDOW_M;
   const hypotheses = candidates
-    .slice(0, isAtExpectedPass && expectedM === 0 ? 1 : MAX_HYPOTHESIS_COUNT)
+    .slice(0, isAtStart ? 1 : MAX_HYPOTHESIS_COUNT)
     .map((pass, rank) =>
       createHypothesis(line, pass, sample, UNEXPECTED_PASS_COST * Math.sqrt(rank)),
     )
@@ -199,6 +200,14 @@ export function updateMatch(
   const score = getWrongWayScore(match, distantSections);
   const isWrongWay = match.isWrongWay ? score > WRONG_WAY_CLEAR_SCORE : score === 1;
   return { ...match, hasLeftLine, distantSections, isWrongWay };
+}
+
+/** Likely size of the error in `progressM`. Fixes that show no jitter at all are exact. */
+export function getProgressErrorM({ matchedSample, jitterM }: RouteMatch): number {
+  return Math.min(
+    matchedSample.accuracyM * PROGRESS_ERROR.accuracyRatio,
+    jitterM * PROGRESS_ERROR.jitterRatio,
+  );
 }
 
 export function isFollowingRoute(match: RouteMatch | null): boolean {

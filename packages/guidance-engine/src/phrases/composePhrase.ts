@@ -17,7 +17,7 @@ const PHRASEBOOKS: Record<VoiceLanguage, Phrasebook> = {
 };
 const MIN_SPOKEN_DISTANCE_M = 10;
 
-export interface PhraseOptions {
+interface PhraseOptions {
   language: VoiceLanguage;
   units: Units;
 }

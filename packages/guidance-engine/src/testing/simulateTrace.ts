@@ -18,7 +18,7 @@ export interface SimulatedFix extends LocationFix {
   traveledM: number;
 }
 
-export interface TraceOptions {
+interface TraceOptions {
   speedKmh: number;
   /** Share of `speedKmh` at each time since the start. Constant by default. */
   getSpeedRatio?: (elapsedS: number) => number;
