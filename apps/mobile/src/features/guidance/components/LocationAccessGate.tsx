@@ -16,7 +16,7 @@ interface AccessPrompt {
 const REQUEST_PROMPT: AccessPrompt = {
   icon: 'map-marker-radius-outline',
   title: 'Allow location to navigate',
-  hint: 'Fernmile needs your position to tell you when to turn. It never leaves your phone.',
+  hint: 'Fernmile needs your position to tell you when to turn. Your trip stays on your phone.',
   requestLabel: 'Allow location',
 };
 
@@ -26,7 +26,7 @@ const ACCESS_PROMPTS: Record<Exclude<LocationAccess, 'precise'>, AccessPrompt> =
   blocked: {
     icon: 'map-marker-off-outline',
     title: 'Location is off for Fernmile',
-    hint: 'In Settings, allow location while you use the app. Your position never leaves your phone.',
+    hint: 'In Settings, allow location while you use the app. Your trip stays on your phone.',
   },
   approximate: {
     icon: 'crosshairs-question',

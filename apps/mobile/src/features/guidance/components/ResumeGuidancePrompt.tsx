@@ -30,23 +30,28 @@ export function ResumeGuidancePrompt(): ReactNode {
   }
 
   return (
-    <AppDialog isVisible onDismiss={() => setIsAnswered(true)}>
+    <AppDialog
+      isVisible
+      onDismiss={() => setIsAnswered(true)}
+      footer={
+        <ButtonRow
+          buttons={[
+            {
+              label: 'Discard',
+              variant: 'neutral',
+              onPress: () => void service.discardInterruptedTrip(),
+            },
+            { label: 'Resume', onPress: resumeTrip },
+          ]}
+        />
+      }
+    >
       <AppText variant="title" role="heading">
         Resume navigation?
       </AppText>
       <AppText variant="bodyLarge" color="textMuted">
         You had {formatDistance(finishM - progressM, units)} to go on “{route.title}”.
       </AppText>
-      <ButtonRow
-        buttons={[
-          {
-            label: 'Discard',
-            variant: 'neutral',
-            onPress: () => void service.discardInterruptedTrip(),
-          },
-          { label: 'Resume', onPress: resumeTrip },
-        ]}
-      />
     </AppDialog>
   );
 }

@@ -71,13 +71,13 @@ export function buildTurnArrow(route: GuidanceRoute, turnM: number, metersPerDp:
   };
 }
 
-/** Dashed, because it is a bearing and not a path. */
+/** Dashed, because it is a bearing and not a path. Not red, which the map uses for footpaths. */
 export function buildReturnLine(position: Position, target: Position): MapLine {
   return {
     id: 'return',
     positions: [position, target],
-    color: mapColors.failure,
-    width: 4,
+    color: mapColors.routeCasing,
+    width: 5,
     isDashed: true,
   };
 }
