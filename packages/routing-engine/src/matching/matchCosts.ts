@@ -23,6 +23,7 @@ const DEGREES_OF_FREEDOM = 16;
 const PREFERENCE_WEIGHT = 0.12;
 /** A step backward is measured from the farthest of several noisy points, so it varies more. */
 const BACKWARD_NOISE_FACTOR = 1.5;
+const MAX_BACKWARD_DEVIATIONS = 10;
 
 /** Student's t-distribution: unlike a normal one, it keeps a few far points from deciding. */
 export function getEmissionCost(distanceM: number, noiseM: number): number {
@@ -42,6 +43,7 @@ export function createTravelCostFunction(
 ): (directedEdge: number, distanceM: number) => number {
   const { getEdgeCost } = createCostModel(graph, activity, 'scenic');
   return (directedEdge, distanceM) => {
+    if (distanceM < -MAX_BACKWARD_DEVIATIONS * noiseM) return Infinity;
     if (distanceM <= 0) return getEmissionCost(distanceM, BACKWARD_NOISE_FACTOR * noiseM);
     const costFactor =
       getEdgeCost(directedEdge) / (COST_PER_M * graph.edgeLengthsM[toEdge(directedEdge)]);

@@ -111,6 +111,22 @@ describe('a line along the ways', () => {
     expect(listStreetNames(matchWalk(drawLine('PQ'), { activity }))).toEqual(expectedNames);
   });
 
+  it('keeps a bend between two very long segments of one way', () => {
+    const road = buildTestNetwork({
+      diagram: `
+        ABC
+          D
+          E`,
+      ways: { ABCDE: { highway: 'tertiary' } },
+      cellSizeM: 1500,
+    });
+    const geometry = [...'ABCDE'].map((name) => [...road.getPosition(name), null]);
+
+    expect(
+      matchLine(buildRoutingNetwork(road.graph), { activity: 'walk', geometry }).geometry,
+    ).toEqual(geometry);
+  });
+
   it('may have 100,000 points', () => {
     const nodeNames = `${'ABED'.repeat(83)}A`;
 
