@@ -1,11 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { networkInterfaces } from 'node:os';
 
+import getPort, { portNumbers } from 'get-port';
+
 import { DEVELOPMENT_DATABASE_NAME } from '../../../apps/server/src/cli/commandContext';
 import { getLocalDatabaseUrl } from '../../../apps/server/src/database';
 import { readServerConfig, type ServerConfig } from '../../../apps/server/src/shared/config';
 
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
+const FIRST_API_PORT = 3000;
+const LAST_API_PORT = 3100;
 
 /** The address at which a phone on the same network reaches this computer. */
 export function getLanAddress(): string {
@@ -22,13 +26,16 @@ export function formatServerUrl(host: string, port: number, wildcardName: string
 }
 
 /** The server's configuration, with a development default for each variable that is not set. */
-export function readDevelopmentConfig(
+export async function readDevelopmentConfig(
   environment: NodeJS.ProcessEnv,
   inboxUrl: string,
-): ServerConfig {
+): Promise<ServerConfig> {
   const config = readServerConfig({
     ...environment,
     DATABASE_URL: environment.DATABASE_URL || getLocalDatabaseUrl(DEVELOPMENT_DATABASE_NAME),
+    PORT:
+      environment.PORT ||
+      String(await getPort({ port: portNumbers(FIRST_API_PORT, LAST_API_PORT) })),
     SMTP_URL: environment.SMTP_URL || inboxUrl,
     // Bearer tokens do not depend on the secret, so sessions outlast a restart.
     AUTH_SECRET: environment.AUTH_SECRET || randomBytes(32).toString('hex'),

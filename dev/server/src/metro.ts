@@ -1,13 +1,15 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import getPort, { portNumbers } from 'get-port';
 
 const REPOSITORY_DIRECTORY = path.join(import.meta.dirname, '../../..');
 const PORT_RANGE_SIZE = 100;
+const POLL_INTERVAL_MS = 250;
 const STOP_TIMEOUT_MS = 5000;
 
 /** Expo then needs no internet, and opens no browser. The caller's environment overrides these. */
@@ -25,7 +27,18 @@ interface MetroOptions {
 
 export interface Metro {
   port: number;
+  /** Resolves to `false` when Metro exits before it answers. */
+  waitUntilReady(): Promise<boolean>;
   stop(): Promise<void>;
+}
+
+async function waitUntilReady(child: ChildProcess, port: number): Promise<boolean> {
+  while (child.exitCode === null && child.signalCode === null) {
+    const response = await fetch(`http://localhost:${port}/status`).catch(() => null);
+    if (response?.ok) return true;
+    await delay(POLL_INTERVAL_MS);
+  }
+  return false;
 }
 
 export async function startMetro(options: MetroOptions): Promise<Metro> {
@@ -53,6 +66,7 @@ export async function startMetro(options: MetroOptions): Promise<Metro> {
   process.once('exit', () => child.kill());
   return {
     port,
+    waitUntilReady: () => waitUntilReady(child, port),
     async stop() {
       child.kill();
       const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);

@@ -28,7 +28,7 @@ interface Bundlers {
 }
 
 async function prepareContext(config: ServerConfig): Promise<ServerContext> {
-  console.log('Preparing the database');
+  console.log('Preparing the database (about a minute on the first run)');
   await migrateDatabase(config.databaseUrl);
   const context: ServerContext = {
     config,
@@ -61,19 +61,25 @@ async function startBundlers(apiUrl: string, hasSimulatedGps: boolean): Promise<
   };
 }
 
-function printInstructions(apiUrl: string, bundlers: Bundlers | null): void {
+/** Waits for Metro, so that an address works as soon as it is printed. */
+async function describeBundlers({ phone, preview }: Bundlers): Promise<string[]> {
+  const failureText = 'not running: see the output above';
+  const previewText = `http://localhost:${preview.port} (the first load takes a minute)`;
+  const phoneText = `http://${getLanAddress()}:${phone.port} (enter it in a development build: docs/phone-app.md)`;
+  return [
+    `Browser preview  ${(await preview.waitUntilReady()) ? previewText : failureText}`,
+    `Phone app        ${(await phone.waitUntilReady()) ? phoneText : failureText}`,
+  ];
+}
+
+async function printInstructions(apiUrl: string, bundlers: Bundlers | null): Promise<void> {
   const lines = [
     `API              ${apiUrl} (reference: /openapi.json)`,
-    bundlers &&
-      `Browser preview  http://localhost:${bundlers.preview.port} (the first load takes a minute)`,
-    bundlers &&
-      `Phone app        http://${getLanAddress()}:${bundlers.phone.port} (enter it in a development build: docs/phone-app.md)`,
+    ...(bundlers ? await describeBundlers(bundlers) : []),
     `Sample accounts  ${SAMPLE_ACCOUNTS.walker.email}, ${SAMPLE_MODERATOR.email}, or any new address`,
     `Sign-in codes    ${process.env.SMTP_URL ? 'sent through SMTP_URL' : 'printed here'}`,
   ];
-  console.log(
-    `\nFernmile is running. Press Ctrl+C to stop.\n\n  ${lines.filter(Boolean).join('\n  ')}\n`,
-  );
+  console.log(`\nFernmile is running. Press Ctrl+C to stop.\n\n  ${lines.join('\n  ')}\n`);
 }
 
 async function startDevelopment(): Promise<void> {
@@ -84,7 +90,7 @@ async function startDevelopment(): Promise<void> {
     },
   });
   const inbox = await startInbox();
-  const context = await prepareContext(readDevelopmentConfig(process.env, inbox.smtpUrl));
+  const context = await prepareContext(await readDevelopmentConfig(process.env, inbox.smtpUrl));
   const server = await createServer(context);
   allowPreviewOrigins(server);
   registerInboxEndpoint(server, inbox);
@@ -97,7 +103,7 @@ async function startDevelopment(): Promise<void> {
   const { port } = server.server.address() as AddressInfo;
   const apiUrl = formatServerUrl(context.config.host, port, 'localhost');
   const bundlers = flags['api-only'] ? null : await startBundlers(apiUrl, flags['simulated-gps']);
-  printInstructions(apiUrl, bundlers);
+  await Promise.race([printInstructions(apiUrl, bundlers), shutdown]);
 
   await shutdown;
   await Promise.all([bundlers?.phone.stop(), bundlers?.preview.stop(), inbox.close()]);
