@@ -58,6 +58,7 @@ export const HAZARD_LABELS: Record<HazardType, string> = {
   demanding_path: 'Demanding path',
   lock: 'Lock',
   portage: 'Portage',
+  closure: 'Closed at times',
 };
 
 export const SURFACE_LABELS: Record<SurfaceType, string> = {

@@ -4,7 +4,6 @@ import type {
   HazardType,
   InstructionType,
   PoiCategory,
-  Preference,
   RouteTag,
   Visibility,
 } from '@fernmile/contracts';
@@ -24,12 +23,6 @@ export const ACTIVITY_ICONS: Record<Activity, IconName> = {
   boat: 'sail-boat',
   canoe: 'rowing',
   kayak: 'kayaking',
-};
-
-export const PREFERENCE_ICONS: Record<Preference, IconName> = {
-  scenic: 'pine-tree',
-  shortest: 'ruler',
-  quickest: 'clock-fast',
 };
 
 export const INSTRUCTION_ICONS: Record<InstructionType, IconName> = {
@@ -60,6 +53,7 @@ export const HAZARD_ICONS: Record<HazardType, IconName> = {
   demanding_path: 'hiking',
   lock: 'gate',
   portage: 'transfer-right',
+  closure: 'clock-alert-outline',
 };
 
 export const ROUTE_TAG_ICONS: Record<RouteTag, IconName> = {
