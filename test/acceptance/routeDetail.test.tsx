@@ -14,6 +14,7 @@ import {
   pressButton,
   pressControl,
   pressDialogButton,
+  pullToRefresh,
   settleApp,
   typeText,
 } from './support';
@@ -132,6 +133,19 @@ describe('Route Detail', () => {
     expect(screen.getByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
   });
 
+  it('keeps a withdrawn route hidden when a later reload fails', async () => {
+    const phone = await launchApp();
+    await openRouteCard('Castle walk');
+    phone.api.state.routes.delete(phone.api.seededRoutes.castleWalk.id);
+    await pullToRefresh('route-detail');
+
+    phone.network.interceptRequest = () => ({ status: 503, body: '' });
+    await settleApp(() => phone.networkMonitor.setConnected(false));
+    await settleApp(() => phone.networkMonitor.setConnected(true));
+
+    expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  });
+
   it('offers no Share on another maker’s route', async () => {
     await launchAsMember();
 
@@ -153,6 +167,22 @@ describe('a member on Route Detail', () => {
 
     expect(screen.getByText('4.0')).toBeOnTheScreen();
     expect(screen.getByText('(4)')).toBeOnTheScreen();
+  });
+
+  it('keeps a new rating when an earlier reload answers after it', async () => {
+    const phone = await launchAsMember();
+    await openRouteCard('Castle walk');
+    phone.network.interceptRequest = (request) => {
+      if (request.method !== 'GET') return undefined;
+      const response = phone.api.handleRequest(request);
+      return new Promise((resolve) => setTimeout(() => resolve(response), 2000));
+    };
+    await pullToRefresh('route-detail');
+
+    await rateRoute('4 stars');
+    await advanceTime(2000);
+
+    expect(screen.getByText('You gave 4')).toBeOnTheScreen();
   });
 
   it('copies a public route to My Routes as a private route', async () => {

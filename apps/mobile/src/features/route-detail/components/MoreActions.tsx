@@ -28,12 +28,12 @@ export function MoreActions({
   const runAsMember = useMemberAction();
   const user = useCurrentUser();
   const copy = useCopyRoute(route.id);
-  const moderation = useModerateRoute(route.id);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'export' | null>(null);
   const reference = { routeId: route.id, shareToken };
+  const moderation = useModerateRoute(reference);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'export' | null>(null);
   const isOwner = user?.id === route.ownerId;
   const isPublic = route.visibility === 'public';
-  const canModerate = isPublic && user?.isModerator === true;
+  const isModerator = user?.isModerator === true;
 
   function copyRoute(): void {
     copy.mutate(undefined, {
@@ -82,13 +82,13 @@ export function MoreActions({
         ),
     },
     {
-      isShown: canModerate,
+      isShown: isModerator && isPublic,
       icon: 'check-decagram-outline',
       title: route.verified ? 'Remove Verified mark' : 'Mark as verified',
       runAction: () => moderation.mutate({ verified: !route.verified }),
     },
     {
-      isShown: canModerate,
+      isShown: isModerator && route.visibility !== 'private',
       icon: 'eye-off-outline',
       title: route.isUnpublished ? 'Publish again' : 'Unpublish',
       runAction: () => moderation.mutate({ isUnpublished: !route.isUnpublished }),

@@ -44,16 +44,20 @@ export function useCopyRoute(routeId: string): UseMutationResult<Route, Error, v
   });
 }
 
-export function useModerateRoute(
-  routeId: string,
-): UseMutationResult<Route, Error, ModerationRequest> {
+export function useModerateRoute({
+  routeId,
+  shareToken,
+}: RouteReference): UseMutationResult<Route, Error, ModerationRequest> {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   return useMutation({
     mutationFn: (body) =>
-      apiClient.sendRequest<Route>('PATCH', `/routes/${routeId}/moderation`, { body }),
-    onSuccess: (route) => cacheSavedRoute(queryClient, route),
+      apiClient.sendRequest<Route>('PATCH', `/routes/${routeId}/moderation`, {
+        query: { shareToken },
+        body,
+      }),
+    onSuccess: (route) => applyRouteChanges(queryClient, routeId, route),
     onError: (error) => showToast(getErrorMessage(error)),
   });
 }

@@ -13,6 +13,7 @@ import {
   ScreenFooter,
 } from '../../../shared/components';
 import { mapColors, spacing } from '../../../shared/design';
+import { useIsOffline, usePreference } from '../../../shared/hooks';
 import type { RootScreenProps } from '../../../shared/navigator';
 import type { MapMarker, MapViewHandle } from '../../../shared/ports';
 import { useDownloadTileSource } from '../../downloads';
@@ -25,7 +26,9 @@ const POI_ZOOM = 16;
 
 function RouteMap({ route, initialPoiId }: { route: Route; initialPoiId?: string }): ReactNode {
   const insets = useSafeAreaInsets();
-  const tileSource = useDownloadTileSource(route.id);
+  const prefersProviderMap = usePreference('mapLayer') === 'standard';
+  const isOffline = useIsOffline();
+  const tileSource = useDownloadTileSource(prefersProviderMap && !isOffline ? undefined : route.id);
   const mapRef = useRef<MapViewHandle>(null);
   const [selectedMarkerId, setSelectedMarkerId] = useState(initialPoiId);
   const [profilePositionM, setProfilePositionM] = useState<number>();

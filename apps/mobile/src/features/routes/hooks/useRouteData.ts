@@ -20,8 +20,18 @@ export function useRouteData({ routeId, shareToken }: RouteReference): RouteData
   const isSignedIn = useCurrentUser() !== null;
   const query = useQuery({
     queryKey: getRouteQueryKey({ routeId, shareToken }),
-    queryFn: ({ signal }) =>
-      apiClient.sendRequest<Route>('GET', `/routes/${routeId}`, { query: { shareToken }, signal }),
+    queryFn: async ({ client, queryKey, signal }) => {
+      const previousError = client.getQueryState(queryKey)?.error;
+      try {
+        return await apiClient.sendRequest<Route>('GET', `/routes/${routeId}`, {
+          query: { shareToken },
+          signal,
+        });
+      } catch (error) {
+        // Otherwise a failed reload would show the cached copy of a revoked route again.
+        throw previousError && isUnavailableError(previousError) ? previousError : error;
+      }
+    },
   });
   const { data: downloadedRoute } = useQuery({
     queryKey: ['downloadedRoute', routeId],

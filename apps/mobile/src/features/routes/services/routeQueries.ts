@@ -14,6 +14,11 @@ export function applyRouteChanges(
   routeId: string,
   changes: Partial<Route>,
 ): void {
+  // A reload that began before the change would overwrite it. A first load has nothing to overwrite.
+  void queryClient.cancelQueries({
+    queryKey: ['route', routeId],
+    predicate: ({ state }) => state.data !== undefined,
+  });
   queryClient.setQueriesData<Route>(
     { queryKey: ['route', routeId] },
     (route) => route && { ...route, ...changes },
