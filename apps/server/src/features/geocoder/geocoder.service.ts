@@ -3,16 +3,22 @@ import type { GeocodeQuery, Place } from '@fernmile/contracts';
 import type { Database } from '../../database';
 import { formatTextQuery } from '../../database/searchSql';
 import type { ServerContext } from '../../shared/context';
-import { listTypoVariants, tokenizeSearchText } from '../../shared/searchText';
+import { listTypoVariants } from '../../shared/searchText';
 import {
+  listFragmentLookups,
   listTypedLookups,
   listTypoLookups,
   listTypoPrefixLookups,
   type LocatedQuery,
 } from './keyLookups';
-import { findAreaIds, findPlaceCandidates, type KeyLookup } from './place.repository';
+import {
+  findAreaIds,
+  findPlaceCandidates,
+  type KeyLookup,
+  type PlaceCandidate,
+} from './place.repository';
 import { rankCandidates } from './placeRanking';
-import { type ParsedQuery, parseQuery } from './queryParser';
+import { getQueryWords, type ParsedQuery, parseQuery } from './queryParser';
 import { abbreviateWord } from './searchKeys';
 
 const DEFAULT_PLACE_COUNT = 10;
@@ -20,6 +26,7 @@ const DEFAULT_PLACE_COUNT = 10;
 const EXTRA_CANDIDATE_COUNT = 20;
 /** An address has a handful of splits that match an area; a text of only numbers has over a hundred. */
 const MAX_SPLIT_COUNT = 16;
+const FRAGMENT_WORD_COUNTS = [6, 5, 4, 3, 2, 1];
 /** Shorter area words are codes such as "TX", which one edit turns into other codes. */
 const MIN_CORRECTED_AREA_WORD_LENGTH = 4;
 
@@ -43,13 +50,15 @@ async function locateQueries(
   return locatedQueries.slice(0, MAX_SPLIT_COUNT);
 }
 
-/** Yields ever more lenient ways to match `text`. */
-async function* generateLookups(database: Database, text: string): AsyncGenerator<KeyLookup[]> {
-  const parsedQueries = parseQuery(text);
-  const lastWord = tokenizeSearchText(text).at(-1);
-  const listWholeSpellings = (word: string): string[] => [word, abbreviateWord(word)];
+function listWholeSpellings(word: string): string[] {
+  return [word, abbreviateWord(word)];
+}
+
+/** Yields ever more lenient ways to match all of `words`. */
+async function* generateLookups(database: Database, words: string[]): AsyncGenerator<KeyLookup[]> {
+  const parsedQueries = parseQuery(words);
   const isUnfinished = (word: string): boolean =>
-    word === lastWord && word.length >= MIN_CORRECTED_AREA_WORD_LENGTH;
+    word === words.at(-1) && word.length >= MIN_CORRECTED_AREA_WORD_LENGTH;
 
   const typedQueries = await locateQueries(database, parsedQueries, (word) =>
     isUnfinished(word) ? [`${word}:*`] : listWholeSpellings(word),
@@ -67,10 +76,17 @@ async function* generateLookups(database: Database, text: string): AsyncGenerato
   yield areaTypoQueries.filter(({ areaIds }) => areaIds).flatMap(listTypedLookups);
 
   yield typedQueries.flatMap(listTypoPrefixLookups);
+}
 
-  // Later parts may name areas that the data does not know: try "name, town", then "name".
-  const parts = text.split(',');
-  if (parts.length > 1) yield* generateLookups(database, parts.slice(0, -1).slice(0, 2).join(','));
+async function* generateFragmentLookups(
+  database: Database,
+  fragments: string[][],
+): AsyncGenerator<KeyLookup[]> {
+  for (const words of fragments) {
+    const parsedQueries = parseQuery(words).filter(({ isAreaFirst }) => !isAreaFirst);
+    const locatedQueries = await locateQueries(database, parsedQueries, listWholeSpellings);
+    yield locatedQueries.flatMap(listFragmentLookups);
+  }
 }
 
 export async function findPlaces(
@@ -78,15 +94,27 @@ export async function findPlaces(
   { q = '', lat, lon, limit = DEFAULT_PLACE_COUNT }: GeocodeQuery,
 ): Promise<Place[]> {
   const origin = lat !== undefined && lon !== undefined ? { lat, lon } : null;
-  for await (const lookups of generateLookups(database, q)) {
-    if (lookups.length === 0) continue;
-    const candidates = await findPlaceCandidates(
-      database,
-      lookups,
-      origin,
-      limit + EXTRA_CANDIDATE_COUNT,
-    );
-    if (candidates.length > 0) return rankCandidates(candidates).slice(0, limit);
+  const candidateCount = limit + EXTRA_CANDIDATE_COUNT;
+
+  async function findFirstMatches(attempts: AsyncIterable<KeyLookup[]>): Promise<PlaceCandidate[]> {
+    for await (const lookups of attempts) {
+      if (lookups.length === 0) continue;
+      const candidates = await findPlaceCandidates(database, lookups, origin, candidateCount);
+      if (candidates.length > 0) return candidates;
+    }
+    return [];
   }
-  return [];
+
+  const words = getQueryWords(q);
+  const candidates = await findFirstMatches(generateLookups(database, words));
+  if (candidates.length === 0) {
+    // Offer the longest known start and end: "Keswick, Lake District", "10 Downing Street, London".
+    const lengths = FRAGMENT_WORD_COUNTS.filter((length) => length < words.length);
+    const starts = lengths.map((length) => words.slice(0, length));
+    const ends = lengths.map((length) => words.slice(-length));
+    for (const fragments of [starts, ends]) {
+      candidates.push(...(await findFirstMatches(generateFragmentLookups(database, fragments))));
+    }
+  }
+  return rankCandidates(candidates).slice(0, limit);
 }

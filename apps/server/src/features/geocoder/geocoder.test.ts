@@ -7,6 +7,7 @@ import { createTestServer } from '../../../../../test/support/testServer';
 import { loadWorldGazetteer } from './index';
 
 const VADUZ = { lat: 47.14, lon: 9.52 };
+const MONACO = { lat: 43.74, lon: 7.42 };
 
 const { server, context, close } = await createTestServer();
 afterAll(close);
@@ -34,6 +35,12 @@ describe('world gazetteer', () => {
     ['Bretagne', 'Brittany, France'],
     ['Kärnten', 'Carinthia, Austria'],
     ['Andalucía', 'Andalusia, Spain'],
+    ['Wallis', 'Valais, Switzerland'],
+    ['केरल', 'Kerala, India'],
+    ['Львівська область', 'Lviv, Ukraine'],
+    ['South Tyrol', 'Bolzano, Trentino-Alto Adige, Italy'],
+    ['Utrecht province', 'Utrecht, Netherlands'],
+    ['Kanton Zürich', 'Zurich, Switzerland'],
     ['Dordogne', 'Dordogne, New Aquitaine, France'],
     ['Cornwall', 'Cornwall, England, United Kingdom'],
     ['Schweiz', 'Switzerland'],
@@ -41,6 +48,9 @@ describe('world gazetteer', () => {
     ['USA', 'United States'],
     ['Paris, Texas', 'Paris, Texas, United States'],
     ['Cambridge MA', 'Cambridge, Massachusetts, United States'],
+    ['Charlottetown PEI', 'Charlottetown, Prince Edward Island, Canada'],
+    ['Siena (SI)', 'Siena, Tuscany, Italy'],
+    ['Amsterdam centrum', 'Amsterdam, North Holland, Netherlands'],
     ['Firenze, Toscana, Italia', 'Florence, Tuscany, Italy'],
     ['Hasselt Overijssel', 'Hasselt, Overijssel, Netherlands'],
     ['Scotland, Perth', 'Perth, Scotland, United Kingdom'],
@@ -144,6 +154,14 @@ describe('imported region', () => {
       });
     },
   );
+
+  it.each([
+    ['10 Downing Street, London', 'London'],
+    ['Marienplatz 1, 80331 München, Deutschland', 'Munich'],
+    ['4 rue Grimaldi, Nice', 'Nice'],
+  ])('gives for the address "%s", which is outside it, the town %s', async (text, expectedName) => {
+    expect((await findFirstPlace(text, MONACO)).name).toBe(expectedName);
+  });
 
   it('lists a town once although the gazetteer and the region both have it', async () => {
     const places = await findPlaces('Monte-Carlo, Monaco');

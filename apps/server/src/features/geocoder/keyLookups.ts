@@ -9,6 +9,8 @@ const TYPO_SCORING: Scoring = { ...EXACT_SCORING, bonus: -1.2 };
 /** An unfinished name says less, so proximity counts for more. */
 const PREFIX_SCORING: Scoring = { ...EXACT_SCORING, bonus: 0, distanceWeight: 1.8 };
 const ABBREVIATED_SCORING: Scoring = { ...EXACT_SCORING, bonus: 2.2 };
+/** A town that the user names must outrank a nearby street of another town. */
+const FRAGMENT_SCORING: Scoring = { ...EXACT_SCORING, distanceWeight: 0.4 };
 /** Any one wrong or extra letter is less probable than a missing letter or a swap. */
 const WRONG_LETTER_PENALTY = 1;
 /** A query is more probably one name than a name with an area or a number. */
@@ -16,6 +18,7 @@ const SPLIT_QUERY_PENALTY = 0.5;
 
 /** A single Latin letter starts too many names to rank. */
 const MIN_PREFIX_BYTES = 2;
+const MIN_FRAGMENT_BYTES = 4;
 const MIN_INEXACT_PREFIX_LENGTH = 5;
 const DISTINCTIVE_KEY_LENGTH = 6;
 
@@ -97,4 +100,16 @@ export function listTypoLookups(query: LocatedQuery): KeyLookup[] {
 export function listTypoPrefixLookups(query: LocatedQuery): KeyLookup[] {
   const isPrefix = query.nameWords.join('').length > MIN_INEXACT_PREFIX_LENGTH;
   return listTypoLookups(query).map((lookup) => ({ ...lookup, isPrefix }));
+}
+
+/** The whole name, in a query that is only a part of the user's text. */
+export function listFragmentLookups(query: LocatedQuery): KeyLookup[] {
+  const { nameWords, areaIds, houseNumberKey } = query;
+  const keys = [nameWords.join(''), getAbbreviatedKey(nameWords)].filter(
+    (key) => Buffer.byteLength(key) >= MIN_FRAGMENT_BYTES,
+  );
+  // Without its town, a house with the same street name and number is probably another one.
+  return toLookups({ ...query, houseNumberKey: areaIds && houseNumberKey }, [
+    { keys, isPrefix: false, scoring: FRAGMENT_SCORING },
+  ]);
 }

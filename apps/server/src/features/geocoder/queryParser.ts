@@ -1,11 +1,13 @@
 import { tokenizeSearchText } from '../../shared/searchText';
-import { getHouseNumberKey } from './searchKeys';
+import { getHouseNumberKey, removeDivisionType } from './searchKeys';
 
 const MAX_WORD_COUNT = 16;
 
 const HOUSE_NUMBER = String.raw`\d\w*(?: (?:[a-z]|bis|ter|bs|hs|\d{1,3}))*`;
 const LEADING_HOUSE_NUMBER_PATTERN = new RegExp(`^${HOUSE_NUMBER}(?= |$)`);
 const TRAILING_HOUSE_NUMBER_PATTERN = new RegExp(`(?<=^| )${HOUSE_NUMBER}$`);
+/** The position of the missing space in "Landstrasse12". */
+const ATTACHED_NUMBER_PATTERN = /(?<=\p{L}{3})(?=\d)/gu;
 const NUMBER_MARKERS = new Set(['nr', 'no']);
 
 /** One way to split a query. "Landstrasse 12 Vaduz" has a name, a house number and an area word. */
@@ -43,19 +45,21 @@ function parseAroundName(words: string[], nameStart: number, nameEnd: number): P
   return {
     nameWords: words.slice(nameStart, nameEnd),
     houseNumberKey: numberWords.length > 0 ? getHouseNumberKey(numberWords) : null,
-    areaWords: [...areaBefore, ...areaAfter],
+    areaWords: removeDivisionType([...areaBefore, ...areaAfter]),
     isAreaFirst: areaBefore.length > 0,
   };
 }
 
-/** Every split of `text` that has the area on one side of the name. The data decides among them. */
-export function parseQuery(text: string): ParsedQuery[] {
-  const words = tokenizeSearchText(text)
+export function getQueryWords(text: string): string[] {
+  return tokenizeSearchText(text.replace(ATTACHED_NUMBER_PATTERN, ' '))
     .filter(
-      (word, index, allWords) =>
-        !(NUMBER_MARKERS.has(word) && /^\d/.test(allWords[index + 1] ?? '')),
+      (word, index, words) => !(NUMBER_MARKERS.has(word) && /^\d/.test(words[index + 1] ?? '')),
     )
     .slice(0, MAX_WORD_COUNT);
+}
+
+/** Every split of `words` that has the area on one side of the name. The data decides among them. */
+export function parseQuery(words: string[]): ParsedQuery[] {
   const parsedQueries: ParsedQuery[] = [];
   for (let nameStart = 0; nameStart < words.length; nameStart++) {
     for (let nameEnd = words.length; nameEnd > nameStart; nameEnd--) {

@@ -35,10 +35,11 @@ const WORDS_BY_ABBREVIATION = {
   mt: 'mount mont',
   ft: 'fort',
   pt: 'point',
-  n: 'north',
-  s: 'south',
-  e: 'east',
-  w: 'west',
+  // Expanded instead, or "West Allis" would have the key of "Wallis".
+  north: 'n',
+  south: 's',
+  east: 'e',
+  west: 'w',
   ul: 'ulica',
   ул: 'улица',
 };
@@ -49,7 +50,7 @@ const ABBREVIATIONS = new Map(
 );
 
 /** German and Dutch append the street type to the name: "Landstrasse", "Landstr.". */
-const STREET_SUFFIX_PATTERN = /(?<=.)(strasse|straat|platz|plein|pln|laan)$/;
+const STREET_SUFFIX_PATTERN = /(?<=.)(strasse|straat|platz|plein|pln|laan)(?=(weg)?$)/;
 
 /** Articles and prepositions, which users often leave out. */
 const PARTICLES = new Set(
@@ -57,6 +58,16 @@ const PARTICLES = new Set(
     ' ',
   ),
 );
+
+/** Words for a kind of administrative division, which users add or leave out freely. */
+const DIVISION_TYPES = new Set(
+  tokenizeSearchText(`autonoma autonomous canton cantone comte condado contea county departamento
+    departement department dipartimento estado etat governorate kanton nomos oblast prafektur
+    prefectura prefecture prefettura province provincia provincie provinz regiao regio region regione
+    state stato voivodeship wojewodztwo περιφερεια край область республика`),
+);
+/** Stands for any of `DIVISION_TYPES` in an abbreviated key. */
+export const GENERIC_DIVISION_TYPE = 'region';
 
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
 
@@ -68,11 +79,20 @@ function abbreviateStreetSuffix(word: string): string {
   return word.replace(STREET_SUFFIX_PATTERN, abbreviateWord);
 }
 
+/** "Province of Utrecht" and "Utrecht province" both give "Utrecht". */
+export function removeDivisionType(words: string[]): string[] {
+  const otherWords = words.filter((word) => !DIVISION_TYPES.has(word));
+  const startIndex = DIVISION_TYPES.has(words[0]) && PARTICLES.has(otherWords[0]) ? 1 : 0;
+  return otherWords.length > startIndex ? otherWords.slice(startIndex) : words;
+}
+
 /** The key that the full form of a name shares with every abbreviated form. */
 export function getAbbreviatedKey(words: string[]): string {
   if (words.length === 1) return abbreviateStreetSuffix(words[0]);
+  const properWords = removeDivisionType(words);
   // A leading particle is kept, because it tells "La Paz" from "Paz".
-  const keptWords = words.filter((word, index) => index === 0 || !PARTICLES.has(word));
+  const keptWords = properWords.filter((word, index) => index === 0 || !PARTICLES.has(word));
+  if (properWords.length < words.length) keptWords.push(GENERIC_DIVISION_TYPE);
   return keptWords.map(abbreviateWord).join('');
 }
 
@@ -85,15 +105,16 @@ function listSpellings(name: string): string[][] {
 }
 
 export function listAreaWords(name: string): string[] {
-  const words = listSpellings(name).flat();
+  const words = listSpellings(name).flatMap(removeDivisionType);
   return [...words, ...words.map(abbreviateWord)];
 }
 
 /** The endings by which a name is also known: "Josef-Strasse" of "Franz-Josef-Strasse". */
 function listNameEndings(words: string[]): string[][] {
   return words.flatMap((word, index) => {
-    const isStreetType = index === words.length - 1 && ABBREVIATIONS.has(word);
-    const startsEnding = index > 0 && word.length > 2 && !PARTICLES.has(word) && !isStreetType;
+    const isType =
+      DIVISION_TYPES.has(word) || (index === words.length - 1 && ABBREVIATIONS.has(word));
+    const startsEnding = index > 0 && word.length > 2 && !PARTICLES.has(word) && !isType;
     return startsEnding ? [words.slice(index)] : [];
   });
 }

@@ -74,6 +74,7 @@ describe('addresses', () => {
     'Landstrasse 30-B',
     'landstr. 30 b vaduz',
     'Landstr.30b',
+    'Landstrasse30b',
     'Landstrasse Nr. 30b',
     '30b Landstrasse, Vaduz',
     '30 B, Landstrasse, 9490 Vaduz',

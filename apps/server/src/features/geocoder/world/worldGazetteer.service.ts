@@ -7,13 +7,21 @@ import {
   lockWorldGazetteer,
 } from '../gazetteer.repository';
 import { buildCountryPlace, readCountries } from './countries';
-import { buildDivisionPlace, type DivisionNames, readDivisionNames } from './divisions';
+import { type NamesByCode, readDivisionNames } from './divisionNames';
+import { buildDivisionPlace } from './divisions';
 import { buildTownPlace, groupTowns, readTowns, type Town } from './towns';
 
-/** In many countries a second-level division is a municipality, which its town already stands for. */
+/** A county without an ISO code is often a municipality, which its town already stands for. */
 const MIN_COUNTY_TOWN_COUNT = 20;
+const MIN_ISO_COUNTY_TOWN_COUNT = 4;
+/** Fewer initials equal the first letters of too many names. */
+const MIN_INITIAL_COUNT = 3;
 
-type NamesByCode = Map<string, DivisionNames>;
+/** "PEI" for Prince Edward Island. */
+function listInitialisms(name: string): string[] {
+  const initials = name.match(/\p{Lu}/gu) ?? [];
+  return initials.length >= MIN_INITIAL_COUNT ? [initials.join('')] : [];
+}
 
 function listStatePlaces(
   towns: Town[],
@@ -22,11 +30,15 @@ function listStatePlaces(
 ): GazetteerPlace[] {
   return [...groupTowns(towns, 'countyCode')].flatMap(([countyCode, countyTowns]) => {
     const county = namesByCode.get(countyCode);
-    if (!county || countyTowns.length < MIN_COUNTY_TOWN_COUNT) {
+    const minTownCount = county?.isoCode ? MIN_ISO_COUNTY_TOWN_COUNT : MIN_COUNTY_TOWN_COUNT;
+    if (!county || countyTowns.length < minTownCount) {
       return countyTowns.map((town) => buildTownPlace(town, stateArea));
     }
     // A county can be typed after a town's name, but is not displayed there.
-    const countyArea = { ...createSubarea(stateArea, county.names), name: stateArea.name };
+    const countyArea = {
+      ...createSubarea(stateArea, [...county.names, county.isoCode ?? '']),
+      name: stateArea.name,
+    };
     return [
       buildDivisionPlace(county.names, countyTowns, stateArea),
       ...countyTowns.map((town) => buildTownPlace(town, countyArea)),
@@ -42,12 +54,11 @@ function listCountryPlaces(
   return [...groupTowns(towns, 'stateCode')].flatMap(([stateCode, stateTowns]) => {
     const state = namesByCode.get(stateCode);
     if (!state) return listStatePlaces(stateTowns, countryArea, namesByCode);
-    const stateArea = createSubarea(countryArea, [...state.names, state.isoCode ?? '']);
+    const names = [...state.names, ...listInitialisms(state.names[0])];
+    const stateArea = createSubarea(countryArea, [...names, state.isoCode ?? '']);
     const places = listStatePlaces(stateTowns, stateArea, namesByCode);
-    const isOneTown = stateTowns.length === 1 && stateTowns[0].names.includes(state.names[0]);
-    return isOneTown
-      ? places
-      : [buildDivisionPlace(state.names, stateTowns, countryArea), ...places];
+    const isOneTown = stateTowns.length === 1 && stateTowns[0].names.includes(names[0]);
+    return isOneTown ? places : [buildDivisionPlace(names, stateTowns, countryArea), ...places];
   });
 }
 
