@@ -59,6 +59,10 @@ export class InMemoryFileStore implements FileStore {
     };
   }
 
+  getFileSizeBytes(path: string): number {
+    return this.findFile(path)?.length ?? 0;
+  }
+
   async createDirectory(path: string): Promise<void> {
     if (this.entries.has(path)) return;
     await this.createDirectory(getParentPath(path));

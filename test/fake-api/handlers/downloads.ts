@@ -78,7 +78,7 @@ function serializeDownload(state, { routeId, coverageMode, routeVersion, zipByte
     tileCount,
     tilePath: 'tiles',
     routeVersion,
-    archiveUrl: status ? null : `/downloads/${routeId}/archives/${routeId}.zip`,
+    archiveUrl: status ? null : `/downloads/${routeId}/archives/${Date.parse(routeVersion)}.zip`,
     failureCode: null,
     ...status,
   };

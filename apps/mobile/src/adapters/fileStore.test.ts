@@ -46,8 +46,13 @@ describe('files', () => {
     expect(chunks.map((chunk) => chunk.length)).toEqual([3, 2, 0]);
   });
 
+  it('report their size', () => {
+    expect(fileStore.getFileSizeBytes('route/tiles/1')).toBe(5);
+  });
+
   it.each([
     ['readText', null],
+    ['getFileSizeBytes', 0],
     ['listDirectory', []],
     ['deletePath', undefined],
   ])('%s accepts a missing path', async (methodName, expected) => {

@@ -81,6 +81,11 @@ export function createFileStore(): FileStore {
       };
     },
 
+    getFileSizeBytes(path) {
+      const file = new File(Paths.document, path);
+      return file.exists ? file.size : 0;
+    },
+
     createDirectory: (path) =>
       runBlockingCall(() =>
         new Directory(Paths.document, path).create({ intermediates: true, idempotent: true }),

@@ -62,6 +62,11 @@ class File extends Entry {
     return task;
   }
 
+  /** As on a phone, and unlike the library's types, `null` for a missing file. */
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : null;
+  }
+
   text() {
     return fs.promises.readFile(this.path, 'utf8');
   }

@@ -13,7 +13,7 @@ export type DownloadFailure =
   | 'connection'
   | 'interrupted'
   | 'no_space'
-  | 'damaged'
+  | 'corrupt'
   | 'files_missing'
   | 'too_large'
   | 'limit_reached'

@@ -19,6 +19,8 @@ export interface FileStore {
   /** The parent directory must exist. Not atomic. */
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   openFile(path: string): FileReader;
+  /** 0 when the file does not exist. */
+  getFileSizeBytes(path: string): number;
   /** Creates missing parents; does nothing when the directory exists. */
   createDirectory(path: string): Promise<void>;
   /** Entry names; empty when the directory does not exist. */
@@ -28,6 +30,6 @@ export interface FileStore {
   /** Deletes a file or a whole directory; does nothing when `path` does not exist. */
   deletePath(path: string): Promise<void>;
   getAvailableBytes(): number;
-  /** May leave a partial file when it rejects. */
+  /** When it rejects, Android leaves the received bytes at `path`, and iOS leaves no file. */
   downloadFile(options: FileDownloadOptions): Promise<void>;
 }

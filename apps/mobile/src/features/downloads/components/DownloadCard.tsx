@@ -8,7 +8,7 @@ import { useRootNavigation } from '../../../shared/navigator';
 import { useTransferProgress } from '../hooks/useDownloads';
 import { useNextDownloadStep } from '../hooks/useNextDownloadStep';
 import { FAILURE_MESSAGES, getOverallPercent, STATE_APPEARANCES } from '../services/downloadTexts';
-import { getDownloadState } from '../store/downloadStores';
+import { getDownloadState, isTransferPending } from '../store/downloadStores';
 import type { DownloadEntry } from '../types';
 import { ProgressBar } from './ProgressBar';
 
@@ -72,7 +72,7 @@ export function DownloadCard({
           </View>
           <View style={styles.row}>
             {nextStep && <AppButton {...nextStep} variant="text" />}
-            {nextStep?.label !== 'Cancel' && (
+            {!isTransferPending(entry) && (
               <AppIconButton
                 icon="trash-can-outline"
                 color="textMuted"

@@ -20,30 +20,24 @@ import { useDependencies } from '../../../shared/ports';
 import { useDownloadEntries } from '../hooks/useDownloads';
 import { findRefusal, listWarnings, selectCoverageMode } from '../services/downloadOffer';
 
-interface PromptActions {
+interface DownloadOfferProps {
   route: Route;
+  estimate: DownloadEstimate;
+  refusal: string | null;
+}
+
+interface DownloadPromptProps {
+  isVisible: boolean;
+  route: Route;
+  estimateQuery: UseQueryResult<DownloadEstimate>;
   onConfirm: (coverageMode: CoverageMode) => void;
   onDismiss: () => void;
 }
 
-interface DownloadPromptProps extends PromptActions {
-  isVisible: boolean;
-  estimateQuery: UseQueryResult<DownloadEstimate>;
-}
-
-function DownloadOffer({
-  route,
-  estimate,
-  onConfirm,
-  onDismiss,
-}: PromptActions & { estimate: DownloadEstimate }): ReactNode {
+function DownloadOffer({ route, estimate, refusal }: DownloadOfferProps): ReactNode {
   const styles = useStyles();
   const units = usePreference('units');
-  const { fileStore } = useDependencies();
-  const otherEntries = useDownloadEntries().filter((entry) => entry.route.id !== route.id);
-  const coverageMode = selectCoverageMode(estimate);
-  const size = estimate[coverageMode];
-  const refusal = findRefusal(size, otherEntries.length, fileStore);
+  const size = estimate[selectCoverageMode(estimate)];
 
   return (
     <>
@@ -68,22 +62,9 @@ function DownloadOffer({
         <AppText variant="subtitle">{`About ${formatBytes(size.bytes)}`}</AppText>
       </View>
       {refusal ? (
-        <>
-          <Notice tone="error" message={refusal} />
-          <AppButton label="Close" variant="neutral" onPress={onDismiss} />
-        </>
+        <Notice tone="error" message={refusal} />
       ) : (
-        <>
-          {listWarnings(estimate, units).map((message) => (
-            <Notice key={message} message={message} />
-          ))}
-          <ButtonRow
-            buttons={[
-              { label: 'Not now', variant: 'neutral', onPress: onDismiss },
-              { label: 'Download', onPress: () => onConfirm(coverageMode) },
-            ]}
-          />
-        </>
+        listWarnings(estimate, units).map((message) => <Notice key={message} message={message} />)
       )}
     </>
   );
@@ -92,18 +73,33 @@ function DownloadOffer({
 /** Shows what a download holds, its size, and any reason that it cannot start. */
 export function DownloadPrompt({
   isVisible,
+  route,
   estimateQuery,
-  ...actions
+  onConfirm,
+  onDismiss,
 }: DownloadPromptProps): ReactNode {
+  const { fileStore } = useDependencies();
+  const otherEntries = useDownloadEntries().filter((entry) => entry.route.id !== route.id);
+  const estimate = estimateQuery.data;
+  const refusal = estimate ? findRefusal(estimate, otherEntries.length, fileStore) : null;
+  const footer =
+    estimate && !refusal ? (
+      <ButtonRow
+        buttons={[
+          { label: 'Not now', variant: 'neutral', onPress: onDismiss },
+          { label: 'Download', onPress: () => onConfirm(selectCoverageMode(estimate)) },
+        ]}
+      />
+    ) : (
+      <AppButton label="Close" variant="neutral" onPress={onDismiss} />
+    );
+
   return (
-    <AppDialog isVisible={isVisible} onDismiss={actions.onDismiss}>
-      {estimateQuery.data ? (
-        <DownloadOffer estimate={estimateQuery.data} {...actions} />
+    <AppDialog isVisible={isVisible} onDismiss={onDismiss} footer={footer}>
+      {estimate ? (
+        <DownloadOffer route={route} estimate={estimate} refusal={refusal} />
       ) : (
-        <>
-          <QueryStatus query={estimateQuery} />
-          <AppButton label="Close" variant="neutral" onPress={actions.onDismiss} />
-        </>
+        <QueryStatus query={estimateQuery} />
       )}
     </AppDialog>
   );

@@ -12,7 +12,7 @@ import {
   STATE_APPEARANCES,
   TRANSFER_PHASES,
 } from '../services/downloadTexts';
-import { getDownloadState } from '../store/downloadStores';
+import { getDownloadState, isTransferPending } from '../store/downloadStores';
 import type { DownloadEntry } from '../types';
 import { ProgressBar } from './ProgressBar';
 
@@ -60,7 +60,7 @@ export function DownloadSheet({
           {describeDownload(entry)}
         </AppText>
       </View>
-      {nextStep?.label === 'Cancel' ? (
+      {nextStep && isTransferPending(entry) ? (
         <>
           {TRANSFER_PHASES.map(({ label }, index) => (
             <ProgressBar key={label} label={label} percent={percents[index]} />

@@ -5,7 +5,7 @@ import { getDownloadState } from '../store/downloadStores';
 import type { DownloadEntry } from '../types';
 
 interface DownloadStep {
-  label: 'Cancel' | 'Update' | 'Try again' | 'Get smaller map';
+  label: string;
   onPress: () => void;
 }
 
@@ -15,10 +15,7 @@ export function useNextDownloadStep(entry: DownloadEntry): DownloadStep | null {
   const runMemberAction = useMemberAction();
   const { transfer } = entry;
 
-  const createStartStep = (
-    label: DownloadStep['label'],
-    coverageMode = entry.coverageMode,
-  ): DownloadStep => ({
+  const createStartStep = (label: string, coverageMode = entry.coverageMode): DownloadStep => ({
     label,
     onPress: () =>
       runMemberAction(SIGN_IN_REASON, () => downloadService.startDownload(entry, coverageMode)),

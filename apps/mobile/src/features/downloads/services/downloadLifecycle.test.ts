@@ -22,6 +22,16 @@ beforeEach(async () => {
 
 const revokeLink = () => phone.api.state.shareTokens.clear();
 
+function openSharedRoute(shareToken) {
+  app.recordRouteAccess({ route: routes.shared, shareToken });
+  return settleTransfers();
+}
+
+async function endSession(cause) {
+  await app.clearAccountData(cause);
+  await settleTransfers();
+}
+
 /** Expects exactly these routes in the index, with one directory each. */
 async function expectDownloads(expectedNames) {
   expect(Object.keys(routes).filter((name) => app.getStatus(routes[name]))).toEqual(expectedNames);
@@ -37,21 +47,34 @@ describe('a launch', () => {
     await expectDownloads([]);
   });
 
-  it('loses nothing when the index cannot be read', async () => {
-    jest.spyOn(phone.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('Busy'));
-    await (await startDownloadService(phone)).runSync();
-
-    app = await startDownloadService(phone);
-
-    await expectDownloads(['public', 'shared', 'own']);
-  });
-
   it('reports a download whose files are gone', async () => {
     await phone.fileStore.deletePath('downloads');
 
     app = await startDownloadService(phone);
 
     expect(app.getStatus(routes.public)).toBe('failed: files_missing');
+  });
+});
+
+describe('an index that cannot be read at launch', () => {
+  beforeEach(async () => {
+    jest.spyOn(phone.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('Busy'));
+    app = await startDownloadService(phone);
+  });
+
+  it('is read at the next sync', async () => {
+    await app.runSync();
+
+    await expectDownloads(['public', 'shared', 'own']);
+  });
+
+  it('is not overwritten by a new download', async () => {
+    routes.added = phone.api.addRoute();
+    await app.downloadRoute(routes.added);
+
+    app = await startDownloadService(phone);
+
+    await expectDownloads(['public', 'shared', 'own', 'added']);
   });
 });
 
@@ -84,7 +107,15 @@ describe('a sync', () => {
   it('keeps a route that was opened through a newer link', async () => {
     const shareToken = 'b'.repeat(21);
     phone.api.state.shareTokens.set(routes.shared.id, shareToken);
-    app.recordRouteAccess({ route: routes.shared, shareToken });
+    await openSharedRoute(shareToken);
+
+    await app.runSync();
+
+    await expectDownloads(['public', 'shared', 'own']);
+  });
+
+  it('keeps a route that was opened through an older, revoked link', async () => {
+    await openSharedRoute('c'.repeat(21));
 
     await app.runSync();
 
@@ -140,14 +171,35 @@ describe('during guidance', () => {
 
 describe('the end of a session', () => {
   it('keeps only public routes after a sign-out', async () => {
-    await app.clearAccountData('signed_out');
+    await endSession('signed_out');
 
     await expectDownloads(['public']);
   });
 
   it('keeps nothing after an account deletion', async () => {
-    await app.clearAccountData('deleted');
+    await endSession('deleted');
 
     await expectDownloads([]);
+  });
+
+  it('does not wait for the files to be deleted', async () => {
+    phone.fileStore.deletePath = () => new Promise(() => {});
+
+    await app.clearAccountData('signed_out');
+
+    expect(await app.readRoute(routes.own.id)).toBeNull();
+  });
+
+  it('keeps an own route that turns private after the next sign-in, when that token expires', async () => {
+    routes.own.visibility = 'public';
+    await app.runSync();
+    await endSession('signed_out');
+    routes.own.visibility = 'private';
+    await app.runSync();
+
+    app.context.sessionStore.setState({ session: null });
+    await app.runSync();
+
+    await expectDownloads(['public', 'own']);
   });
 });

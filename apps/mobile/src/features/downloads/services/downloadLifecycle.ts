@@ -1,45 +1,55 @@
 import type { RouteVersion } from '@fernmile/contracts';
 
 import { isUnavailableError } from '../../../shared/api';
-import { changeEntries, findEntry, updateEntry } from '../store/downloadStores';
+import { changeEntries, findEntry, isTransferPending, updateEntry } from '../store/downloadStores';
 import type { DownloadEntry, DownloadFailure } from '../types';
 import type { DownloadContext } from './downloadContext';
 import { getCopyDirectory, listStoredDirectories } from './downloadFiles';
 import { abortTransfer, processQueue } from './downloadQueue';
 
 /** Each sync retries these by itself. The others wait for the user. */
-const TRANSIENT_FAILURES: DownloadFailure[] = ['connection', 'interrupted'];
+const TRANSIENT_FAILURES: DownloadFailure[] = ['connection', 'interrupted', 'signed_out'];
 
 export const MISSING_COPY = {
   copy: null,
   transfer: { state: 'failed', failure: 'files_missing' },
 } as const;
 
-export async function removeEntry(context: DownloadContext, routeId: string): Promise<void> {
+/** Does not wait for the files to be deleted, which can take minutes. */
+async function pruneEntries(
+  context: DownloadContext,
+  getEntries: (entries: DownloadEntry[]) => DownloadEntry[],
+): Promise<void> {
+  await changeEntries(context, getEntries);
+  void context.deleteUnusedFiles();
+}
+
+export function removeEntry(context: DownloadContext, routeId: string): Promise<void> {
   abortTransfer(context, routeId);
-  await changeEntries(context, (entries) => entries.filter(({ route }) => route.id !== routeId));
-  await context.deleteUnusedFiles();
+  return pruneEntries(context, (entries) => entries.filter(({ route }) => route.id !== routeId));
 }
 
 function reconcileEntry(entry: DownloadEntry, storedDirectories: string[]): DownloadEntry {
-  const { copy, transfer } = entry;
-  if (copy && !storedDirectories.includes(getCopyDirectory(copy.copyId))) {
+  if (entry.copy && !storedDirectories.includes(getCopyDirectory(entry.copy.copyId))) {
     return { ...entry, ...MISSING_COPY };
   }
-  if (!transfer || transfer.state === 'failed') return entry;
+  if (!isTransferPending(entry)) return entry;
   return { ...entry, transfer: { state: 'failed', failure: 'interrupted' } };
 }
 
-/** Makes the index and the files agree after a killed process or a restored backup. */
+/**
+ * Reads the index, and makes it agree with the files after a killed process or a restored backup.
+ * If the read fails, a later call repeats it, so that no write replaces the unread entries.
+ */
 export async function restoreDownloads(context: DownloadContext): Promise<void> {
   const { persist } = context.indexStore;
+  if (persist.hasHydrated()) return;
   await persist.rehydrate();
   if (!persist.hasHydrated()) return;
   const storedDirectories = await listStoredDirectories(context.dependencies.fileStore);
-  await changeEntries(context, (entries) =>
+  await pruneEntries(context, (entries) =>
     entries.map((entry) => reconcileEntry(entry, storedDirectories)),
   );
-  void context.deleteUnusedFiles();
 }
 
 /** Running guidance keeps its download. The sync that follows its end removes it. */
@@ -52,16 +62,36 @@ async function removeUnavailableEntry(context: DownloadContext, routeId: string)
   await removeEntry(context, routeId);
 }
 
+function fetchRouteVersion(
+  { apiClient }: DownloadContext,
+  routeId: string,
+  shareToken: string | undefined,
+): Promise<RouteVersion> {
+  return apiClient.sendRequest('GET', `/routes/${routeId}/version`, { query: { shareToken } });
+}
+
+/** Stores `shareToken` if the server accepts it. A revoked one would get the download removed. */
+export async function replaceShareToken(
+  context: DownloadContext,
+  routeId: string,
+  shareToken: string,
+): Promise<void> {
+  const [result] = await Promise.allSettled([fetchRouteVersion(context, routeId, shareToken)]);
+  if (result.status === 'fulfilled') await updateEntry(context, routeId, { shareToken });
+}
+
 /** Never rejects. Only the server's own 403 or 404 removes a download. */
 export async function syncEntry(context: DownloadContext, routeId: string): Promise<void> {
   const entry = findEntry(context, routeId);
-  const isSignedOut = !context.sessionStore.getState().session;
-  if (!entry || (entry.isOwnRoute && isSignedOut)) return;
+  const { session } = context.sessionStore.getState();
+  if (!entry || (entry.isOwnRoute && !session)) return;
+  const isOwnRoute = entry.route.ownerId === session?.user.id;
+  if (isOwnRoute !== entry.isOwnRoute) await updateEntry(context, routeId, { isOwnRoute });
   try {
-    const { routeVersion, visibility } = await context.apiClient.sendRequest<RouteVersion>(
-      'GET',
-      `/routes/${routeId}/version`,
-      { query: { shareToken: entry.shareToken } },
+    const { routeVersion, visibility } = await fetchRouteVersion(
+      context,
+      routeId,
+      entry.shareToken,
     );
     const { route, latestVersion } = findEntry(context, routeId) ?? entry;
     if (routeVersion === latestVersion && visibility === route.visibility) return;
@@ -77,6 +107,7 @@ export async function syncEntry(context: DownloadContext, routeId: string): Prom
 
 export async function syncDownloads(context: DownloadContext): Promise<void> {
   const { indexStore, sessionStore, connectivityStore } = context;
+  await restoreDownloads(context);
   await Promise.all(indexStore.getState().entries.map(({ route }) => syncEntry(context, route.id)));
   if (!sessionStore.getState().session || connectivityStore.getState().isOffline) return;
   for (const { route, transfer } of indexStore.getState().entries) {
@@ -93,10 +124,10 @@ export async function clearAccountDownloads(
   cause: 'signed_out' | 'deleted',
 ): Promise<void> {
   context.activityStore.getState().activeTransfer?.abortController.abort();
-  await changeEntries(context, (entries) =>
+  await restoreDownloads(context);
+  await pruneEntries(context, (entries) =>
     entries
       .filter(({ route, copy }) => cause === 'signed_out' && route.visibility === 'public' && copy)
       .map((entry) => ({ ...entry, shareToken: undefined, isOwnRoute: false, transfer: null })),
   );
-  await context.deleteUnusedFiles();
 }

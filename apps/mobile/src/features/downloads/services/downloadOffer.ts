@@ -2,7 +2,6 @@ import {
   type CoverageMode,
   DOWNLOAD_MARGIN_M,
   type DownloadEstimate,
-  type DownloadSize,
   MAX_DOWNLOAD_BYTES,
   MAX_DOWNLOAD_COUNT,
   type Units,
@@ -11,7 +10,7 @@ import {
 import { formatBytes, formatDistance } from '../../../shared/format';
 import type { FileStore } from '../../../shared/ports';
 import { FAILURE_MESSAGES } from './downloadTexts';
-import { getMissingBytes } from './fetchCopy';
+import { getMissingBytes } from './receiveArchive';
 
 const SIZE_LIMIT = `${formatBytes(MAX_DOWNLOAD_BYTES)} limit`;
 
@@ -28,10 +27,11 @@ export function selectCoverageMode(estimate: DownloadEstimate): CoverageMode {
 
 /** Why the download cannot start, or `null`. */
 export function findRefusal(
-  size: DownloadSize,
+  estimate: DownloadEstimate,
   downloadCount: number,
   fileStore: FileStore,
 ): string | null {
+  const size = estimate[selectCoverageMode(estimate)];
   if (size.bytes > MAX_DOWNLOAD_BYTES) {
     return `This route is too long to download: even a map along the line is over the ${SIZE_LIMIT}.`;
   }

@@ -3,7 +3,13 @@ import { INITIAL_PROGRESS, retainCopy, updateEntry } from '../store/downloadStor
 import type { DownloadEntry, DownloadFailure } from '../types';
 import type { DownloadContext } from './downloadContext';
 import { DownloadError } from './DownloadError';
-import { fetchCopy, RESERVED_SPACE_BYTES } from './fetchCopy';
+import { getOverallPercent } from './downloadTexts';
+import { fetchCopy } from './fetchCopy';
+import { RESERVED_SPACE_BYTES } from './receiveArchive';
+import { waitForDelay } from './waitForDelay';
+
+/** Together long enough for a change from Wi-Fi to mobile data, or for a server restart. */
+const RETRY_DELAYS_MS = [1000, 3000, 8000];
 
 const FAILURE_BY_ERROR_CODE: Partial<Record<ApiErrorCode, DownloadFailure>> = {
   unreachable: 'connection',
@@ -18,7 +24,32 @@ function getFailure({ dependencies }: DownloadContext, error: unknown): Download
   if (error instanceof ApiError) return FAILURE_BY_ERROR_CODE[error.code] ?? 'server';
   // The platforms give a full disk no error code.
   if (dependencies.fileStore.getAvailableBytes() < RESERVED_SPACE_BYTES) return 'no_space';
-  return error instanceof DownloadError ? error.failure : 'damaged';
+  return error instanceof DownloadError ? error.failure : 'corrupt';
+}
+
+/** Progress renews the retries. Before any, there are none, so an offline start fails at once. */
+async function retryOnConnectionLoss<Result>(
+  context: DownloadContext,
+  signal: AbortSignal,
+  action: () => Promise<Result>,
+): Promise<Result> {
+  let remainingDelaysMs: number[] = [];
+  let maxPercent = 0;
+  for (;;) {
+    try {
+      return await action();
+    } catch (error) {
+      if (signal.aborted || getFailure(context, error) !== 'connection') throw error;
+      const percent = getOverallPercent(context.activityStore.getState().progress);
+      if (percent > maxPercent) {
+        maxPercent = percent;
+        remainingDelaysMs = [...RETRY_DELAYS_MS];
+      }
+      const delayMs = remainingDelaysMs.shift();
+      if (delayMs === undefined) throw error;
+      await waitForDelay(delayMs, signal);
+    }
+  }
 }
 
 /** The swap is one write to the index. The previous files stay until that write has succeeded. */
@@ -45,7 +76,9 @@ async function runTransfer(context: DownloadContext, entry: DownloadEntry): Prom
   });
   try {
     await updateEntry(context, routeId, { transfer: { state: 'downloading' } });
-    const replacement = await fetchCopy(context, entry, copyId, signal);
+    const replacement = await retryOnConnectionLoss(context, signal, () =>
+      fetchCopy(context, entry, copyId, signal),
+    );
     if (!signal.aborted) await swapCopy(context, entry, replacement);
   } catch (error) {
     if (signal.aborted) return;

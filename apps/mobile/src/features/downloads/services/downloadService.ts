@@ -8,6 +8,7 @@ import {
   createDownloadStores,
   type DownloadStores,
   findEntry,
+  isTransferPending,
   retainCopy,
   updateEntry,
 } from '../store/downloadStores';
@@ -18,6 +19,7 @@ import {
   clearAccountDownloads,
   MISSING_COPY,
   removeEntry,
+  replaceShareToken,
   restoreDownloads,
   syncDownloads,
   syncEntry,
@@ -44,13 +46,14 @@ export interface DownloadService extends Required<FeatureService>, DownloadStore
 export const [DownloadServiceContext, useDownloadService] =
   createServiceContext<DownloadService>('DownloadServiceContext');
 
-function startDownload(
+async function startDownload(
   context: DownloadContext,
   { route, shareToken }: RouteAccess,
   coverageMode: CoverageMode,
-): void {
+): Promise<void> {
+  await restoreDownloads(context);
   const existingEntry = findEntry(context, route.id);
-  if (existingEntry?.transfer && existingEntry.transfer.state !== 'failed') return;
+  if (existingEntry && isTransferPending(existingEntry)) return;
   const request = {
     shareToken: shareToken ?? existingEntry?.shareToken,
     isOwnRoute: route.ownerId === context.sessionStore.getState().session?.user.id,
@@ -89,7 +92,7 @@ function recordRouteAccess(context: DownloadContext, { route, shareToken }: Rout
     void updateEntry(context, route.id, { latestVersion: route.updatedAt });
   }
   if (shareToken && shareToken !== entry.shareToken) {
-    void updateEntry(context, route.id, { shareToken });
+    void replaceShareToken(context, route.id, shareToken);
   }
 }
 
@@ -113,7 +116,7 @@ export function createDownloadService(appContext: AppContext): DownloadService {
     restoreState: () => restoreDownloads(context),
     syncState: () => syncDownloads(context),
     clearAccountData: (cause) => clearAccountDownloads(context, cause),
-    startDownload: (access, coverageMode) => startDownload(context, access, coverageMode),
+    startDownload: (access, coverageMode) => void startDownload(context, access, coverageMode),
     cancelDownload: (routeId) => cancelDownload(context, routeId),
     deleteDownload: (routeId) => deleteDownload(context, routeId),
     recordRouteAccess: (access) => recordRouteAccess(context, access),

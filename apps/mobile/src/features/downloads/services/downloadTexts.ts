@@ -21,7 +21,7 @@ export const FAILURE_MESSAGES: Record<DownloadFailure, string> = {
   connection: 'The connection dropped. The download restarts when you’re back online.',
   interrupted: 'The app closed during the download. It restarts when you’re online.',
   no_space: 'There isn’t enough space on this phone. Free some up and try again.',
-  damaged: 'The download arrived damaged or couldn’t be saved.',
+  corrupt: 'The download arrived damaged or couldn’t be saved.',
   files_missing: 'The files of this download are no longer on this phone.',
   too_large: `The map is larger than the ${formatBytes(MAX_DOWNLOAD_BYTES)} limit.`,
   limit_reached: `You can keep ${MAX_DOWNLOAD_COUNT} downloads. Delete one in your Library first.`,

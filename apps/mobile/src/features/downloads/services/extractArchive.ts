@@ -15,7 +15,8 @@ interface ArchiveEntry {
 
 interface ExtractionOptions {
   fileStore: Pick<FileStore, 'openFile' | 'createDirectory' | 'writeFile'>;
-  archivePath: string;
+  /** The files that, joined in this order, form the archive. */
+  partPaths: string[];
   outputDirectory: string;
   expectedSize: DownloadSize;
   signal: AbortSignal;
@@ -42,10 +43,8 @@ function collectEntry(file: UnzipFile, onComplete: (entry: ArchiveEntry) => void
 }
 
 /** Holds one chunk of the archive in memory at a time. Returns what the archive contained. */
-async function extractEntries(
-  reader: FileReader,
-  { fileStore, outputDirectory, signal, onProgress }: ExtractionOptions,
-): Promise<DownloadSize> {
+async function extractEntries(options: ExtractionOptions): Promise<DownloadSize> {
+  const { fileStore, partPaths, outputDirectory, signal, onProgress } = options;
   const size = { bytes: 0, tileCount: 0 };
   const createdDirectories = new Set<string>();
   const completeEntries: ArchiveEntry[] = [];
@@ -60,21 +59,28 @@ async function extractEntries(
     if (name !== ARCHIVE_ROUTE_PATH) size.tileCount++;
   }
 
-  while (!signal.aborted) {
-    const chunk = await reader.readBytes(READ_CHUNK_BYTES);
-    if (chunk.length === 0) return size;
-    unzip.push(chunk);
-    for (const entry of completeEntries.splice(0)) await writeEntry(entry);
-    size.bytes += chunk.length;
-    onProgress(size.bytes);
+  async function extractPart(reader: FileReader): Promise<void> {
+    while (!signal.aborted) {
+      const chunk = await reader.readBytes(READ_CHUNK_BYTES);
+      if (chunk.length === 0) return;
+      unzip.push(chunk);
+      for (const entry of completeEntries.splice(0)) await writeEntry(entry);
+      size.bytes += chunk.length;
+      onProgress(size.bytes);
+    }
+    throw new Error('The extraction was aborted');
   }
-  throw new Error('The extraction was aborted');
+
+  for (const partPath of partPaths) {
+    const reader = fileStore.openFile(partPath);
+    await extractPart(reader).finally(() => reader.close());
+  }
+  return size;
 }
 
 /** Extracts an uncompressed zip. Rejects, leaving partial output, unless it is whole and valid. */
 export async function extractArchive(options: ExtractionOptions): Promise<void> {
-  const reader = options.fileStore.openFile(options.archivePath);
-  const { bytes, tileCount } = await extractEntries(reader, options).finally(() => reader.close());
+  const { bytes, tileCount } = await extractEntries(options);
   const expected = options.expectedSize;
   if (bytes !== expected.bytes || tileCount !== expected.tileCount) {
     throw new Error(

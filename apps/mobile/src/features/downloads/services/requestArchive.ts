@@ -1,14 +1,15 @@
 import type { Download, Page } from '@fernmile/contracts';
 
 import { hasErrorCode } from '../../../shared/api';
-import { findEntry } from '../store/downloadStores';
+import { findEntry, reportProgress } from '../store/downloadStores';
 import type { DownloadEntry } from '../types';
 import type { DownloadContext } from './downloadContext';
 import { DownloadError } from './DownloadError';
+import { waitForDelay } from './waitForDelay';
 
 const POLL_INTERVAL_MS = 500;
 
-type ReadyDownload = Download & { archiveUrl: string };
+export type ReadyDownload = Download & { archiveUrl: string };
 
 /** The server also counts downloads that an earlier installation, or another phone, has left. */
 async function releaseForeignDownload(
@@ -42,7 +43,7 @@ async function putDownload(
   }
 }
 
-/** Requests the download again if the route has changed, or another phone has deleted the request. */
+/** Repeats the request if the archive is stale or expired, or another phone has deleted it. */
 async function pollDownload(
   context: DownloadContext,
   entry: DownloadEntry,
@@ -52,25 +53,25 @@ async function pollDownload(
     const path = `/downloads/${entry.route.id}`;
     const query = { shareToken: entry.shareToken };
     const download = await context.apiClient.sendRequest<Download>('GET', path, { query, signal });
-    if (download.state !== 'stale') return download;
+    const isExpired = download.state === 'ready' && download.archiveUrl === null;
+    if (download.state !== 'stale' && !isExpired) return download;
   } catch (error) {
     if (!hasErrorCode(error, 'not_found')) throw error;
   }
   return putDownload(context, entry, signal);
 }
 
-/** Asks the server for an archive, and waits until it is packaged. `onReply` sees every reply. */
+/** Asks the server for an archive, and waits until it is packaged. */
 export async function requestArchive(
   context: DownloadContext,
   entry: DownloadEntry,
   signal: AbortSignal,
-  onReply: (download: Download) => void,
 ): Promise<ReadyDownload> {
   let download = await putDownload(context, entry, signal);
   while (download.state !== 'failed') {
-    onReply(download);
     if (download.archiveUrl !== null) return { ...download, archiveUrl: download.archiveUrl };
-    await new Promise<void>((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    reportProgress(context, 'packaging', download.progressPercent);
+    await waitForDelay(POLL_INTERVAL_MS, signal);
     download = await pollDownload(context, entry, signal);
   }
   throw new DownloadError(

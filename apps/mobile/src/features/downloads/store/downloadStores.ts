@@ -47,6 +47,10 @@ export function getDownloadState({ transfer, copy, latestVersion }: DownloadEntr
   return copy && copy.routeVersion < latestVersion ? 'stale' : 'ready';
 }
 
+export function isTransferPending({ transfer }: DownloadEntry): boolean {
+  return transfer !== null && transfer.state !== 'failed';
+}
+
 export function findEntry(
   { indexStore }: DownloadStores,
   routeId: string,
@@ -73,6 +77,18 @@ export function updateEntry(
   return changeEntries(stores, (entries) =>
     entries.map((entry) => (entry.route.id === routeId ? { ...entry, ...changes } : entry)),
   );
+}
+
+/** Notifies subscribers once for each whole percent. */
+export function reportProgress(
+  { activityStore }: DownloadStores,
+  phase: TransferProgress['phase'],
+  exactPercent: number,
+): void {
+  const percent = Math.min(100, Math.floor(exactPercent));
+  const { progress } = activityStore.getState();
+  if (progress.phase === phase && progress.percent === percent) return;
+  activityStore.setState({ progress: { phase, percent } });
 }
 
 /** Keeps the route's current copy on disk until the returned function is called. */

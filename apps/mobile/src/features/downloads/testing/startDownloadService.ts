@@ -3,9 +3,9 @@ import { createAppContext } from '../../../shared/appContext';
 import { createDownloadService } from '../services/downloadService';
 import { findEntry, getDownloadState } from '../store/downloadStores';
 
-/** Lets running transfers advance by two polls. Needs fake timers. */
+/** Advances the fake timers past every retry of a running transfer. */
 export function settleTransfers() {
-  return jest.advanceTimersByTimeAsync(1000);
+  return jest.advanceTimersByTimeAsync(13_000);
 }
 
 /** Starts the service, without React, in a new process on `phone`, whose member is signed in. */
@@ -47,7 +47,7 @@ export function editRoute(route) {
 export function interceptArchives({ network, api }, getBytes) {
   network.interceptRequest = (request) => {
     if (!request.url.endsWith('.zip')) return undefined;
-    const bytes = getBytes(api.handleRequest(request).body);
+    const bytes = getBytes(api.handleRequest(request).body, request);
     return Promise.resolve(bytes).then((body) => ({ status: 200, body }));
   };
 }

@@ -1,0 +1,13 @@
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(endDelay, delayMs);
+    signal.addEventListener('abort', endDelay);
+
+    function endDelay(): void {
+      clearTimeout(timer);
+      signal.removeEventListener('abort', endDelay);
+      resolve();
+    }
+  });
+}
