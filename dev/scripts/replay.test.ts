@@ -97,6 +97,14 @@ describe('fixes file', () => {
     expect(await readFixesFile(filePath, 1)).toEqual([fix]);
   });
 
+  it('leaves a fix with a null coordinate for the engine to ignore', async () => {
+    const filePath = await writeInputFile('nan.json', [{ timestampMs: 0, lat: null, lon: 9 }]);
+
+    expect(await readFixesFile(filePath, 1)).toEqual([
+      { timestampMs: 0, lat: NaN, lon: 9, accuracyM: 8 },
+    ]);
+  });
+
   it('reads the times of a GPX recording that has a byte order mark and no extension', async () => {
     const gpxText = buildGpx(
       `<trkpt lat="47" lon="9"><time>\n1970-01-01T00:00:05Z</time></trkpt><trkpt lat="47.001" lon="9"><time>1970-01-01T01:00:09+01:00</time></trkpt>`,

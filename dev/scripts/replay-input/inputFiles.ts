@@ -29,14 +29,12 @@ const routeFileSchema = z.object({
   durationS: z.number().optional(),
   instructions: z
     .array(
-      instructions.element
-        .omit({ text: true })
-        .extend({
-          index: z.int().optional(),
-          atDistanceM: z.number(),
-          nodeRef: z.coerce.string().optional(),
-          nextNodeRef: z.coerce.string().optional(),
-        }),
+      instructions.element.omit({ text: true }).extend({
+        index: z.int().optional(),
+        atDistanceM: z.number(),
+        nodeRef: z.coerce.string().optional(),
+        nextNodeRef: z.coerce.string().optional(),
+      }),
     )
     .default([]),
   hazards: z
@@ -44,15 +42,25 @@ const routeFileSchema = z.object({
     .default([]),
 });
 
+/** JSON stores `NaN` as `null`. */
+const measurementSchema = z
+  .number()
+  .nullable()
+  .transform((value) => value ?? NaN);
+const optionalMeasurementSchema = z
+  .number()
+  .nullish()
+  .transform((value) => value ?? undefined);
+
 /** Values are not range-checked, because dealing with wrong ones is the engine's job. */
 const fixesFileSchema = z.array(
   z.object({
-    timestampMs: z.number(),
-    lat: z.number(),
-    lon: z.number(),
-    accuracyM: z.number().default(ASSUMED_ACCURACY_M),
-    speedMps: z.number().optional(),
-    headingDeg: z.number().optional(),
+    timestampMs: measurementSchema,
+    lat: measurementSchema,
+    lon: measurementSchema,
+    accuracyM: optionalMeasurementSchema.transform((value) => value ?? ASSUMED_ACCURACY_M),
+    speedMps: optionalMeasurementSchema,
+    headingDeg: optionalMeasurementSchema,
   }),
 );
 
@@ -94,7 +102,7 @@ export function readRouteFile(filePath: string): Promise<GuidanceRoute> {
 
 export function readFixesFile(filePath: string, assumedSpeedMps: number): Promise<LocationFix[]> {
   return readInputFile(filePath, (text) => {
-    if (!text.startsWith('<')) return fixesFileSchema.parse(parseJson(text));
+    if (!text.startsWith('<')) return fixesFileSchema.parse(JSON.parse(text));
     const fixes = parseGpxRecording(text, assumedSpeedMps);
     if (fixes.length === 0) throw new Error('it has no trkpt or rtept elements');
     return fixes;

@@ -1,6 +1,6 @@
 import { type Position, toPosition } from '@fernmile/geometry';
 
-import type { Announcement } from './announcements/announcement';
+import { detectAlert } from './announcements/detectAlert';
 import {
   rearmCues,
   scheduleArrival,
@@ -8,7 +8,7 @@ import {
   scheduleUnheardTurns,
 } from './announcements/scheduleCues';
 import { hasTraveledEnough, isAtFinish } from './arrival';
-import { OFF_ROUTE_DISTANCE_M, updateDeviation } from './deviation';
+import { updateDeviation } from './deviation';
 import { isAccurateFix, isValidFix, type LocationFix } from './fixes/locationFix';
 import { type MotionSample, screenFix } from './fixes/motion';
 import { isOutdatedFix, isSignalWarningAllowed, type Signal, updateSignal } from './fixes/signal';
@@ -20,7 +20,6 @@ import { type NearbyPasses, trackLocation, trackProgress } from './trackPosition
 import { createTrip } from './trip';
 
 const MATCH_RADIUS_M = 60;
-const MIN_ANNOUNCED_SKIP_M = 250;
 
 function findNearbyPasses(
   { line }: GuidanceRoute,
@@ -43,36 +42,6 @@ export function applySignal(state: GuidanceState, signal: Signal): GuidanceResul
     state: { ...state, signal: { ...signal, warnedAtMs: signal.timestampMs } },
     effects: [{ announcementType: 'gps_lost' }],
   };
-}
-
-/** The announcement for a change in how the user stands to the line. */
-function detectAlert(
-  previous: GuidanceState,
-  state: GuidanceState,
-  offsetM: number,
-): Announcement | null {
-  if (state.status !== previous.status) {
-    return state.status === 'off_route'
-      ? { announcementType: 'off_route', distanceM: offsetM }
-      : { announcementType: 'on_route', reason: 'returned' };
-  }
-  if (!state.match || state.status === 'off_route') return null;
-  if (!previous.match) {
-    const wasApproaching = (previous.location?.nearestPass.offsetM ?? 0) > OFF_ROUTE_DISTANCE_M;
-    return wasApproaching ? { announcementType: 'on_route', reason: 'joined' } : null;
-  }
-  if (state.match.isWrongWay && !previous.match.isWrongWay)
-    return { announcementType: 'wrong_way' };
-
-  const skippedM = state.match.leader.entryM - previous.trip.progressM;
-  const hasTakenShortcut =
-    previous.match.distantSections.length > 0 &&
-    !previous.match.hasLeftLine &&
-    state.match.leader.entryM !== previous.match.leader.entryM &&
-    skippedM >= MIN_ANNOUNCED_SKIP_M;
-  return hasTakenShortcut
-    ? { announcementType: 'on_route', reason: 'skipped', distanceM: skippedM }
-    : null;
 }
 
 function finishTrip(route: GuidanceRoute, state: GuidanceState): GuidanceResult {
@@ -128,7 +97,7 @@ export function reduceFix(
   previous: GuidanceState,
   fix: LocationFix,
 ): GuidanceResult {
-  if (!isValidFix(fix) || isOutdatedFix(previous.signal, fix)) {
+  if (!isValidFix(fix) || isOutdatedFix(previous.signal, fix, previous.motion.samples)) {
     return { state: previous, effects: [] };
   }
   const signal = updateSignal(previous.signal, fix);

@@ -1,4 +1,4 @@
-import { clampNumber } from '@fernmile/geometry';
+import { clampNumber, getDistanceM } from '@fernmile/geometry';
 
 import {
   addMotionSample,
@@ -8,10 +8,11 @@ import {
   type MotionSample,
 } from './fixes/motion';
 import type { GuidanceState } from './guidanceState';
+import { SEARCH_WINDOW_M } from './matching/lineMovement';
 import { isFollowingRoute, joinRoute, type RouteMatch, updateMatch } from './matching/routeMatch';
 import type { GuidanceRoute } from './route/guidanceRoute';
 import { getLineBearingDeg, type LinePass } from './route/routeLine';
-import { recordTravel, updateJoiningPoint } from './trip';
+import { isJoinConfirmed, recordTravel, updateJoiningPoint } from './trip';
 
 /** The line's direction is measured over this distance to each side, which rounds its corners. */
 const LINE_BEARING_SPAN_M = 8;
@@ -53,6 +54,33 @@ export function trackLocation(
   return { motion, location: { position: sample.position, headingDeg, speedMps, nearestPass } };
 }
 
+function isAfterJump({ motion }: GuidanceState): boolean {
+  return motion.samples.length === 0;
+}
+
+function matchSample(
+  { line, lengthM }: GuidanceRoute,
+  state: GuidanceState,
+  sample: MotionSample,
+  passes: readonly LinePass[],
+): RouteMatch | null {
+  const { match, trip } = state;
+  const updatedMatch = match && updateMatch(line, match, { sample, passes });
+  if (isJoinConfirmed(trip)) {
+    return updatedMatch ?? joinRoute(line, { sample, passes }, trip.progressM);
+  }
+
+  // A user who only crossed the line, or whose first fix was wrong, joins it anew.
+  const isJoining =
+    !match ||
+    match.hasLeftLine ||
+    (isAfterJump(state) &&
+      getDistanceM(match.matchedSample.position, sample.position) > SEARCH_WINDOW_M);
+  if (!isJoining) return updatedMatch;
+  const firstLapPasses = passes.filter(({ progressM }) => progressM <= lengthM);
+  return joinRoute(line, { sample, passes: firstLapPasses }, 0) ?? updatedMatch;
+}
+
 /** Updates the matched pass and the trip's progress. */
 export function trackProgress(
   route: GuidanceRoute,
@@ -60,13 +88,9 @@ export function trackProgress(
   sample: MotionSample,
   passes: readonly LinePass[],
 ): Pick<GuidanceState, 'match' | 'trip' | 'odometer'> {
-  const observation = { sample, passes };
-  const match = state.match
-    ? updateMatch(route.line, state.match, observation)
-    : joinRoute(route.line, observation, state.trip.progressM);
+  const match = matchSample(route, state, sample, passes);
   if (!match) return { match, trip: state.trip, odometer: null };
-  const isAfterJump = state.motion.samples.length === 0;
-  const previousOdometer = isAfterJump ? null : state.odometer;
+  const previousOdometer = isAfterJump(state) ? null : state.odometer;
   const isSampleSkipped = match.isOnSection && match.missCount > 0;
   if (isSampleSkipped) return { match, trip: state.trip, odometer: previousOdometer };
 

@@ -68,8 +68,12 @@ function getFinishM(route: GuidanceRoute, joinM: number): number {
   return isHeadingHome ? lengthM : joinM + loopPeriodM;
 }
 
+export function isJoinConfirmed(trip: Trip): boolean {
+  return trip.followedM >= JOIN_CONFIRMATION_M;
+}
+
 export function updateJoiningPoint(route: GuidanceRoute, trip: Trip, entryM: number): Trip {
-  if (trip.followedM >= JOIN_CONFIRMATION_M || entryM === trip.joinM) return trip;
+  if (isJoinConfirmed(trip) || entryM === trip.joinM) return trip;
   if (entryM > route.lengthM) return trip;
   return { ...trip, joinM: entryM, finishM: getFinishM(route, entryM) };
 }

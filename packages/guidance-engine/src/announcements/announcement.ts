@@ -20,7 +20,7 @@ export type Announcement =
   | InstructionAnnouncement
   | { announcementType: 'hazard'; hazard: Hazard; distanceM: number }
   | { announcementType: 'off_route'; distanceM: number }
-  | { announcementType: 'on_route'; reason: 'joined' | 'returned' }
+  | { announcementType: 'on_route'; reason: 'joined' | 'returned' | 'repeating' }
   | { announcementType: 'on_route'; reason: 'skipped'; distanceM: number }
   | { announcementType: 'wrong_way' }
   | { announcementType: 'gps_lost' };

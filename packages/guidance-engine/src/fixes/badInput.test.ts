@@ -22,6 +22,7 @@ it.each([
   ['a duplicate', { timestampMs: 50_000 }],
   ['an out-of-order fix', { timestampMs: 48_500 }],
   ['a stale fix', { timestampMs: -3_600_000 }],
+  ['a fix from two days ago', { timestampMs: -172_800_000 }],
   ['a fix without a time', { timestampMs: NaN }],
   ['a latitude of 91', { lat: 91 }],
   ['a longitude that is not a number', { lon: NaN }],
@@ -34,13 +35,31 @@ it.each([
   expect(trip.state).toBe(previousState);
 });
 
-it('continues after a fix that is dated far in the future', () => {
+it.each([3_600_000, 4e12])(
+  'continues after a fix that is dated in the future, at %i ms',
+  (timestampMs) => {
+    const trip = startRide();
+
+    trip.reportPosition([0, 510], { timestampMs });
+    trip.followPath(
+      [
+        [0, 520],
+        [0, 600],
+      ],
+      { speedKmh: 36 },
+    );
+
+    expect(trip.progressM).toBeCloseTo(600, 0);
+  },
+);
+
+it('continues after the clock is set back', () => {
   const trip = startRide();
 
-  trip.reportPosition([0, 510], { timestampMs: 4e12 });
+  trip.skipTime(-3600);
   trip.followPath(
     [
-      [0, 520],
+      [0, 510],
       [0, 600],
     ],
     { speedKmh: 36 },
@@ -61,6 +80,14 @@ describe('outliers', () => {
 
     expect(trip.progressM).toBeCloseTo(500, 0);
     expect(trip.announcements).toEqual([]);
+  });
+
+  it('do not end the trip when ten in a row lie at the finish', () => {
+    const trip = startRide();
+
+    trip.holdPosition([1000, 1000], 10);
+
+    expect(trip.state.status).toBe('active');
   });
 
   it('raise no wrong-way warning when one lies just behind the user', () => {

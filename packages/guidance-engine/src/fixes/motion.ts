@@ -4,7 +4,7 @@ import { getIntervalS, type LocationFix, readMeasurement } from './locationFix';
 import { MAX_REGULAR_INTERVAL_S } from './signal';
 
 const SPEED_AVERAGE_WINDOW_S = 10;
-const MAX_SPEED_MPS = 70;
+export const MAX_SPEED_MPS = 70;
 /** Below this speed a receiver's heading is noise. */
 export const MIN_MOVING_SPEED_MPS = 0.5;
 const MIN_CONTRADICTING_SPEED_MPS = 1;

@@ -1,10 +1,11 @@
+import { getDistanceM, type Position, toPosition } from '@fernmile/geometry';
+
 import { getIntervalS, isAccurateFix, type LocationFix } from './locationFix';
 
 /** A longer time between two fixes is a gap. */
 export const MAX_REGULAR_INTERVAL_S = 5;
 const WEAK_SIGNAL_DELAY_S = 5;
-/** A fix that is this much older than the last one follows a clock change, and is not a late one. */
-const CLOCK_CHANGE_MS = 24 * 3600 * 1000;
+const CLOCK_CHANGE = { minAgeS: 60, maxDistanceM: 40 };
 const MIN_WARNING_INTERVAL_MS = 120_000;
 
 export interface Signal {
@@ -18,11 +19,24 @@ export interface Signal {
   warnedAtMs: number | null;
 }
 
-/** True for duplicate, out-of-order and stale fixes. */
-export function isOutdatedFix(signal: Signal | null, fix: LocationFix): boolean {
-  if (!signal) return false;
-  const ageMs = signal.timestampMs - fix.timestampMs;
-  return ageMs >= 0 && ageMs < CLOCK_CHANGE_MS;
+/**
+ * True for duplicate, out-of-order and stale fixes. A much older fix at the current position is
+ * none of those: the clock was set back, or the last fix was dated in the future.
+ */
+export function isOutdatedFix(
+  signal: Signal | null,
+  fix: LocationFix,
+  recentSamples: readonly { position: Position }[],
+): boolean {
+  if (!signal || fix.timestampMs > signal.timestampMs) return false;
+  if (getIntervalS(signal, fix) <= CLOCK_CHANGE.minAgeS) return true;
+  const isPositionKnown = recentSamples.length > 1;
+  return (
+    isPositionKnown &&
+    recentSamples.every(
+      ({ position }) => getDistanceM(position, toPosition(fix)) > CLOCK_CHANGE.maxDistanceM,
+    )
+  );
 }
 
 export function updateSignal(signal: Signal | null, fix: LocationFix): Signal {

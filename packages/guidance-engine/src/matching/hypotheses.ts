@@ -1,7 +1,7 @@
 import { getDistanceM, RADIANS_PER_DEGREE } from '@fernmile/geometry';
 
 import { getIntervalS } from '../fixes/locationFix';
-import type { MotionSample } from '../fixes/motion';
+import { MAX_SPEED_MPS, type MotionSample } from '../fixes/motion';
 import { MAX_REGULAR_INTERVAL_S } from '../fixes/signal';
 import { getSegmentBearingDeg, type LinePass, type RouteLine } from '../route/routeLine';
 import { MAX_DETOUR_RATIO, SEARCH_WINDOW_M } from './lineMovement';
@@ -140,7 +140,7 @@ function predictHypothesis(parent: Hypothesis, transition: Transition): Predicti
     windowM:
       SEARCH_WINDOW_M +
       Math.max(
-        displacementM * MAX_DETOUR_RATIO,
+        Math.min(displacementM * MAX_DETOUR_RATIO, MAX_SPEED_MPS * intervalS),
         Math.max(MIN_GAP_SPEED_MPS, filter.speedMps, predicted.speedMps) * MAX_SPEED_RATIO * gapS,
       ),
   };

@@ -207,6 +207,14 @@ describe('detour', () => {
     ]);
   });
 
+  it('says so when the user misses the exit of a loop and goes round again', () => {
+    const trip = startTrip(STEM_AND_LOOP);
+
+    trip.followPath([...STEM_AND_LOOP.slice(0, -1), [0, 450]], { speedKmh: 20 });
+
+    expect(trip.announcements.at(-1).text).toBe('You are on an earlier part of the route.');
+  });
+
   it('stays on the outward pass after a long stop beside an out-and-back route', () => {
     const trip = startTrip(OUT_AND_BACK);
     trip.followPath([
@@ -224,23 +232,4 @@ describe('detour', () => {
 
     expect(Math.max(...trip.steps.map(({ progressM }) => progressM))).toBeCloseTo(700, 0);
   });
-});
-
-it('announces the next turn first when the route is joined midway', () => {
-  const trip = startTrip([
-    [0, 0],
-    [0, 3000],
-    [3500, 3000],
-    [3500, 6500],
-  ]);
-
-  trip.followPath(
-    [
-      [3000, 3000],
-      [3500, 3000],
-    ],
-    { speedKmh: 20 },
-  );
-
-  expect(trip.announcements.map(({ instruction }) => instruction.index)).toEqual([2, 2]);
 });

@@ -26,6 +26,7 @@ export const DUTCH: Phrasebook = {
     demanding_path: 'een moeilijk pad',
     lock: 'een sluis',
     portage: 'een overdraagplaats',
+    closure: 'een mogelijke afsluiting',
   },
   formatDistance: (amount, unit) => `${formatWithDecimalComma(amount)} ${UNITS[unit]}`,
   describeRoundaboutExit: (exitNumber) =>
@@ -45,6 +46,7 @@ export const DUTCH: Phrasebook = {
   arrived: 'je hebt je bestemming bereikt',
   joined: 'je hebt de route bereikt',
   returned: 'je bent weer op de route',
+  repeating: 'je bent op een eerder deel van de route',
   wrongWay: 'je gaat de verkeerde kant op. Keer om',
   weakSignal: 'het gps-signaal is zwak',
 };

@@ -26,6 +26,7 @@ export const ENGLISH: Phrasebook = {
     demanding_path: 'demanding path',
     lock: 'lock',
     portage: 'portage',
+    closure: 'possible closure',
   },
   formatDistance: (amount, unit) =>
     `${amount} ${(amount === 1 ? SINGULAR_UNITS : PLURAL_UNITS)[unit]}`,
@@ -46,6 +47,7 @@ export const ENGLISH: Phrasebook = {
   arrived: 'you have arrived',
   joined: 'you have reached the route',
   returned: 'you are back on the route',
+  repeating: 'you are on an earlier part of the route',
   wrongWay: 'you are going the wrong way. Turn around',
   weakSignal: 'the GPS signal is weak',
 };

@@ -34,6 +34,7 @@ export const FRENCH: Phrasebook = {
     demanding_path: 'sentier difficile',
     lock: 'écluse',
     portage: 'portage',
+    closure: 'fermeture possible',
   },
   formatDistance: (amount, unit) =>
     `${formatWithDecimalComma(amount)} ${UNITS[unit]}${amount < 2 ? '' : 's'}`,
@@ -54,6 +55,7 @@ export const FRENCH: Phrasebook = {
   arrived: 'vous êtes à destination',
   joined: 'vous avez rejoint l’itinéraire',
   returned: 'vous êtes de retour sur l’itinéraire',
+  repeating: 'vous êtes sur une partie précédente de l’itinéraire',
   wrongWay: 'vous allez dans le mauvais sens. Faites demi-tour',
   weakSignal: 'le signal GPS est faible',
 };

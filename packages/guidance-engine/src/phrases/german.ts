@@ -43,6 +43,7 @@ export const GERMAN: Phrasebook = {
     demanding_path: 'ein anspruchsvoller Weg',
     lock: 'eine Schleuse',
     portage: 'eine Umtragestelle',
+    closure: 'eine mögliche Sperrung',
   },
   formatDistance,
   describeRoundaboutExit: (exitNumber) =>
@@ -62,6 +63,7 @@ export const GERMAN: Phrasebook = {
   arrived: 'du hast dein Ziel erreicht',
   joined: 'du hast die Route erreicht',
   returned: 'du bist wieder auf der Route',
+  repeating: 'du bist auf einem früheren Teil der Route',
   wrongWay: 'falsche Richtung. Bitte umkehren',
   weakSignal: 'das GPS-Signal ist schwach',
 };

@@ -25,6 +25,7 @@ export interface Phrasebook {
   arrived: string;
   joined: string;
   returned: string;
+  repeating: string;
   wrongWay: string;
   weakSignal: string;
 }

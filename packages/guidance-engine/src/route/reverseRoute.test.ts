@@ -78,6 +78,12 @@ it('leads toward the previous node number', () => {
   expect(turns[2]).toMatchObject({ nodeRef: '52', nextNodeRef: undefined });
 });
 
+it('names no next node where the link to it is not signposted', () => {
+  const [turn] = reverseTurns([{ nodeRef: '52' }, {}, { nodeRef: '47' }]);
+
+  expect(turn).toMatchObject({ nodeRef: '47', nextNodeRef: undefined });
+});
+
 it('keeps a roundabout but drops its exit number', () => {
   const [turn] = reverseTurns([{}, {}, { roundaboutExit: 1 }]);
 

@@ -42,7 +42,8 @@ function mirrorInstruction(route: NavigableRoute, arrayIndex: number): GuidanceI
     turnModifier,
     isRoundabout: roundaboutExit !== undefined,
     nodeRef,
-    nextNodeRef: previousNode?.nodeRef,
+    // Only a link that is signposted in the forward direction has signs toward the earlier node.
+    nextNodeRef: previousNode?.nextNodeRef === nodeRef ? previousNode?.nodeRef : undefined,
   };
 }
 
