@@ -13,12 +13,11 @@ import {
   toEdge,
 } from '../graph';
 import type { NodePassage } from '../tags/nodeAttributes';
-import { isWaterwayClass } from '../tags/roadClass';
 import { isVehicleMode } from '../tags/travelMode';
 import { ACTIVITY_PROFILES } from './activities';
 import type { ActivityProfile } from './activityProfile';
 import { getPaceFactor } from './paceCurves';
-import { exceedsDescentGradient, isTorrent } from './steepness';
+import { isTooSteep } from './steepness';
 import { createWayRule, type WayRule } from './wayRule';
 
 /** Time lost at the start of a hazard. A lock has two gates, and often a mapped chamber. */
@@ -58,7 +57,11 @@ export class ActivityGraph {
   isOpen(directedEdge: number): boolean {
     const rule = this.getRule(directedEdge);
     const isWayOpen = isReversedEdge(directedEdge) ? rule.isBackwardOpen : rule.isForwardOpen;
-    return isWayOpen && !this.isUnusedCopy(directedEdge) && !this.isTooSteep(directedEdge, rule);
+    return (
+      isWayOpen &&
+      !this.isUnusedCopy(directedEdge) &&
+      !isTooSteep(this.graph, this.profile, rule.way, directedEdge)
+    );
   }
 
   /** Time per meter, with the gradient. */
@@ -85,13 +88,6 @@ export class ActivityGraph {
       isReversedEdge(directedEdge) !== isReversedEdge(this.graph.copiedDirectedEdges[copyIndex]) ||
       !isVehicleMode(this.profile.mode)
     );
-  }
-
-  private isTooSteep(directedEdge: number, { way }: WayRule): boolean {
-    if (isWaterwayClass(way.roadClass)) return isTorrent(this.graph, toEdge(directedEdge));
-    const { maxDescentGradient } = this.profile.safety;
-    if (maxDescentGradient === undefined) return false;
-    return exceedsDescentGradient(this.graph, directedEdge, maxDescentGradient);
   }
 }
 

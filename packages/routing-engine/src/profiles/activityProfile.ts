@@ -41,6 +41,8 @@ interface SafetyProfile {
   maxEasyDifficulty?: Partial<Difficulty>;
   /** A steeper descent is closed. */
   maxDescentGradient?: number;
+  /** A steeper earth path is closed in both directions, unless it has an `mtb:scale`. */
+  maxTrailGradient?: number;
   hazardPenalties: Partial<Record<HazardType, Penalty>>;
   /** For ways that are open only to reach a point on them. */
   destinationPenalty: Penalty;

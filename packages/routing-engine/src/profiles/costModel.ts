@@ -37,6 +37,9 @@ export const COST_PER_M = 10;
 const MIN_TURN_ANGLE_DEG = 40;
 /** A vehicle that turns across oncoming traffic has to wait for a gap. */
 const ACROSS_TRAFFIC_FACTOR = 1.4;
+/** A vehicle must nearly stop to turn back, as around the tip of a traffic island. */
+const U_TURN_FACTOR = 4;
+const MIN_U_TURN_ANGLE_DEG = 140;
 
 function getSurroundingsFactor(graph: RoadGraph, edge: number): number {
   const discount = (MAX_SCENERY_DISCOUNT * graph.edgeSceneryScores[edge]) / MAX_EXPOSURE;
@@ -87,18 +90,18 @@ function getEntryCostM(
   return accessCostM + delayCostM + (safety.hazardPenalties[hazard]?.detourM ?? 0);
 }
 
-/** 0 unless the path leaves its street at a junction, as opposed to following a bend. */
+/** 0 unless the path turns back or leaves its street at a junction, as opposed to following a bend. */
 function getTurnFactor(activityGraph: ActivityGraph, fromEdge: number, nextEdge: number): number {
   const { graph, profile } = activityGraph;
   const angleDeg = getEdgeTurnAngleDeg(graph, fromEdge, nextEdge);
-  const isTurn =
-    Math.abs(angleDeg) >= MIN_TURN_ANGLE_DEG &&
-    getNodeDegree(graph, getHeadNode(graph, fromEdge)) > 2 &&
-    !isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge));
-  if (!isTurn) return 0;
+  const isJunction = getNodeDegree(graph, getHeadNode(graph, fromEdge)) > 2;
+  if (!isJunction || Math.abs(angleDeg) < MIN_TURN_ANGLE_DEG) return 0;
+  const isVehicle = isVehicleMode(profile.mode);
+  if (isVehicle && Math.abs(angleDeg) >= MIN_U_TURN_ANGLE_DEG) return U_TURN_FACTOR;
+  if (isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge))) return 0;
   const isRightTurn = angleDeg > 0;
   const crossesTraffic = isRightTurn === activityGraph.getRule(fromEdge).way.drivesOnLeft;
-  return crossesTraffic && isVehicleMode(profile.mode) ? ACROSS_TRAFFIC_FACTOR : 1;
+  return crossesTraffic && isVehicle ? ACROSS_TRAFFIC_FACTOR : 1;
 }
 
 export function createCostModel(

@@ -1,10 +1,14 @@
 import { isReversedEdge, reverseEdge, type RoadGraph, toDirectedEdge, toEdge } from '../graph';
+import { isWaterwayClass } from '../tags/roadClass';
+import type { WayAttributes } from '../tags/wayAttributes';
+import type { ActivityProfile } from './activityProfile';
 
 // Noise in a terrain model makes level ways look like short, steep slopes. Each limit therefore
 // tolerates some extra height.
 
 const SMOOTHED_TOLERANCE_M = 1;
 const UNSMOOTHED_TOLERANCE_M = 5;
+const TRAIL_TOLERANCE_M = 10;
 /** Over a river, the model often gives the height of the banks or their trees. */
 const WATERWAY_TOLERANCE_M = 25;
 /** 20 m per km is continuous whitewater. */
@@ -34,20 +38,29 @@ function getLocalExcessDescentM(graph: RoadGraph, directedEdge: number, gradient
   return maxExcessM;
 }
 
-/** Whether `directedEdge`, or a part of it, descends more steeply than `maxGradient`. */
-export function exceedsDescentGradient(
-  graph: RoadGraph,
-  directedEdge: number,
-  maxGradient: number,
-): boolean {
-  return (
-    getExcessDescentM(graph, directedEdge, maxGradient) > SMOOTHED_TOLERANCE_M ||
-    getLocalExcessDescentM(graph, directedEdge, maxGradient) > UNSMOOTHED_TOLERANCE_M
-  );
+function isUngradedTrail({ roadClass, surface, difficulty }: WayAttributes): boolean {
+  return roadClass === 'path' && surface === 'ground' && difficulty.mtbScale === 0;
 }
 
-/** Whether a waterway falls too steeply for any craft. Few mountain rivers have a mapped grade. */
-export function isTorrent(graph: RoadGraph, edge: number): boolean {
-  const downstreamEdge = toDirectedEdge(edge, false);
-  return getExcessDescentM(graph, downstreamEdge, MAX_WATERWAY_GRADIENT) > WATERWAY_TOLERANCE_M;
+/** Many mountain paths and rivers have no mapped grade, so the terrain decides. */
+export function isTooSteep(
+  graph: RoadGraph,
+  { safety: { maxDescentGradient, maxTrailGradient } }: ActivityProfile,
+  way: WayAttributes,
+  directedEdge: number,
+): boolean {
+  if (isWaterwayClass(way.roadClass)) {
+    const downstreamEdge = toDirectedEdge(toEdge(directedEdge), false);
+    return getExcessDescentM(graph, downstreamEdge, MAX_WATERWAY_GRADIENT) > WATERWAY_TOLERANCE_M;
+  }
+  if (maxTrailGradient !== undefined && isUngradedTrail(way)) {
+    return [directedEdge, reverseEdge(directedEdge)].some(
+      (direction) => getExcessDescentM(graph, direction, maxTrailGradient) > TRAIL_TOLERANCE_M,
+    );
+  }
+  return (
+    maxDescentGradient !== undefined &&
+    (getExcessDescentM(graph, directedEdge, maxDescentGradient) > SMOOTHED_TOLERANCE_M ||
+      getLocalExcessDescentM(graph, directedEdge, maxDescentGradient) > UNSMOOTHED_TOLERANCE_M)
+  );
 }

@@ -55,6 +55,10 @@ describe('parseAccess', () => {
     expect(parseAccess(tags, 'primary', 'NL').foot).toBe(expected);
   });
 
+  it('keeps motor vehicles off a fire lane', () => {
+    expect(parseAccess({ service: 'emergency_access' }, 'service', 'DE').motorcar).toBeUndefined();
+  });
+
   it('closes a road over ice', () => {
     expect(parseAccess({ ice_road: 'yes' }, 'unclassified', 'SE')).toEqual({});
   });

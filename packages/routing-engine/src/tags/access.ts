@@ -47,6 +47,7 @@ export function resolveAccess(tags: OsmTags, mode: TravelMode, defaultAccess: Ac
 /** The class whose default access applies. A sign for walkers or cyclists excludes all others. */
 function getLegalClass(tags: OsmTags, roadClass: RoadClass): RoadClass {
   if (tags.motorroad === 'yes') return 'motorway';
+  if (roadClass === 'service' && tags.service === 'emergency_access') return 'path';
   const isSigned = [tags.foot, tags.bicycle].some((value) =>
     DESIGNATED_VALUES.includes(value ?? ''),
   );

@@ -10,6 +10,7 @@ describe('parseBarrierAccess', () => {
     [{ barrier: 'gate', locked: 'yes', foot: 'yes' }, 'foot', 'yes'],
     [{ barrier: 'lift_gate', locked: 'yes' }, 'bicycle', 'yes'],
     [{ barrier: 'lift_gate', locked: 'yes' }, 'motorcycle', 'no'],
+    [{ barrier: 'lift_gate', locked: 'yes' }, 'horse', 'no'],
     [{ barrier: 'bollard', access: 'yes' }, 'motorcar', 'no'],
     [{ barrier: 'bollard', access: 'no', foot: 'yes' }, 'inline_skates', 'yes'],
     [{ barrier: 'stile', foot: 'yes' }, 'inline_skates', 'no'],

@@ -31,11 +31,11 @@ const BLOCKED_MODES: Record<BarrierType, readonly TravelMode[]> = {
   wall: [...MOTOR_MODES, 'horse', 'bicycle', 'inline_skates', 'foot'],
 };
 
-/** A locked boom or bollard still leaves a gap; anything else that is locked does not. */
+/** A locked boom or bollard still leaves a narrow gap; anything else that is locked does not. */
 function parseBarrierType(tags: OsmTags): BarrierType {
   const barrierType = BARRIER_TYPES.get(tags.barrier) ?? 'gate';
   if (tags.locked !== 'yes') return barrierType;
-  return barrierType === 'boom' || barrierType === 'bollard' ? 'bollard' : 'wall';
+  return barrierType === 'boom' || barrierType === 'bollard' ? 'chicane' : 'wall';
 }
 
 /** An entrance counts as a gate, since it can be private or locked. */

@@ -30,6 +30,11 @@ const SMOOTHNESS_VALUES = [
   'impassable',
 ];
 
+/** On the hiking scale, T3 is the first grade at which a path need not be visible. */
+const PATHLESS_SAC_SCALE = 3;
+/** Only a grade 1 track has sound paving. Any other is at least `smoothness=bad`. */
+const MIN_UNSOUND_TRACK_ROUGHNESS = 2;
+
 /** The highest digit in a value such as `2+`, `T4` or `2-3`. */
 function parseNumericGrade(value: string | undefined): number {
   return Math.max(0, ...(value?.match(/[0-6]/g) ?? []).map(Number));
@@ -41,12 +46,22 @@ function parseNamedGrade(value: string | undefined, gradeNames: readonly string[
   return Math.max(0, ...names.map((name) => gradeNames.indexOf(name.trim()) + 1));
 }
 
+function parseSacScale(tags: OsmTags): number {
+  const isPathless = tags.trail_visibility === 'horrible' || tags.trail_visibility === 'no';
+  if (tags.sac_scale === undefined) return isPathless ? PATHLESS_SAC_SCALE : 0;
+  return parseNamedGrade(tags.sac_scale, SAC_SCALE_VALUES) || parseNumericGrade(tags.sac_scale);
+}
+
+function parseRoughness(tags: OsmTags): number {
+  if (tags.smoothness !== undefined) return parseNamedGrade(tags.smoothness, SMOOTHNESS_VALUES);
+  return parseNumericGrade(tags.tracktype) > 1 ? MIN_UNSOUND_TRACK_ROUGHNESS : 0;
+}
+
 export function parseDifficulty(tags: OsmTags): Difficulty {
   return {
-    sacScale:
-      parseNamedGrade(tags.sac_scale, SAC_SCALE_VALUES) || parseNumericGrade(tags.sac_scale),
+    sacScale: parseSacScale(tags),
     mtbScale: parseNumericGrade(tags['mtb:scale']),
-    roughness: parseNamedGrade(tags.smoothness, SMOOTHNESS_VALUES),
+    roughness: parseRoughness(tags),
     whitewaterGrade: parseNumericGrade(tags.rapids ?? tags['whitewater:section_grade']),
   };
 }

@@ -37,6 +37,7 @@ export interface WayAttributes extends SurfaceEstimate {
   sidePathModes: TravelMode[];
   signposts: SignpostType[];
   isRoundabout: boolean;
+  isSlipRoad: boolean;
   isFord: boolean;
   isLock: boolean;
   maxSpeedKph?: number;
@@ -81,6 +82,7 @@ export function parseWayAttributes(
     sidePathModes: parseSidePathModes(tags),
     signposts: [],
     isRoundabout: isRoundabout(tags),
+    isSlipRoad: tags.highway?.endsWith('_link') ?? false,
     isFord: !isWaterway && isTagSet(tags.ford),
     isLock: isWaterway && isLock(tags),
     maxSpeedKph: parseMaxSpeedKph(tags),

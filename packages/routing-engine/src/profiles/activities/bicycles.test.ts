@@ -64,6 +64,11 @@ describe.each(['cycle', 'race_bike', 'gravel', 'mtb'])('%s', (activity) => {
     expect(isWayPassable(activity, { highway: 'steps' })).toBe(true);
   });
 
+  it('never uses an ungraded path down a 40% mountainside', () => {
+    const elevations = { A: 1400, B: 1000 };
+    expect(isWayPassable(activity, { highway: 'path' }, { elevations })).toBe(false);
+  });
+
   it('takes a compulsory side path', () => {
     const shortcut = { ...STREET, bicycle: 'use_sidepath' };
     expect(choosePath(activity, { shortcut, detour: CYCLEWAY })).toBe(DETOUR);

@@ -42,6 +42,7 @@ export const CYCLE: ActivityProfile = {
     factors: { roadClass: SAFE_ROAD_FACTORS, surface: { ground: 1.8, sand: 3 } },
     maxDifficulty: { sacScale: 1, mtbScale: 1, roughness: 3 },
     maxEasyDifficulty: { mtbScale: 0 },
+    maxTrailGradient: 0.15,
   },
   scenic: {
     factors: { roadClass: SCENIC_ROAD_FACTORS, surface: { gravel: 1.2, ground: 1.3 } },
@@ -103,6 +104,7 @@ export const GRAVEL: ActivityProfile = {
     ...BICYCLE_PENALTIES,
     factors: { roadClass: SAFE_ROAD_FACTORS, surface: { sand: 2 } },
     maxDifficulty: { sacScale: 1, mtbScale: 1, roughness: 4 },
+    maxTrailGradient: 0.15,
   },
   scenic: {
     factors: {
@@ -127,6 +129,7 @@ export const MTB: ActivityProfile = {
     factors: { roadClass: SAFE_ROAD_FACTORS },
     maxDifficulty: { sacScale: 2, mtbScale: 3, roughness: 5 },
     maxEasyDifficulty: { sacScale: 1, mtbScale: 2 },
+    maxTrailGradient: 0.3,
   },
   scenic: {
     factors: {

@@ -11,6 +11,7 @@ export const HORSE: ActivityProfile = {
   safety: {
     factors: { roadClass: { trunk: 3, primary: 1.5, steps: CLOSED, via_ferrata: CLOSED } },
     maxDifficulty: { sacScale: 1, mtbScale: 2 },
+    maxTrailGradient: 0.25,
     hazardPenalties: {
       ferry: { factor: 3, detourM: 3000 },
       ford: { factor: 1.5, detourM: 50 },

@@ -40,6 +40,7 @@ describe.each(['motorcycle', 'antique_car'])('%s', (activity) => {
     { highway: 'cycleway' },
     { highway: 'path' },
     { highway: 'pedestrian' },
+    { highway: 'track', sac_scale: 'alpine_hiking' },
     { route: 'ferry', foot: 'yes' },
   ])('never uses %j', (tags) => {
     expect(isWayPassable(activity, tags)).toBe(false);

@@ -48,7 +48,7 @@ export const MOTORCYCLE: ActivityProfile = {
       roadClass: SAFE_ROAD_FACTORS,
       surface: { compacted: 1.5, gravel: 2, ground: 4, sand: CLOSED },
     },
-    maxDifficulty: { roughness: 3 },
+    maxDifficulty: { sacScale: 2, mtbScale: 1, roughness: 3 },
     hazardPenalties: {
       ferry: { factor: 1.5, detourM: 3000 },
       ford: { factor: 5, detourM: 5000 },
@@ -83,7 +83,7 @@ export const ANTIQUE_CAR: ActivityProfile = {
       roadClass: { ...SAFE_ROAD_FACTORS, motorway: 25 },
       surface: { compacted: 2, gravel: 3, ground: 8, sand: CLOSED },
     },
-    maxDifficulty: { roughness: 2 },
+    maxDifficulty: { sacScale: 2, mtbScale: 0, roughness: 2 },
   },
   scenic: {
     factors: { roadClass: { ...SCENIC_ROAD_FACTORS, trunk: 2.8, primary: 1.6, secondary: 1.15 } },
