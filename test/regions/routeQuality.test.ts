@@ -1,4 +1,4 @@
-import { ACTIVITIES, isWaterActivity, PREFERENCES, routeDraftSchema } from '@fernmile/contracts';
+import { ACTIVITIES, isWaterActivity, routeDraftSchema } from '@fernmile/contracts';
 import { getLineLengthM } from '@fernmile/geometry';
 import { createRouter, planRoute, suggestRoundTrips } from '@fernmile/routing-engine';
 import { describe, expect, it } from 'vitest';

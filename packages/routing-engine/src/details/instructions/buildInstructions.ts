@@ -42,16 +42,16 @@ export function buildInstructions(
   let turns = trace.offNetworkRanges.flatMap((range) => listShapeManeuvers(line, range));
   if (activityGraph) {
     turns = turns.concat(mergeCompoundJunctions(line, listNetworkManeuvers(activityGraph, trace)));
-    addNodeRefs(activityGraph, trace.spans, turns);
   }
-  const innerTurns = turns
-    .filter(({ distanceM }) => Math.min(distanceM, line.lengthM - distanceM) >= END_MARGIN_M)
-    .sort((first, second) => first.distanceM - second.distanceM);
+  const innerTurns = turns.filter(
+    ({ distanceM }) => Math.min(distanceM, line.lengthM - distanceM) >= END_MARGIN_M,
+  );
   const streetName = activityGraph && getStartStreetName(activityGraph, trace);
   const maneuvers: Maneuver[] = [
     { distanceM: 0, direction: { type: 'start' }, streetName },
     ...innerTurns,
     { distanceM: line.lengthM, direction: { type: 'arrive' } },
   ];
-  return maneuvers.map(toInstruction);
+  if (activityGraph) addNodeRefs(activityGraph, trace, maneuvers);
+  return maneuvers.sort((first, second) => first.distanceM - second.distanceM).map(toInstruction);
 }

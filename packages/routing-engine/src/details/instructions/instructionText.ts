@@ -28,14 +28,16 @@ function formatTarget({ direction, fromStreetName, streetName, nextNodeRef }: Ma
 
 /** The English sentence for a maneuver, such as "At 52 turn left, toward 47". */
 export function formatManeuver(maneuver: Maneuver): string {
-  const { roundaboutExit, nodeRef } = maneuver;
+  const { direction, roundaboutExit, nodeRef } = maneuver;
   const target = formatTarget(maneuver);
   if (roundaboutExit !== undefined) {
     return nodeRef === undefined
       ? `At the roundabout take exit ${roundaboutExit}${target}`
       : `At ${nodeRef} take exit ${roundaboutExit} of the roundabout${target}`;
   }
-  const action = formatAction(maneuver.direction);
+  const action = formatAction(direction);
   if (nodeRef === undefined) return action + target;
+  if (direction.type === 'start') return `Start at ${nodeRef}${target}`;
+  if (direction.type === 'arrive') return `Arrive at ${nodeRef}`;
   return `At ${nodeRef} ${action[0].toLowerCase()}${action.slice(1)}${target}`;
 }

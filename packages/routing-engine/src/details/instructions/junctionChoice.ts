@@ -24,10 +24,11 @@ interface Branch {
   prominence: number;
   isOpen: boolean;
   isSameStreet: boolean;
+  isSlipRoad: boolean;
 }
 
-/** Two branches that both lead ahead and are less far apart than this form a fork. */
-const MAX_FORK_SPREAD_DEG = 70;
+/** From this angle, a slight turn is announced even where it is not one side of a fork. */
+const MIN_ANNOUNCED_ANGLE_DEG = 40;
 /** A branch that diverges this much more than a nearly straight route is a side road. */
 const MIN_SIDE_ROAD_MARGIN_DEG = 35;
 
@@ -39,6 +40,7 @@ function describeBranch(activityGraph: ActivityGraph, fromEdge: number, nextEdge
     prominence: rule.prominence,
     isOpen: activityGraph.isOpen(nextEdge) && !rule.isDismounted,
     isSameStreet: isSameStreet(graph, toEdge(fromEdge), toEdge(nextEdge)),
+    isSlipRoad: rule.way.isSlipRoad,
   };
 }
 
@@ -86,10 +88,10 @@ function describeTurn(
 
 function isForkBranch(taken: Branch, branch: Branch, isContinuation: boolean): boolean {
   if (!branch.isOpen) return false;
-  const isAhead = Math.abs(branch.angleDeg) < MIN_TURN_ANGLE_DEG;
-  if (!isAhead && Math.abs(branch.angleDeg - taken.angleDeg) > MAX_FORK_SPREAD_DEG) return false;
   const marginDeg = Math.abs(branch.angleDeg) - Math.abs(taken.angleDeg);
   if (marginDeg >= MIN_SIDE_ROAD_MARGIN_DEG) return false;
+  const passesExit = branch.isSlipRoad && !taken.isSlipRoad && marginDeg > -MIN_SLIGHT_ANGLE_DEG;
+  if (passesExit && isContinuation) return false;
   if (!isContinuation || branch.prominence >= taken.prominence) return true;
   // A slightly smaller way competes only where it is clearly the straighter one.
   return branch.prominence === taken.prominence - 1 && marginDeg < -MIN_SLIGHT_ANGLE_DEG;
@@ -135,7 +137,9 @@ export function describeJunction(
   const alternatives = listAlternatives(activityGraph, fromEdge, takenEdge, routeProminence);
   if (alternatives.length === 0) return null;
   const isContinuation = taken.isSameStreet || taken.prominence === fromProminence;
-  return Math.abs(taken.angleDeg) >= MIN_TURN_ANGLE_DEG
-    ? describeTurn(taken, alternatives, isContinuation)
-    : describeWayAhead(taken, alternatives, isContinuation, fromProminence);
+  if (Math.abs(taken.angleDeg) < MIN_TURN_ANGLE_DEG) {
+    const direction = describeWayAhead(taken, alternatives, isContinuation, fromProminence);
+    if (direction || Math.abs(taken.angleDeg) < MIN_ANNOUNCED_ANGLE_DEG) return direction;
+  }
+  return describeTurn(taken, alternatives, isContinuation);
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildTestNetwork, listTurns, STREET } from '../../testing';
+import { buildTestNetwork, describeNodePath, listTurns, STREET } from '../../testing';
 
 function buildNodeNetwork(nodes, route = 'bicycle', signpostedWays = ['AXC', 'XYZ', 'ZB']) {
   return buildTestNetwork({
@@ -29,6 +29,14 @@ describe('node networks', () => {
     expect(listTurns(buildNodeNetwork(CYCLING_NODES), 'AXYZB')).toMatchObject([
       { nodeRef: '52', nextNodeRef: '47', text: 'At 52 turn left, toward 47' },
       { nodeRef: '47', text: 'At 47 continue straight' },
+    ]);
+  });
+
+  it('include the junctions at which the route starts and ends', () => {
+    const { instructions } = describeNodePath(buildNodeNetwork(CYCLING_NODES), 'XYZ', 'cycle');
+    expect(instructions.map(({ text }) => text)).toEqual([
+      'Start at 52, toward 47',
+      'Arrive at 47',
     ]);
   });
 
