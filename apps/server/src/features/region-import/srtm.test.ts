@@ -62,12 +62,21 @@ it('has no elevation outside its tiles', () => {
 
 it.each([
   ['N47E009.hgt', /N47E009.hgt: its size is 9 bytes/],
-  ['N47E009.hgt.zip', /N47E009.hgt.zip: invalid zip data/],
+  ['N47E009.hgt.zip', /N47E009.hgt.zip: .*Invalid or unsupported zip format/],
   ['N47E009.hgt.gz', /N47E009.hgt.gz: incorrect header check/],
 ])('names an unreadable %s and the cause', (fileName, expectedMessage) => {
   const source = createSource(fileName, 'Not found');
 
   expect(() => source.getElevationM(9.5, 47.5)).toThrow(expectedMessage);
+});
+
+it('refuses a zipped tile with a damaged byte', () => {
+  const archive = zipSync({ 'N47E009.hgt': buildTile(800) }, { level: 0 });
+  archive[5000] = 0xff;
+
+  const source = createSource('N47E009.hgt.zip', archive);
+
+  expect(() => source.getElevationM(9.5, 47.5)).toThrow(/N47E009.hgt.zip: .*checksum/);
 });
 
 it('refuses a directory without tiles', () => {

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import type { ElevationSource } from '@fernmile/routing-engine';
-import { unzipSync } from 'fflate';
+import AdmZip from 'adm-zip';
 
 import { OperatorError } from '../../shared/OperatorError';
 
@@ -61,10 +61,11 @@ function readTileBytes(filePath: string): Uint8Array {
   const extension = path.extname(filePath).toLowerCase();
   if (extension === '.hgt') return fileBytes;
   if (extension === '.gz') return gunzipSync(fileBytes);
-  const entries = unzipSync(fileBytes, { filter: ({ name }) => parseTileKey(name) !== null });
-  const tileBytes = Object.values(entries).at(0);
-  if (!tileBytes) throw new Error('the archive holds no .hgt file');
-  return tileBytes;
+  // adm-zip verifies the checksum. Damaged data can inflate to the right size, with wrong heights.
+  const entries = new AdmZip(fileBytes).getEntries();
+  const tileEntry = entries.find(({ entryName }) => parseTileKey(entryName) !== null);
+  if (!tileEntry) throw new Error('the archive holds no .hgt file');
+  return tileEntry.getData();
 }
 
 function readTile(filePath: string): Tile {
@@ -80,7 +81,10 @@ function readTile(filePath: string): Tile {
     };
   } catch (error) {
     const { message } = error as Error;
-    throw new OperatorError(`Cannot read elevation tile ${filePath}: ${message}`, { cause: error });
+    throw new OperatorError(
+      `Cannot read elevation tile ${filePath}: ${message}. It may be damaged.`,
+      { cause: error },
+    );
   }
 }
 
