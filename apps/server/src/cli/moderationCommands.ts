@@ -15,7 +15,7 @@ async function printReports(database: Database): Promise<void> {
       `title: ${report.routeTitle}`,
       `maker: ${report.makerName}`,
       report.comment && `comment: ${report.comment}`,
-      report.shareToken && `share token: ${report.shareToken}`,
+      `link: fernmile://${report.shareToken ? `s/${report.shareToken}` : `routes/${report.routeId}`}`,
     ];
     console.log(`${report.reportedAt.toISOString()}  ${report.reason}`);
     // Members wrote this text, so its control characters must not reach the terminal.
