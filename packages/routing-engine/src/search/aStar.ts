@@ -1,8 +1,8 @@
-import { getDistanceM } from '@fernmile/geometry';
 import FlatQueue from 'flatqueue';
 
-import { getHeadNode, getNodePosition, getTailNode, type RoadGraph, toEdge } from '../graph';
+import { getHeadNode, getNodeCount, getTailNode, reverseEdge, type RoadGraph } from '../graph';
 import type { CostModel } from '../profiles';
+import { createLabels, INFINITE_WEIGHT, type Labels } from './labels';
 import {
   NO_VERTEX,
   type PathSearch,
@@ -11,58 +11,81 @@ import {
   tracePredecessors,
 } from './pathSearch';
 
-interface CostTable {
-  edgeCosts: Float64Array;
-  minCostPerM: number;
-  getTurnCost: CostModel['getTurnCost'];
+/** A lower bound of the cost from the start of a directed edge to the cheapest target. */
+type Potential = (directedEdge: number) => number;
+
+/** Allocated once per graph and thread. */
+interface Workspace {
+  labels: Labels;
+  nodeCosts: Int32Array;
 }
 
-const UNREACHED = 0;
-const QUEUED = 1;
-const SETTLED = 2;
+const workspaces = new WeakMap<RoadGraph, Workspace>();
 
-/** Edge lengths are rounded to 32 bits, so they can be slightly below the great-circle distance. */
-const ROUNDING_MARGIN = 0.9999;
-
-/** A lower bound of the cost to the nearest target: the distance to a circle around all targets. */
-function createPotential(
-  graph: RoadGraph,
-  minCostPerM: number,
-  targets: readonly SearchEndpoint[],
-): (directedEdge: number) => number {
-  const positions = targets.map(({ directedEdge }) =>
-    getNodePosition(graph, getTailNode(graph, directedEdge)),
-  );
-  const [center] = positions;
-  const radiusM = Math.max(...positions.map((position) => getDistanceM(center, position)));
-  return (directedEdge) => {
-    const position = getNodePosition(graph, getTailNode(graph, directedEdge));
-    return Math.max(0, getDistanceM(center, position) - radiusM) * minCostPerM * ROUNDING_MARGIN;
+function getWorkspace(graph: RoadGraph): Workspace {
+  const workspace = workspaces.get(graph) ?? {
+    labels: createLabels(graph.headNodes.length),
+    nodeCosts: new Int32Array(getNodeCount(graph)),
   };
+  workspaces.set(graph, workspace);
+  return workspace;
+}
+
+/**
+ * Runs Dijkstra's algorithm backward from the targets until it meets a source, on road nodes and
+ * without turn costs. That is several times cheaper than a search of the turn graph, and a far
+ * tighter bound than the straight-line distance. Returns `null` when it meets no source.
+ */
+function computePotential(
+  graph: RoadGraph,
+  { getEdgeCost }: CostModel,
+  sources: readonly SearchEndpoint[],
+  targets: readonly SearchEndpoint[],
+): Potential | null {
+  const { nodeOutgoingOffsets, outgoingEdges } = graph;
+  const sourceNodes = sources.map(({ directedEdge }) => getTailNode(graph, directedEdge));
+  const nodeCosts = getWorkspace(graph).nodeCosts.fill(INFINITE_WEIGHT);
+  const queue = new FlatQueue<number>();
+
+  function relaxNode(node: number, cost: number): void {
+    if (cost >= nodeCosts[node]) return;
+    nodeCosts[node] = cost;
+    queue.push(node, cost);
+  }
+
+  for (const { directedEdge, cost } of targets) relaxNode(getTailNode(graph, directedEdge), cost);
+  while (queue.length > 0) {
+    const cost = queue.peekValue() as number;
+    const node = queue.pop() as number;
+    if (cost > nodeCosts[node]) continue;
+    if (sourceNodes.includes(node)) {
+      // Every node that is not settled yet costs at least as much as this one.
+      return (directedEdge) => Math.min(cost, nodeCosts[getTailNode(graph, directedEdge)]);
+    }
+    for (let index = nodeOutgoingOffsets[node]; index < nodeOutgoingOffsets[node + 1]; index++) {
+      const incomingEdge = reverseEdge(outgoingEdges[index]);
+      const neighbor = getTailNode(graph, incomingEdge);
+      if (cost < nodeCosts[neighbor]) relaxNode(neighbor, cost + getEdgeCost(incomingEdge));
+    }
+  }
+  return null;
 }
 
 function searchAStar(
   graph: RoadGraph,
-  { edgeCosts, getTurnCost, minCostPerM }: CostTable,
+  costModel: CostModel,
   sources: readonly SearchEndpoint[],
   targets: readonly SearchEndpoint[],
+  getPotential: Potential,
 ): SearchResult | null {
   const { nodeOutgoingOffsets, outgoingEdges } = graph;
-  const getPotential = createPotential(graph, minCostPerM, targets);
   const targetCosts = new Map(targets.map(({ directedEdge, cost }) => [directedEdge, cost]));
-  // These stay zero-filled, so that a short search touches few of their memory pages.
-  const states = new Uint8Array(edgeCosts.length);
-  const costs = new Float64Array(edgeCosts.length);
-  const predecessors = new Int32Array(edgeCosts.length);
+  const { costs, predecessors } = getWorkspace(graph).labels;
+  costs.fill(INFINITE_WEIGHT);
   const queue = new FlatQueue<number>();
 
-  function isImprovement(vertex: number, cost: number): boolean {
-    return cost < (states[vertex] === UNREACHED ? Infinity : costs[vertex]);
-  }
-
   function relaxVertex(vertex: number, cost: number, predecessor: number): void {
-    if (!isImprovement(vertex, cost)) return;
-    states[vertex] = QUEUED;
+    if (cost >= costs[vertex]) return;
     costs[vertex] = cost;
     predecessors[vertex] = predecessor;
     queue.push(vertex, cost + getPotential(vertex));
@@ -71,20 +94,21 @@ function searchAStar(
   for (const { directedEdge, cost } of sources) relaxVertex(directedEdge, cost, NO_VERTEX);
   let bestCost = Infinity;
   let bestTarget = NO_VERTEX;
-  while ((queue.peekValue() ?? Infinity) < bestCost) {
+  while (queue.length > 0) {
+    const priority = queue.peekValue() as number;
     const vertex = queue.pop() as number;
-    if (states[vertex] === SETTLED) continue;
-    states[vertex] = SETTLED;
+    if (priority >= bestCost) break;
+    if (priority > costs[vertex] + getPotential(vertex)) continue;
 
     const pathCost = costs[vertex] + (targetCosts.get(vertex) ?? Infinity);
     if (pathCost < bestCost) [bestCost, bestTarget] = [pathCost, vertex];
 
     const node = getHeadNode(graph, vertex);
-    const costAtNode = costs[vertex] + edgeCosts[vertex];
+    const costAtNode = costs[vertex] + costModel.getEdgeCost(vertex);
     for (let index = nodeOutgoingOffsets[node]; index < nodeOutgoingOffsets[node + 1]; index++) {
       const nextEdge = outgoingEdges[index];
-      if (edgeCosts[nextEdge] === Infinity || !isImprovement(nextEdge, costAtNode)) continue;
-      relaxVertex(nextEdge, costAtNode + getTurnCost(vertex, nextEdge), vertex);
+      if (costAtNode >= costs[nextEdge]) continue;
+      relaxVertex(nextEdge, costAtNode + costModel.getTurnCost(vertex, nextEdge), vertex);
     }
   }
   if (bestTarget === NO_VERTEX) return null;
@@ -92,17 +116,9 @@ function searchAStar(
 }
 
 /** Needs no metric, so it answers while the metric of a large graph is being customized. */
-export function createAStarSearch(
-  graph: RoadGraph,
-  { getEdgeCost, getTurnCost }: CostModel,
-): PathSearch {
-  const edgeCosts = new Float64Array(graph.headNodes.length);
-  let minCostPerM = Infinity;
-  for (let directedEdge = 0; directedEdge < edgeCosts.length; directedEdge++) {
-    edgeCosts[directedEdge] = getEdgeCost(directedEdge);
-    const costPerM = edgeCosts[directedEdge] / graph.edgeLengthsM[toEdge(directedEdge)];
-    minCostPerM = Math.min(minCostPerM, costPerM);
-  }
-  return (sources, targets) =>
-    searchAStar(graph, { edgeCosts, minCostPerM, getTurnCost }, sources, targets);
+export function createAStarSearch(graph: RoadGraph, costModel: CostModel): PathSearch {
+  return (sources, targets) => {
+    const getPotential = computePotential(graph, costModel, sources, targets);
+    return getPotential && searchAStar(graph, costModel, sources, targets, getPotential);
+  };
 }

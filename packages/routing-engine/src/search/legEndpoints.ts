@@ -2,6 +2,7 @@ import {
   findEdgeCopies,
   getHeadNode,
   getOriginalDirectedEdge,
+  getOutgoingEdges,
   getTailNode,
   reverseEdge,
   type RoadGraph,
@@ -16,15 +17,6 @@ export interface DirectedPosition {
   directedEdge: number;
   /** Distance from the tail node. */
   offsetM: number;
-}
-
-export function listOutgoingEdges(graph: RoadGraph, node: number): number[] {
-  const { nodeOutgoingOffsets, outgoingEdges } = graph;
-  const directedEdges: number[] = [];
-  for (let index = nodeOutgoingOffsets[node]; index < nodeOutgoingOffsets[node + 1]; index++) {
-    directedEdges.push(outgoingEdges[index]);
-  }
-  return directedEdges;
 }
 
 function findNode(graph: RoadGraph, { edge, offsetM }: SnappedPosition): number | null {
@@ -54,7 +46,7 @@ export function listDepartures(
   const departures =
     node === null
       ? listDirections(graph, from)
-      : listOutgoingEdges(graph, node).map((directedEdge) => ({ directedEdge, offsetM: 0 }));
+      : Array.from(getOutgoingEdges(graph, node), (directedEdge) => ({ directedEdge, offsetM: 0 }));
   if (arrivalEdge === undefined) return departures;
 
   const originalEdge = getOriginalDirectedEdge(graph, arrivalEdge);
@@ -75,7 +67,7 @@ export function listDepartures(
 export function listArrivals(graph: RoadGraph, to: SnappedPosition): DirectedPosition[] {
   const node = findNode(graph, to);
   if (node !== null) {
-    return listOutgoingEdges(graph, node).map((directedEdge) => ({
+    return Array.from(getOutgoingEdges(graph, node), (directedEdge) => ({
       directedEdge: reverseEdge(directedEdge),
       offsetM: graph.edgeLengthsM[toEdge(directedEdge)],
     }));

@@ -1,11 +1,6 @@
-import { type EdgePath, getHeadNode, type RoadGraph, toEdge } from '../graph';
+import { type EdgePath, getHeadNode, getOutgoingEdges, type RoadGraph, toEdge } from '../graph';
 import type { CostModel } from '../profiles';
-import {
-  type DirectedPosition,
-  listArrivals,
-  listDepartures,
-  listOutgoingEdges,
-} from './legEndpoints';
+import { type DirectedPosition, listArrivals, listDepartures } from './legEndpoints';
 import type { PathSearch, SearchEndpoint } from './pathSearch';
 import type { SnappedPosition } from './snapping';
 
@@ -38,13 +33,11 @@ function listSources(search: WeightedSearch, departures: DirectedPosition[]): Le
   const sources: LegEndpoint[] = [];
   for (const position of departures) {
     const costToNode = getEdgeCost(position.directedEdge) - getPartialCost(search, position);
-    for (const directedEdge of listOutgoingEdges(
-      graph,
-      getHeadNode(graph, position.directedEdge),
-    )) {
+    const node = getHeadNode(graph, position.directedEdge);
+    for (const directedEdge of getOutgoingEdges(graph, node)) {
       const cost = costToNode + getTurnCost(position.directedEdge, directedEdge);
-      if (cost + getEdgeCost(directedEdge) < Infinity)
-        sources.push({ directedEdge, cost, position });
+      const isAllowed = cost + getEdgeCost(directedEdge) < Infinity;
+      if (isAllowed) sources.push({ directedEdge, cost, position });
     }
   }
   return sources;
@@ -67,7 +60,7 @@ function findMultiEdgeLeg(
     cost: getPartialCost(search, position),
     position,
   }));
-  const result = targets.length > 0 ? search.searchPath(sources, targets) : null;
+  const result = search.searchPath(sources, targets);
   if (!result) return null;
 
   const { directedEdges, cost } = result;

@@ -4,16 +4,21 @@ import { addLegCache } from './legCache';
 import { MetricCache } from './metricCache';
 
 describe('MetricCache', () => {
+  const arcs = { neighbors: new Uint32Array(100) };
+  const hierarchy = { forwardArcs: arcs, backwardArcs: arcs };
   const METRIC_BYTES = 1600;
 
   function createCache(maxBytes) {
-    const arcWeights = { weights: new Int32Array(100), middleVertices: new Int32Array(100) };
-    const customizeMetric = vi.fn(async () => ({ forward: arcWeights, backward: arcWeights }));
+    const customizeMetric = vi.fn(async () => ({}));
     return { cache: new MetricCache(maxBytes, customizeMetric), customizeMetric };
   }
 
   function createRequest(activity, preference = 'scenic') {
-    return { graph: { file: { importId: 'import' } }, activity, preference };
+    return {
+      graph: { file: { importId: 'import' }, network: { hierarchy } },
+      activity,
+      preference,
+    };
   }
 
   it('customizes once for concurrent requests', async () => {
@@ -31,6 +36,27 @@ describe('MetricCache', () => {
     for (const request of requests) await cache.fetchMetrics(request);
 
     expect(requests.map((request) => cache.hasMetrics(request))).toEqual([false, true, true, true]);
+  });
+
+  it('evicts before a customization finishes, so that both metrics never coexist', async () => {
+    const { cache, customizeMetric } = createCache(3 * METRIC_BYTES);
+    const requests = ['walk', 'cycle', 'horse'].map((activity) => createRequest(activity));
+    for (const request of requests) await cache.fetchMetrics(request);
+    customizeMetric.mockReturnValueOnce(new Promise(() => undefined));
+
+    void cache.fetchMetrics(createRequest('boat'));
+
+    expect(requests.map((request) => cache.hasMetrics(request))).toEqual([false, true, true]);
+  });
+
+  it('does not evict a metric for another metric of the same plan', async () => {
+    const { cache } = createCache(3 * METRIC_BYTES);
+    for (const activity of ['walk', 'cycle', 'horse'])
+      await cache.fetchMetrics(createRequest(activity));
+
+    await cache.fetchMetrics(createRequest('walk', 'shortest'));
+
+    expect(cache.hasMetrics(createRequest('walk', 'shortest'))).toBe(true);
   });
 
   it('keeps the metrics of one plan even when they exceed the limit', async () => {

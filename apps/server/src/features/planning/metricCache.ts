@@ -1,4 +1,5 @@
 import type { Activity, Preference } from '@fernmile/contracts';
+import { clampNumber } from '@fernmile/geometry';
 import {
   getMetricByteLength,
   listSearchedPreferences,
@@ -13,6 +14,12 @@ export interface MetricRequest {
   graph: RegionGraph;
   activity: Activity;
   preference: Preference;
+}
+
+interface Customization {
+  result: Promise<Metric>;
+  /** In bytes. */
+  size: number;
 }
 
 /** One plan can search this many metrics, so they are kept even where they exceed the limit. */
@@ -39,30 +46,60 @@ function reportMemoryPressure(byteLength: number): void {
 
 /** The most recently used metrics, up to a size in bytes. Concurrent requests share a customization. */
 export class MetricCache {
-  private readonly cache: LRUCache<string, Metric, MetricRequest>;
+  private readonly metrics: LRUCache<string, Metric>;
+  private readonly customizations = new Map<string, Customization>();
 
-  constructor(maxBytes: number, customizeMetric: (request: MetricRequest) => Promise<Metric>) {
-    const maxCountedBytes = Math.floor(maxBytes / MIN_METRIC_COUNT);
-    this.cache = new LRUCache({
-      maxSize: maxBytes,
-      sizeCalculation: (metric) => Math.min(getMetricByteLength(metric), maxCountedBytes) || 1,
-      fetchMethod: (_key, _staleMetric, { context }) => customizeMetric(context),
-      // A request still gets its metric when the pending entry is evicted.
-      ignoreFetchAbort: true,
-      disposeAfter: (metric) => reportMemoryPressure(getMetricByteLength(metric)),
-    });
+  constructor(
+    private readonly maxBytes: number,
+    private readonly customizeMetric: (request: MetricRequest) => Promise<Metric>,
+  ) {
+    this.metrics = new LRUCache({ maxSize: maxBytes });
   }
 
   hasMetrics(request: MetricRequest): boolean {
-    return listSearchedMetrics(request).every((searched) => this.cache.has(getMetricKey(searched)));
+    return listSearchedMetrics(request).every((searched) =>
+      this.metrics.has(getMetricKey(searched)),
+    );
   }
 
   /** Every metric that a router for `request` searches. Customizes those that are not cached. */
   async fetchMetrics(request: MetricRequest): Promise<MetricsByPreference> {
-    const entries = listSearchedMetrics(request).map(async (searched) => {
-      const metric = await this.cache.forceFetch(getMetricKey(searched), { context: searched });
-      return [searched.preference, metric] as const;
-    });
+    const entries = listSearchedMetrics(request).map(
+      async (searched) => [searched.preference, await this.fetchMetric(searched)] as const,
+    );
+    this.reserveMemory();
     return Object.fromEntries(await Promise.all(entries));
+  }
+
+  private async fetchMetric(request: MetricRequest): Promise<Metric> {
+    const key = getMetricKey(request);
+    const knownMetric = this.metrics.get(key) ?? this.customizations.get(key)?.result;
+    if (knownMetric) return knownMetric;
+
+    const size = this.getCountedBytes(request);
+    const result = this.customizeMetric(request);
+    this.customizations.set(key, { result, size });
+    try {
+      const metric = await result;
+      this.metrics.set(key, metric, { size });
+      return metric;
+    } finally {
+      this.customizations.delete(key);
+      this.reserveMemory();
+    }
+  }
+
+  /** A metric occupies its memory during its customization, so the eviction comes first. */
+  private reserveMemory(): void {
+    const reservedBytes = Math.max(0, ...[...this.customizations.values()].map(({ size }) => size));
+    while (this.metrics.calculatedSize + reservedBytes > this.maxBytes) {
+      this.metrics.pop();
+      reportMemoryPressure(reservedBytes);
+    }
+  }
+
+  private getCountedBytes({ graph }: MetricRequest): number {
+    const maxCountedBytes = Math.floor(this.maxBytes / MIN_METRIC_COUNT);
+    return clampNumber(getMetricByteLength(graph.network.hierarchy), 1, maxCountedBytes);
   }
 }

@@ -35,14 +35,19 @@ function contractVertices(
   const { nodeOutgoingOffsets, outgoingEdges } = graph;
   const upward = new AdjacencyListsBuilder(order.length);
   const downward = new AdjacencyListsBuilder(order.length);
+  // Per head, the last tail that got an arc to it, so that no arc is added twice.
   const latestTails = new Int32Array(order.length).fill(NO_VERTEX);
   const pendingVertices: number[] = [];
 
   function addArc(tail: number, head: number): void {
     if (latestTails[head] === tail || head === tail) return;
     latestTails[head] = tail;
-    (head > tail ? upward : downward).addNeighbor(head);
-    if (head < tail) pendingVertices.push(head);
+    if (head > tail) {
+      upward.addNeighbor(head);
+    } else {
+      downward.addNeighbor(head);
+      pendingVertices.push(head);
+    }
   }
 
   order.forEach((directedEdge, tail) => {

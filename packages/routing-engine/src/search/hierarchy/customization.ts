@@ -1,8 +1,8 @@
 import { getHeadNode, type RoadGraph } from '../../graph';
 import type { CostModel } from '../../profiles';
+import { createLabels, INFINITE_WEIGHT, type Labels, relaxArcs } from '../labels';
 import { NO_VERTEX } from '../pathSearch';
 import type { ContractionHierarchy } from './contraction';
-import { createLabels, INFINITE_WEIGHT, type Labels, relaxArcs } from './labels';
 
 /** Parallel to the arcs of one `AdjacencyLists`. */
 export interface ArcWeights {
@@ -16,6 +16,8 @@ export interface Metric {
   forward: ArcWeights;
   backward: ArcWeights;
 }
+
+const BYTES_PER_ARC = 2 * Int32Array.BYTES_PER_ELEMENT;
 
 function createSharedIntegers(length: number): Int32Array {
   return new Int32Array(new SharedArrayBuffer(length * Int32Array.BYTES_PER_ELEMENT));
@@ -37,7 +39,8 @@ function storeLabel(labels: Labels, head: number, arcWeights: ArcWeights, arc: n
 
 /**
  * Gives each arc `u -> w` the least weight of its own turn and its lower triangles `u -> v -> w`.
- * Both `u` and `v` ascend, so the two other sides of a triangle are final when it is relaxed.
+ * The loops take `u` (`tail`) and `v` (`lower`) in ascending rank, so `u -> v` and `v -> w` are final
+ * when their triangle is relaxed. Meanwhile, the label of `w` holds the tentative weight of `u -> w`.
  */
 export function customizeHierarchy(
   graph: RoadGraph,
@@ -51,6 +54,7 @@ export function customizeHierarchy(
     getEdgeCost(directedEdge),
   );
   const labels = createLabels(order.length);
+  // The arc `u -> v` is stored with `v`, whose backward arcs are sorted by `u` and so fill in order.
   const nextBackwardArcs = backwardArcs.offsets.slice();
 
   function labelTurns(directedEdge: number): void {
@@ -82,9 +86,7 @@ export function customizeHierarchy(
   return { forward, backward };
 }
 
-export function getMetricByteLength({ forward, backward }: Metric): number {
-  return [forward, backward].reduce(
-    (sum, { weights, middleVertices }) => sum + weights.byteLength + middleVertices.byteLength,
-    0,
-  );
+/** Every metric of a hierarchy has the same size. */
+export function getMetricByteLength({ forwardArcs, backwardArcs }: ContractionHierarchy): number {
+  return BYTES_PER_ARC * (forwardArcs.neighbors.length + backwardArcs.neighbors.length);
 }

@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 
 import { getHeadNode, type RoadGraph } from '../../graph';
 
-/** Road nodes whose connecting edges are contracted. */
+/** Road nodes that are joined by edges which already have their rank. */
 interface Cluster {
   nodes: number[];
   /** The directed edges that leave the cluster. */

@@ -1,3 +1,4 @@
+import { createLabels, INFINITE_WEIGHT, type Labels, relaxArcs } from '../labels';
 import {
   NO_VERTEX,
   type SearchEndpoint,
@@ -6,7 +7,6 @@ import {
 } from '../pathSearch';
 import type { ContractionHierarchy } from './contraction';
 import type { Metric } from './customization';
-import { createLabels, INFINITE_WEIGHT, type Labels, relaxArcs } from './labels';
 import { unpackPath } from './unpacking';
 
 /** Allocated once per hierarchy and thread. Each query clears the entries that it wrote. */
@@ -63,7 +63,11 @@ function collectSearchSpace(
   return branches.reverse();
 }
 
-/** The elimination tree query: both searches climb the tree, and need no priority queue. */
+/**
+ * The elimination tree query. Every arc leads to an ancestor, so the costs of a vertex are final once
+ * its descendants are done, and neither search needs a priority queue. The cheapest path passes the
+ * vertex with the least sum of forward and backward cost.
+ */
 export function queryHierarchy(
   hierarchy: ContractionHierarchy,
   metric: Metric,

@@ -3,6 +3,7 @@ import { NO_VERTEX } from '../pathSearch';
 import type { ContractionHierarchy } from './contraction';
 import type { Metric } from './customization';
 
+/** The arc must exist. */
 function findArc({ offsets, neighbors }: AdjacencyLists, vertex: number, neighbor: number): number {
   let arc = offsets[vertex];
   while (neighbors[arc] < neighbor) arc++;

@@ -1,7 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { getHeadNode } from '../../graph';
-import { listOutgoingEdges } from '../legEndpoints';
+import { getHeadNode, getOutgoingEdges } from '../../graph';
 
 /** The oracle: textbook Dijkstra on the turn graph. Returns `Infinity` without a path. */
 export function findDijkstraCost(graph, { getEdgeCost, getTurnCost }, sources, targets) {
@@ -13,7 +12,7 @@ export function findDijkstraCost(graph, { getEdgeCost, getTurnCost }, sources, t
     const directedEdge = queue.pop();
     if (cost === Infinity || settledCosts.has(directedEdge)) continue;
     settledCosts.set(directedEdge, cost);
-    for (const nextEdge of listOutgoingEdges(graph, getHeadNode(graph, directedEdge))) {
+    for (const nextEdge of getOutgoingEdges(graph, getHeadNode(graph, directedEdge))) {
       queue.push(nextEdge, cost + getEdgeCost(directedEdge) + getTurnCost(directedEdge, nextEdge));
     }
   }

@@ -1,4 +1,4 @@
-import type { AdjacencyLists } from '../adjacencyLists';
+import type { AdjacencyLists } from './adjacencyLists';
 
 /** The sum of two weights still fits a 32-bit integer. */
 export const INFINITE_WEIGHT = 2 ** 30 - 1;
@@ -16,7 +16,10 @@ export function createLabels(vertexCount: number): Labels {
   };
 }
 
-/** The inner loop of both customization and queries. */
+/**
+ * Lowers the cost of each neighbor that is cheaper to reach through `vertex`. The inner loop of both
+ * customization and queries.
+ */
 export function relaxArcs(
   { offsets, neighbors }: AdjacencyLists,
   weights: Int32Array,
