@@ -1,4 +1,5 @@
 import {
+  getHeadNode,
   getOriginalEdgeCount,
   getOutgoingEdges,
   getTailNode,
@@ -11,18 +12,22 @@ import { PROMINENCE } from '../../tags/prominence';
 import type { EdgeSpan } from '../routeTrace';
 
 /**
- * Whether an arm leaves the roundabout of `ringSpan` at `node`. Footpaths, cycle tracks and
+ * The arm that leaves the roundabout of `ringSpan` at `node`, if any. Footpaths, cycle tracks and
  * driveways are not arms of a road roundabout. An arm that is split into an entry and an exit
  * counts at the half that comes first, which for a walker going against the traffic is the entry.
  */
-function hasExit(activityGraph: ActivityGraph, ringSpan: EdgeSpan, node: number): boolean {
+function findExitEdge(
+  activityGraph: ActivityGraph,
+  ringSpan: EdgeSpan,
+  node: number,
+): number | undefined {
   const { graph } = activityGraph;
   const isWithTraffic = allowsDirection(
     ringSpan.rule.way.trafficDirections,
     isReversedEdge(ringSpan.directedEdge),
   );
   const minProminence = Math.min(PROMINENCE.street, ringSpan.rule.prominence);
-  return getOutgoingEdges(graph, node).some((directedEdge) => {
+  return getOutgoingEdges(graph, node).find((directedEdge) => {
     const { way, prominence } = activityGraph.getRule(directedEdge);
     if (way.isRoundabout || toEdge(directedEdge) >= getOriginalEdgeCount(graph)) return false;
     if (prominence < minProminence && way.roadClass !== 'service') return false;
@@ -38,12 +43,20 @@ export function countRoundaboutExits(
 ): number {
   const { graph } = activityGraph;
   const [firstSpan, ...laterSpans] = ringSpans;
-  const passedCount = laterSpans.filter((span) =>
-    hasExit(activityGraph, firstSpan, getTailNode(graph, span.directedEdge)),
-  ).length;
-  const isSecondHalfOfArm =
-    exitSpan.rule.way.trafficDirections !== 'both' &&
-    exitSpan.rule.prominence >= PROMINENCE.street &&
-    !hasExit(activityGraph, firstSpan, getTailNode(graph, exitSpan.directedEdge));
-  return isSecondHalfOfArm ? Math.max(1, passedCount) : passedCount + 1;
+  // Where both halves of a split arm are mapped as two-way, they lead to the same node.
+  const passedArmNodes = new Set(
+    laterSpans
+      .flatMap(
+        (span) =>
+          findExitEdge(activityGraph, firstSpan, getTailNode(graph, span.directedEdge)) ?? [],
+      )
+      .map((directedEdge) => getHeadNode(graph, directedEdge)),
+  );
+  const { directedEdge, rule } = exitSpan;
+  const isOneWaySecondHalf =
+    rule.way.trafficDirections !== 'both' &&
+    rule.prominence >= PROMINENCE.street &&
+    findExitEdge(activityGraph, firstSpan, getTailNode(graph, directedEdge)) === undefined;
+  const isArmCounted = isOneWaySecondHalf || passedArmNodes.has(getHeadNode(graph, directedEdge));
+  return isArmCounted ? Math.max(1, passedArmNodes.size) : passedArmNodes.size + 1;
 }
