@@ -12,6 +12,7 @@ import type { WaypointDrag } from '../hooks/useWaypointDrag';
 import { addWaypoint } from '../services/plan';
 import {
   buildHazardMarkers,
+  buildSnapConnectorLines,
   buildUncalculatedLegLines,
   buildWaypointMarkers,
 } from '../services/planMapFeatures';
@@ -55,8 +56,14 @@ export function PlanMap({
     [draft, plan.activity],
   );
   const distancesM = useMemo(() => getCumulativeDistancesM(draft?.geometry ?? []), [draft]);
+  const connectorLines = useMemo(
+    () => (draft && isCurrent ? buildSnapConnectorLines(draft) : []),
+    [draft, isCurrent],
+  );
 
-  const lines = drag.draggedPlan ? [] : buildUncalculatedLegLines(plan, draft, failure?.legIndex);
+  const lines = drag.draggedPlan
+    ? []
+    : [...connectorLines, ...buildUncalculatedLegLines(plan, draft, failure?.legIndex)];
   // The legs of an outdated line do not correspond to the plan's waypoints.
   if (routeLine) lines.unshift({ ...routeLine, isPressable: isCurrent });
 
@@ -65,7 +72,11 @@ export function PlanMap({
   const notableIndex = selection?.kind === 'waypoint' ? selection.index : failure?.waypointIndex;
   if (!drag.draggedPlan && highlightedIndex !== notableIndex) setHighlightedIndex(notableIndex);
 
-  const markers = [...hazardMarkers, ...buildWaypointMarkers(plan, highlightedIndex)];
+  // After a failure, the line and its hazards may be those of another activity.
+  const markers = [
+    ...(failure ? [] : hazardMarkers),
+    ...buildWaypointMarkers(plan, highlightedIndex),
+  ];
   if (selection?.kind === 'line') {
     markers.push({ ...INSERTION_MARKER, position: selection.position });
   }

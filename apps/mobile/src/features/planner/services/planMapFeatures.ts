@@ -1,6 +1,7 @@
 import type { Activity, RouteDraft } from '@fernmile/contracts';
 import {
   getCumulativeDistancesM,
+  getDistanceM,
   getPositionAtDistance,
   type LatLon,
   toPosition,
@@ -10,9 +11,12 @@ import { HAZARD_ICONS, lightPalette, mapColors } from '../../../shared/design';
 import { HAZARD_LABELS } from '../../../shared/format';
 import type { MapLine, MapMarker, MarkerAppearance } from '../../../shared/ports';
 import { listVisitedWaypoints, type Plan } from './plan';
+import { getWaypointDistancesM } from './waypointDistances';
 
 /** More pins would hide the line, so above this count the intermediate waypoints are dots. */
 const MAX_PIN_COUNT = 12;
+/** A waypoint that is nearer to the line looks as if it were on it. */
+const MIN_CONNECTOR_LENGTH_M = 30;
 
 type WaypointRole = 'start' | 'via' | 'end';
 
@@ -69,6 +73,27 @@ export function buildHazardMarkers(
     accessibilityLabel: HAZARD_LABELS[type],
     appearance: { kind: 'dot', icon: HAZARD_ICONS[type], color: lightPalette.caution },
   }));
+}
+
+/** A waypoint can be 1 km from the nearest usable way, so a dashed line shows where it snapped. */
+export function buildSnapConnectorLines(draft: RouteDraft): MapLine[] {
+  const distancesM = getCumulativeDistancesM(draft.geometry);
+  const waypointDistancesM = getWaypointDistancesM(draft);
+  return draft.waypoints.map(toPosition).flatMap((position, index) => {
+    const snappedPosition = getPositionAtDistance(
+      draft.geometry,
+      distancesM,
+      waypointDistancesM[index],
+    );
+    if (getDistanceM(position, snappedPosition) < MIN_CONNECTOR_LENGTH_M) return [];
+    return {
+      id: `snap-connector-${index}`,
+      positions: [position, snappedPosition],
+      color: mapColors.inactiveRoute,
+      width: 2,
+      isDashed: true,
+    };
+  });
 }
 
 function listLegKeys(waypoints: readonly LatLon[]): string[] {
