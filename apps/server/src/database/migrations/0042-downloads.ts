@@ -40,6 +40,8 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
       PERFORM graphile_worker.add_job(
         'package_archive', json_build_object('archiveId', NEW.id),
         run_at := now() + NEW.attempt_count * interval '1 second',
+        -- The smallest archive runs first. The column is a smallint.
+        priority := least(NEW.tile_count, 32767),
         job_key := NEW.id::text, job_key_mode := 'preserve_run_at'
       );
       RETURN NULL;
@@ -47,15 +49,20 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
     CREATE TRIGGER archive_queued AFTER INSERT OR UPDATE OF state ON route_archives
       FOR EACH ROW WHEN (NEW.state = 'queued') EXECUTE FUNCTION add_package_archive_job();
 
+    -- The argument names the column that holds the archive's id.
     CREATE FUNCTION add_delete_archive_job() RETURNS trigger LANGUAGE plpgsql AS $$
     BEGIN
       PERFORM graphile_worker.add_job(
-        'delete_unused_archive', json_build_object('archiveId', OLD.archive_id), priority := -1
+        'delete_unused_archive', json_build_object('archiveId', to_jsonb(OLD) -> TG_ARGV[0]),
+        priority := -1
       );
       RETURN NULL;
     END $$;
     CREATE TRIGGER archive_released AFTER DELETE OR UPDATE OF archive_id ON downloads
-      FOR EACH ROW EXECUTE FUNCTION add_delete_archive_job();
+      FOR EACH ROW EXECUTE FUNCTION add_delete_archive_job('archive_id');
+    CREATE TRIGGER archive_invalidated AFTER UPDATE OF state ON route_archives
+      FOR EACH ROW WHEN (NEW.state IN ('failed', 'expired'))
+      EXECUTE FUNCTION add_delete_archive_job('id');
     `,
     { transaction },
   );

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { type InferAttributes, literal, Op, type Transaction, type WhereOptions } from 'sequelize';
+import { type InferAttributes, literal, Op, type WhereOptions } from 'sequelize';
 
-import { type Database, runTransaction } from '../../database';
+import type { Database } from '../../database';
 import type { RouteArchiveRecord } from '../../database/models/download.model';
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -68,17 +68,9 @@ export function retryAbandonedArchives(
   return retryArchives(database, where, now);
 }
 
-/** Runs `action` while the archive's row is locked against new requests for it. */
-export function runWithArchiveLock<Result>(
-  database: Database,
-  archiveId: string,
-  action: (archive: RouteArchiveRecord | null, transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  return runTransaction(database, async (transaction) => {
-    const archive = await database.models.RouteArchive.findByPk(archiveId, {
-      transaction,
-      lock: true,
-    });
-    return action(archive, transaction);
-  });
+export async function expireArchives({ models }: Database, requestDeadline: Date): Promise<void> {
+  await models.RouteArchive.update(
+    { state: 'expired' },
+    { where: { state: 'ready', requestedAt: { [Op.lt]: requestDeadline } } },
+  );
 }

@@ -1,9 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 import { subSeconds } from 'date-fns/subSeconds';
-import { Op } from 'sequelize';
 
+import { runTransaction } from '../../database';
 import type { ServerContext } from '../../shared/context';
-import { retryAbandonedArchives, runWithArchiveLock } from './archive.repository';
+import { expireArchives, retryAbandonedArchives } from './archive.repository';
 import { deleteArchiveFiles } from './archiveFiles';
 
 /** graphile-worker itself waits four hours before it frees the job of a killed process. */
@@ -11,36 +11,26 @@ const HEARTBEAT_TIMEOUT_S = 10;
 /** A phone keeps its own copy, so the file only serves other members and resumed transfers. */
 const ARCHIVE_RETENTION_DAYS = 7;
 
-/** Deletes the archive and its files, unless a download refers to it. */
+/** Deletes an archive that no download refers to, and the files of a failed or expired one. */
 export function deleteUnusedArchive(
   { database, config }: ServerContext,
   archiveId: string,
 ): Promise<void> {
-  return runWithArchiveLock(database, archiveId, async (archive, transaction) => {
-    const download = await database.models.Download.findOne({ where: { archiveId }, transaction });
-    if (download) return;
-    await archive?.destroy({ transaction });
-    await deleteArchiveFiles(config, archiveId);
+  const { Download, RouteArchive } = database.models;
+  return runTransaction(database, async (transaction) => {
+    // The lock makes a new request for this archive wait.
+    const archive = await RouteArchive.findByPk(archiveId, { transaction, lock: true });
+    const download = await Download.findOne({ where: { archiveId }, transaction });
+    if (!download) await archive?.destroy({ transaction });
+    if (!download || archive?.state === 'failed' || archive?.state === 'expired') {
+      await deleteArchiveFiles(config, archiveId);
+    }
   });
 }
 
-async function expireArchives({ database, config, clock }: ServerContext): Promise<void> {
-  const requestDeadline = subDays(clock.getNow(), ARCHIVE_RETENTION_DAYS);
-  const candidates = await database.models.RouteArchive.findAll({
-    where: { state: 'ready', requestedAt: { [Op.lt]: requestDeadline } },
-  });
-  for (const { id } of candidates) {
-    await runWithArchiveLock(database, id, async (archive, transaction) => {
-      if (!archive || archive.requestedAt >= requestDeadline) return;
-      await archive.update({ state: 'expired' }, { transaction });
-      await deleteArchiveFiles(config, id);
-    });
-  }
-}
-
-/** Recovers the work of killed processes, and deletes the files that nobody has asked for lately. */
-export async function maintainArchives(context: ServerContext): Promise<void> {
-  const now = context.clock.getNow();
-  await retryAbandonedArchives(context.database, subSeconds(now, HEARTBEAT_TIMEOUT_S), now);
-  await expireArchives(context);
+/** Recovers the work of killed processes, and expires the archives with no recent request. */
+export async function maintainArchives({ database, clock }: ServerContext): Promise<void> {
+  const now = clock.getNow();
+  await retryAbandonedArchives(database, subSeconds(now, HEARTBEAT_TIMEOUT_S), now);
+  await expireArchives(database, subDays(now, ARCHIVE_RETENTION_DAYS));
 }

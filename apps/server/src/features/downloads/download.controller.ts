@@ -73,13 +73,17 @@ function registerArchiveEndpoint(server: HttpServer, context: ServerContext): vo
     },
     async (request, reply) => {
       const { routeId, archiveId } = request.params;
-      const { archiveUrl } = await getDownload(context, routeId, getMemberViewer(request));
+      const { archiveUrl, bytes } = await getDownload(context, routeId, getMemberViewer(request));
       if (archiveUrl !== getArchiveUrl(routeId, archiveId)) throw createArchiveNotFoundError();
       const { statusCode, headers, stream } = await send(request.raw, ARCHIVE_FILE_NAME, {
         root: getArchiveDirectory(context.config, archiveId),
         cacheControl: false,
       });
       if (statusCode === 404) throw createArchiveNotFoundError();
+      if (statusCode === 416) {
+        const error = new ApiError('invalid_request', `Range must start below byte ${bytes}`);
+        return reply.status(416).header('content-range', `bytes */${bytes}`).send(error.toBody());
+      }
       return reply.status(statusCode).headers(headers).send(stream);
     },
   );

@@ -10,7 +10,7 @@ import { deleteUnusedArchive, maintainArchives } from './archiveCleanup.service'
 import { packageArchive, type PackagingContext } from './packaging.service';
 import { repeatUntilAborted } from './repeatUntilAborted';
 
-/** The jobs share the render queue in turn, so a short route does not wait for a long one. */
+/** Running jobs share the render queue in turn, so one long route does not block a short one. */
 const JOB_CONCURRENCY = 4;
 const MAINTENANCE_INTERVAL_MS = 3000;
 const RUNNER_RESTART_DELAY_MS = 2000;
@@ -18,7 +18,7 @@ const RUNNER_RESTART_DELAY_MS = 2000;
 const jobPayloadSchema = z.object({ archiveId: z.string() });
 
 function createJobLogger({ logger }: ServerContext): Logger {
-  return new Logger(() => (level, message) => {
+  return new Logger(() => (level: string, message) => {
     if (level === 'error') logger.error(message);
     else logger.debug(message);
   });

@@ -113,6 +113,14 @@ describe('an archive', () => {
     expect(part).toEqual((await readArchiveBytes(download)).slice(100, 200));
   });
 
+  it('answers a range beyond its end with a JSON error', async () => {
+    const download = await packageRoute(member, await addRoute({ geometry: UNCOVERED_LINE }));
+
+    const reply = await fetchArchive(download, { ...member.headers, range: 'bytes=99999999-' });
+
+    expect([reply.status, (await reply.json()).code]).toEqual([416, 'invalid_request']);
+  });
+
   it('is ready at once for a second member, and outlives the first download', async () => {
     const route = await addRoute();
     await packageRoute(owner, route);
@@ -123,7 +131,7 @@ describe('an archive', () => {
     expect(await readArchiveBytes(download)).toHaveLength(download.bytes);
   });
 
-  it('is packaged anew after a re-import of the map', async () => {
+  it('is repackaged after a re-import of the map', async () => {
     const route = await addRoute();
     const { archiveUrl } = await packageRoute(member, route);
 
@@ -132,7 +140,7 @@ describe('an archive', () => {
     expect((await packageRoute(member, route)).archiveUrl).not.toBe(archiveUrl);
   });
 
-  it('is packaged anew when its file has been lost', async () => {
+  it('is repackaged when its file has been lost', async () => {
     const route = await addRoute();
     await packageRoute(member, route);
     await rm(path.join(context.config.dataDirectory, 'archives'), { recursive: true, force: true });
@@ -179,6 +187,18 @@ describe('the archive file', () => {
 
     await deleteCause(route.id);
 
+    await waitForArchiveFiles(context, []);
+  });
+
+  it('is deleted when the server is killed during the last attempt', async () => {
+    const route = await addRoute();
+    await packageRoute(member, route);
+    const abandonedAttempt = { state: 'packaging', attemptCount: 3, heartbeatAt: new Date(0) };
+    await models.RouteArchive.update(abandonedAttempt, { where: { routeId: route.id } });
+
+    await maintainArchives(context);
+
+    await waitForDownload(member, route.id, { state: 'failed' });
     await waitForArchiveFiles(context, []);
   });
 

@@ -17,12 +17,12 @@ import { waitForArchiveFiles, waitForDownload } from './testing/archiveChecks';
 // Recovery includes the heartbeat timeout.
 vi.setConfig({ testTimeout: 120_000 });
 
-// This server does not listen, so only `workerProcess` runs jobs.
+// Until this server listens, only `workerProcess` runs jobs.
 const { server, context, close } = await createTestServer();
 const { database } = context;
 const member = createInjectClient(server).withHeaders((await signInMember(context)).headers);
 await publishTestMap(context, { origin: VADUZ });
-let workerProcess = await startServerProcess(context.environment);
+const workerProcess = await startServerProcess(context.environment);
 
 let route;
 beforeEach(async () => {
@@ -43,19 +43,7 @@ async function startBlockedJob() {
   return transaction;
 }
 
-it('finishes the job of a killed server, and leaves no temporary file', async () => {
-  const transaction = await startBlockedJob();
-
-  await workerProcess.stop('SIGKILL');
-  await transaction.rollback();
-  workerProcess = await startServerProcess(context.environment);
-
-  await waitForDownload(member, route.id, { state: 'ready' });
-  await waitForArchiveFiles(context, ['.zip']);
-});
-
 it('finishes a job after the database has dropped and refused all connections', async () => {
-  await rm(path.join(context.config.dataDirectory, 'tiles'), { recursive: true, force: true });
   const transaction = await startBlockedJob();
   const allowConnections = (isAllowed) =>
     runAdminQuery(
@@ -89,4 +77,17 @@ it('fails a job that cannot write its file, and runs it again on request', async
   await member.put(`/downloads/${route.id}`);
 
   await waitForDownload(member, route.id, { state: 'ready' });
+});
+
+// Runs last, because it ends `workerProcess`.
+it('finishes the job of a killed server, and leaves no temporary file', async () => {
+  const transaction = await startBlockedJob();
+
+  await workerProcess.stop('SIGKILL');
+  await transaction.rollback();
+  context.clock.advanceTime(60_000);
+  await server.listen({ host: '127.0.0.1', port: 0 });
+
+  await waitForDownload(member, route.id, { state: 'ready' });
+  await waitForArchiveFiles(context, ['.zip']);
 });
