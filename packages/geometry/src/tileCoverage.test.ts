@@ -68,6 +68,15 @@ describe('a corridor', () => {
     fc.assert(property, { seed: 1 });
   });
 
+  it('stays narrow when the line reaches a pole', () => {
+    const line = [
+      [0, 90],
+      [0, 85],
+    ];
+
+    expect(countTiles(getCorridorTileSpans(line, MARGIN_M, ZOOM))).toBeLessThan(20_000);
+  });
+
   it('needs under a tenth of the box for a 150 km diagonal', () => {
     const line = [[4, 51], getDestination([4, 51], 45, 150_000)];
 

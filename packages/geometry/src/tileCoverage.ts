@@ -6,7 +6,7 @@ import {
 } from './boundingBox';
 import { clampNumber, getMetersPerDegreeLon, type Position } from './coordinates';
 import { getCumulativeDistancesM, getPositionAtDistance } from './line';
-import { getMercatorX, getMercatorY } from './mercator';
+import { getLatFromMercatorY, getMercatorX, getMercatorY } from './mercator';
 
 /** A corridor is the union of discs along the line, this many for each `marginM` of its length. */
 const DISCS_PER_MARGIN = 16;
@@ -49,7 +49,9 @@ function getDiscSpans(center: Position, radiusM: number, zoom: number): TileSpan
   const columnCount = 2 ** zoom;
   const centerX = getMercatorX(center[0]) * columnCount;
   const centerY = getMercatorY(center[1]) * columnCount;
-  const radius = Math.min(0.5, radiusM / getMetersPerDegreeLon(center[1]) / 360) * columnCount;
+  // The projection's latitude is clamped, so a disc at a pole does not span half of all rows.
+  const lat = getLatFromMercatorY(centerY / columnCount);
+  const radius = Math.min(0.5, radiusM / getMetersPerDegreeLon(lat) / 360) * columnCount;
   const spans: TileSpan[] = [];
   for (let y = toTileIndex(centerY - radius, zoom); y <= toTileIndex(centerY + radius, zoom); y++) {
     const offsetY = centerY - clampNumber(centerY, y, y + 1);
