@@ -5,6 +5,7 @@ import { Readable } from 'node:stream';
 import type { Tile } from '@fernmile/geometry';
 import { group } from 'd3-array';
 import { unzipSync } from 'fflate';
+import { LRUCache } from 'lru-cache';
 
 import { ApiError } from '../../shared/ApiError';
 import type { ServerContext } from '../../shared/context';
@@ -17,6 +18,9 @@ import { formatTilePath } from './webMercator';
 
 /** With a longer queue, a caller would have left the area before its tile is rendered. */
 const MAX_WAITING_RENDER_COUNT = 200;
+const MEMORY_CACHE_BYTES = 48_000_000;
+/** A metatile is then read from the file cache again, which records that it is still in use. */
+const MEMORY_CACHE_TTL_MS = 600_000;
 
 /** 256 by 256 transparent pixels. */
 const TRANSPARENT_PNG = Buffer.from(
@@ -32,13 +36,20 @@ interface TileImage {
 
 type TileContext = Pick<ServerContext, 'config' | 'database' | 'logger'>;
 
-/** Supplies outdoor map tiles from the shared file cache, and renders those that it lacks. */
+/** Supplies outdoor map tiles from memory or the shared file cache, and renders those that it lacks. */
 export class TileService {
   private readonly styleVersion = getStyleVersion();
   private readonly fileCache: FileCache;
   private readonly renderQueue: RenderQueue;
   /** A screen requests several tiles of one metatile at once. They share one read or render. */
   private readonly pendingLoads = new Map<string, Promise<Uint8Array>>();
+
+  /** Holds the metatiles of screens only, because one archive would evict them all. */
+  private readonly memoryCache = new LRUCache<string, Uint8Array>({
+    maxSize: MEMORY_CACHE_BYTES,
+    sizeCalculation: (zipBytes) => zipBytes.length,
+    ttl: MEMORY_CACHE_TTL_MS,
+  });
 
   constructor(private readonly context: TileContext) {
     const { config } = context;
@@ -75,19 +86,26 @@ export class TileService {
     if (!metatile) {
       return tilePaths.map((tilePath) => ({ tilePath, pngBytes: TRANSPARENT_PNG }));
     }
-    const pngsByPath = unzipSync(await this.loadMetatile(metatile, priority), {
-      filter: ({ name }) => tilePaths.includes(name),
-    });
+    // The import ids are part of the key, so a re-import invalidates the tiles of its area only.
+    const cacheKey = JSON.stringify([this.styleVersion, metatile]);
+    let zipBytes = this.memoryCache.get(cacheKey);
+    if (!zipBytes) {
+      zipBytes = await this.loadMetatile(metatile, cacheKey, priority);
+      if (priority === RENDER_PRIORITY.screen) this.memoryCache.set(cacheKey, zipBytes);
+    }
+    const pngsByPath = unzipSync(zipBytes, { filter: ({ name }) => tilePaths.includes(name) });
     return tilePaths.map((tilePath) => {
       const { buffer, byteOffset, length } = pngsByPath[tilePath];
       return { tilePath, pngBytes: Buffer.from(buffer, byteOffset, length) };
     });
   }
 
-  private loadMetatile(metatile: Metatile, priority: number): Promise<Uint8Array> {
-    // The import ids are part of the name, so a re-import invalidates the tiles of its area only.
-    const hash = createHash('sha256').update(JSON.stringify([this.styleVersion, metatile]));
-    const fileName = `${hash.digest('hex')}.zip`;
+  private loadMetatile(
+    metatile: Metatile,
+    cacheKey: string,
+    priority: number,
+  ): Promise<Uint8Array> {
+    const fileName = `${createHash('sha256').update(cacheKey).digest('hex')}.zip`;
     let pendingLoad = this.pendingLoads.get(fileName);
     if (!pendingLoad) {
       pendingLoad = this.fileCache

@@ -154,6 +154,16 @@ describe('the tile cache', () => {
   });
 });
 
+it('stops a render process that does not reply', async () => {
+  const renderProcess = new RenderProcess(context.config);
+  vi.useFakeTimers();
+  const render = renderProcess.renderMetatile({});
+
+  vi.runAllTimers().useRealTimers();
+
+  await expect(render).rejects.toThrow('a render took over 120000 ms');
+});
+
 it('renders the tile in a new process when the render process crashes', async () => {
   await publishMap({ areas: [LAKE] });
   const renderMetatile = vi.spyOn(RenderProcess.prototype, 'renderMetatile');

@@ -9,6 +9,8 @@ import type { StorageConfig } from '../../../shared/config';
 import type { Metatile } from '../metatile';
 
 const NICENESS_INCREMENT = 10;
+/** A render takes about a second. One that hangs would hold its queue slot indefinitely. */
+const RENDER_TIMEOUT_MS = 120_000;
 
 export interface RenderRequest {
   requestId: number;
@@ -68,8 +70,13 @@ export class RenderProcess {
 
   renderMetatile(metatile: Metatile): Promise<Uint8Array> {
     const requestId = this.nextRequestId++;
+    const timer = setTimeout(
+      () => this.stop(`a render took over ${RENDER_TIMEOUT_MS} ms`),
+      RENDER_TIMEOUT_MS,
+    );
     return new Promise((resolve, reject) => {
       this.replyHandlers.set(requestId, (reply) => {
+        clearTimeout(timer);
         if ('zipBytes' in reply) resolve(reply.zipBytes);
         // The further lines quote the SQL, whose coordinates must stay out of the log.
         else reject(new Error(reply.errorMessage.split('\n')[0]));
