@@ -79,6 +79,17 @@ describe('map', () => {
     expect(containsPosition(getMap().getViewport().bbox, VADUZ)).toBe(true);
   });
 
+  it('zooms in on a cluster without waiting for a slow server', async () => {
+    const phone = await launchApp(createPhoneWithRoutes(['First walk', 'Second walk']));
+    const { zoom } = getMap().getViewport();
+    phone.network.latencyMs = 10_000;
+
+    await pressButton('2 routes');
+    await advanceTime(1000);
+
+    expect(getMap().getViewport().zoom).toBeGreaterThan(zoom);
+  });
+
   it('previews the line and the card of a pin', async () => {
     await launchApp(createPhoneWithRoutes(['Short walk']));
 

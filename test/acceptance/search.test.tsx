@@ -116,6 +116,15 @@ describe('search', () => {
     expect(listCardTitles()).toEqual(['Castle walk']);
   });
 
+  it('offers to search routes when no place matches', async () => {
+    await launchApp();
+    await searchFor('Places', 'ridge');
+
+    await pressButton('Search routes');
+
+    expect(listCardTitles()).toEqual(['Ridge trail']);
+  });
+
   it('finds routes by the name of their maker', async () => {
     await launchApp();
 

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { EmptyState, QueryStatus } from '../../../shared/components';
+import { type AppButtonProps, EmptyState, QueryStatus } from '../../../shared/components';
 import { spacing, usePalette } from '../../../shared/design';
 import { useIsOffline, useIsSlow } from '../../../shared/hooks';
 import { usePlaceSearch, useRegions } from '../hooks/useDiscoveryQueries';
@@ -47,9 +47,11 @@ function PlaceSuggestions({ onSelect }: { onSelect: SelectPlace }): ReactNode {
 
 function FoundPlaces({
   query,
+  emptyStateAction,
   onSelect,
 }: {
   query: UseQueryResult<{ items: Place[] }>;
+  emptyStateAction: AppButtonProps | undefined;
   onSelect: SelectPlace;
 }): ReactNode {
   const isSlow = useIsSlow(query.isPlaceholderData);
@@ -72,6 +74,7 @@ function FoundPlaces({
       tone="neutral"
       title="No places found"
       hint="Check the spelling, or try the nearest town."
+      action={emptyStateAction}
     />
   );
 }
@@ -83,6 +86,8 @@ interface PlaceResultsProps {
   onSelect: SelectPlace;
   /** Replaces the notice that shows while the server is unreachable. */
   offlineState?: ReactNode;
+  /** Offered when no place matches. */
+  emptyStateAction?: AppButtonProps;
 }
 
 /** Searches as the user types, and suggests recent places until they do. */
@@ -91,6 +96,7 @@ export function PlaceResults({
   origin,
   onSelect,
   offlineState,
+  emptyStateAction,
 }: PlaceResultsProps): ReactNode {
   const isOffline = useIsOffline();
   const settledText = useSettledSearchText(searchText);
@@ -107,7 +113,7 @@ export function PlaceResults({
   return (
     <SearchScrollView>
       {settledText ? (
-        <FoundPlaces query={query} onSelect={onSelect} />
+        <FoundPlaces query={query} emptyStateAction={emptyStateAction} onSelect={onSelect} />
       ) : (
         <PlaceSuggestions onSelect={onSelect} />
       )}

@@ -2,6 +2,7 @@ import { MAX_PAGE_SIZE, type Page, type RouteCluster } from '@fernmile/contracts
 import { expandBoundingBox, getBoundingBox, getDistanceM, toPosition } from '@fernmile/geometry';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { getErrorMessage } from '../../../shared/api';
 import { useApiClient, useIsOffline, useShowToast } from '../../../shared/hooks';
@@ -13,6 +14,8 @@ import { useDiscoverViewport, useRouteFilters } from './useDiscoveryState';
 import { type RouteResult, useOfflineRoutes } from './useOfflineRoutes';
 
 const CLUSTER_ZOOM_STEP = 2;
+/** After this time, the map zooms in on a cluster without waiting for its routes. */
+const SLOW_LOOKUP_MS = 400;
 /** Routes that start this close together share a trailhead, which no zoom would separate. */
 const TRAILHEAD_RADIUS_M = 100;
 
@@ -71,7 +74,16 @@ export function useRouteSelection(camera: DiscoverCamera): RouteSelection {
     onError: (error) => showToast(getErrorMessage(error)),
   });
 
+  function zoomToCluster(cluster: RouteCluster): void {
+    camera.moveCamera({
+      center: toPosition(cluster),
+      zoom: (viewport?.zoom ?? 0) + CLUSTER_ZOOM_STEP,
+    });
+  }
+  const scheduleZoom = useDebouncedCallback(zoomToCluster, SLOW_LOOKUP_MS);
+
   function showMembers(routes: RouteResult[], cluster: RouteCluster): void {
+    scheduleZoom.cancel();
     if (routes.every((route) => getStartDistanceM(route, cluster) <= TRAILHEAD_RADIUS_M)) {
       setReferences(routes.map(({ id, shareToken }) => ({ routeId: id, shareToken })));
     } else {
@@ -86,18 +98,17 @@ export function useRouteSelection(camera: DiscoverCamera): RouteSelection {
     selectCluster: (cluster) => {
       const { routeId, routeCount } = cluster;
       memberLookup.reset();
+      scheduleZoom.cancel();
       if (routeId) {
         const shareToken = isOffline
           ? offlineRoutes.find(({ id }) => id === routeId)?.shareToken
           : undefined;
         setReferences([{ routeId, shareToken }]);
       } else if (routeCount <= MAX_PAGE_SIZE) {
+        scheduleZoom(cluster);
         memberLookup.mutate(cluster, { onSuccess: showMembers });
       } else {
-        camera.moveCamera({
-          center: toPosition(cluster),
-          zoom: (viewport?.zoom ?? 0) + CLUSTER_ZOOM_STEP,
-        });
+        zoomToCluster(cluster);
       }
     },
   };

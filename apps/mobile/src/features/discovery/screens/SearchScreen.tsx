@@ -62,6 +62,11 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>): ReactNo
           searchText={searchText}
           origin={viewport && toLatLon(viewport.center)}
           offlineState={offlineState}
+          emptyStateAction={{
+            label: 'Search routes',
+            variant: 'outlined',
+            onPress: () => setTabName('routes'),
+          }}
           onSelect={(place) => {
             showPlace(place);
             navigation.goBack();
