@@ -102,7 +102,19 @@ describe('signing in', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('gives up on a request after 15 s', async () => {
+  it('stays closed when the user declines above a list that needs an account', async () => {
+    const phone = await launchAsMember();
+    await openMainTab('Settings');
+    await pressButton('Following');
+    phone.api.state.sessions.clear();
+    await settleApp(() => phone.appLifecycle.setForeground(true));
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Following' })).toBeOnTheScreen();
+  });
+
+  it('reports a timeout after 15 s', async () => {
     const phone = await openSignIn();
     phone.network.latencyMs = 60_000;
 

@@ -1,9 +1,9 @@
 import type { AppContext } from '../shared/appContext';
 import type { Unsubscribe } from '../shared/ports';
 
-/** Syncs now, and then on return to the foreground, on reconnection and after the Sign-in screen. */
+/** Syncs now, and then on return to the foreground, on reconnection and at sign-in. */
 export function startSync(context: AppContext, syncApp: () => Promise<void>): Unsubscribe {
-  const { connectivityStore, sessionStore } = context;
+  const { connectivityStore, queryClient, sessionStore } = context;
   const { appLifecycle, networkMonitor } = context.dependencies;
   const subscriptions = [
     appLifecycle.subscribe((isForeground) => {
@@ -15,7 +15,8 @@ export function startSync(context: AppContext, syncApp: () => Promise<void>): Un
       if (wasOffline && isConnected) void syncApp();
     }),
     sessionStore.subscribe((state, previousState) => {
-      if (previousState.signInReason !== null && state.signInReason === null) void syncApp();
+      // A query that is still loading was sent without the new token.
+      if (state.session && !previousState.session) void queryClient.cancelQueries().then(syncApp);
     }),
   ];
   void syncApp();

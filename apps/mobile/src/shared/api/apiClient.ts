@@ -4,7 +4,10 @@ import { hasErrorCode } from './ApiError';
 import type { HttpMethod, HttpRequest, HttpTransport, RequestOptions } from './httpTransport';
 
 export interface ApiClient {
-  /** Rejects with an `ApiError`. After a 401, waits for the member to sign in again and retries. */
+  /**
+   * Rejects with an `ApiError`. After a 401, waits for the member to sign in again and retries. If
+   * they decline, a read is repeated without the token.
+   */
   sendRequest<Reply = void>(
     method: HttpMethod,
     path: string,
@@ -43,8 +46,11 @@ export function createApiClient(
       } catch (error) {
         if (!hasErrorCode(error, 'unauthorized')) throw error;
         const renewedSession = await renewSession(session);
-        if (!renewedSession) throw error;
-        return sendOnce({ ...request, token: renewedSession.token });
+        if (renewedSession) return sendOnce({ ...request, token: renewedSession.token });
+        if (method !== 'GET' || !session) throw error;
+        // Public data needs no token. A failure stays a 401, because without the token a 404 does
+        // not prove that a private route was deleted.
+        return sendOnce<Reply>({ ...request, token: undefined }).catch(() => Promise.reject(error));
       }
     },
   };

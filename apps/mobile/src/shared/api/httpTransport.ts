@@ -5,6 +5,8 @@ import type { AppDependencies } from '../ports';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** For a body of up to 10 MB on a mobile uplink. */
+export const UPLOAD_TIMEOUT_MS = 120_000;
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -16,6 +18,8 @@ export interface RequestOptions {
   /** An `ArrayBuffer` is sent as `application/octet-stream`, and any other object as JSON. */
   body?: object;
   signal?: AbortSignal;
+  /** Defaults to 15 s. */
+  timeoutMs?: number;
   /** Defaults to `json`. */
   replyFormat?: 'json' | 'text';
 }
@@ -60,7 +64,6 @@ export function createHttpTransport({
   const http = axios.create({
     baseURL: config.apiUrl,
     adapter: httpAdapter,
-    timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
 
@@ -70,17 +73,19 @@ export function createHttpTransport({
     query = {},
     body,
     signal,
+    timeoutMs = REQUEST_TIMEOUT_MS,
     token,
   }: HttpRequest): Promise<AxiosResponse<unknown>> {
     // On iOS, axios's `timeout` limits idle time only, so the whole call gets a deadline too.
     const deadline = new AbortController();
-    const deadlineTimer = setTimeout(() => deadline.abort(), REQUEST_TIMEOUT_MS);
+    const deadlineTimer = setTimeout(() => deadline.abort(), timeoutMs);
     try {
       return await http.request<unknown>({
         method,
         url: path,
         params: serializeQuery(query),
         data: body,
+        timeout: timeoutMs,
         headers: {
           'Content-Type': getContentType(body),
           Authorization: token && `Bearer ${token}`,

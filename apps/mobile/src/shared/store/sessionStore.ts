@@ -11,6 +11,8 @@ interface SessionState {
   isSignInScreenShown: boolean;
   /** Resolves to the session, at once for a member, or to `null` when the user declines. */
   requestSignIn: (reason: string) => Promise<Session | null>;
+  /** Resolves when the Sign-in screen closes. */
+  waitForSignInScreen: () => Promise<void>;
   /** Resumes every action that waits for the Sign-in screen. */
   completeSignInRequest: () => void;
   /**
@@ -33,10 +35,12 @@ export function createSessionStore(): SessionStore {
     requestSignIn: async (reason) => {
       if (!get().session) {
         set({ signInReason: get().signInReason ?? reason });
-        await new Promise<void>((resolve) => pendingCallbacks.push(resolve));
+        await get().waitForSignInScreen();
       }
       return get().session;
     },
+
+    waitForSignInScreen: () => new Promise((resolve) => pendingCallbacks.push(resolve)),
 
     completeSignInRequest: () => {
       set({ signInReason: null, isSignInScreenShown: false });

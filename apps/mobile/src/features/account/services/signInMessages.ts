@@ -11,6 +11,7 @@ export function getSignInErrorMessage(error: unknown): string {
   return getErrorMessage(error, {
     incorrect_code: 'That code is not right. Check the email and try again.',
     expired_code: 'That code has expired. Send yourself a new one.',
-    mail_unavailable: 'We could not send the email just now. Try again in a few minutes.',
+    mail_unavailable:
+      'We could not send the email. Check the address, or try again in a few minutes.',
   });
 }

@@ -1,4 +1,5 @@
 import type { Route } from '@fernmile/contracts';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
@@ -27,10 +28,14 @@ export function SharedRouteScreen({
   });
   const download = useDownloadedRoutes().find((candidate) => candidate.shareToken === shareToken);
   const routeId = query.data ?? download?.route.id;
+  const isFocused = useIsFocused();
 
+  // `replace` acts on the top screen, which is Sign-in after a 401.
   useEffect(() => {
-    if (routeId !== undefined) navigation.replace('RouteDetail', { routeId, shareToken });
-  }, [navigation, routeId, shareToken]);
+    if (isFocused && routeId !== undefined) {
+      navigation.replace('RouteDetail', { routeId, shareToken });
+    }
+  }, [isFocused, navigation, routeId, shareToken]);
 
   return (
     <>
