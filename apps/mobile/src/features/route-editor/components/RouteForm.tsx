@@ -42,8 +42,11 @@ export function RouteForm({ params, storedRoute, geometry }: RouteFormProps): Re
   const navigation = useRootNavigation();
   const form = useForm({
     resolver: zodResolver(routeFieldsSchema),
-    defaultValues: getInitialFields(storedRoute, draft),
+    // Unedited fields follow the server. A cached visibility could otherwise publish a route again.
+    values: getInitialFields(storedRoute, draft),
+    resetOptions: { keepDirtyValues: true },
   });
+  const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
   const save = useSaveRoute(params);
   const [deletionStep, setDeletionStep] = useState<'none' | 'confirming' | 'done'>('none');
   const savedRouteId = save.data?.id;
@@ -93,9 +96,7 @@ export function RouteForm({ params, storedRoute, geometry }: RouteFormProps): Re
           onCancel={() => setDeletionStep('none')}
         />
       )}
-      <UnsavedChangesGuard
-        hasChanges={form.formState.isDirty && !save.isSuccess && deletionStep !== 'done'}
-      />
+      <UnsavedChangesGuard hasChanges={hasEdits && !save.isSuccess && deletionStep !== 'done'} />
     </FormScreen>
   );
 }

@@ -1,12 +1,16 @@
 import type { Route, RouteFields, UpdateRouteRequest } from '@fernmile/contracts';
 
-import type { ApiClient } from '../../../shared/api';
+import { type ApiClient, type RequestOptions, UPLOAD_TIMEOUT_MS } from '../../../shared/api';
 import type { EditorDraft } from '../../../shared/navigator';
 
-function getLineFields({ source, activity, preference, details }: EditorDraft): UpdateRouteRequest {
+/** Adds the line of `draft` to `fields`. */
+function buildSaveOptions(fields: UpdateRouteRequest, draft?: EditorDraft): RequestOptions {
+  if (!draft) return { body: fields };
+  const { source, activity, preference, details } = draft;
+  const body = { ...fields, activity, preference };
   return source === 'planned'
-    ? { activity, preference, waypoints: details.waypoints.map(({ lat, lon }) => ({ lat, lon })) }
-    : { activity, preference, geometry: details.geometry };
+    ? { body: { ...body, waypoints: details.waypoints.map(({ lat, lon }) => ({ lat, lon })) } }
+    : { body: { ...body, geometry: details.geometry }, timeoutMs: UPLOAD_TIMEOUT_MS };
 }
 
 export function updateRoute(
@@ -15,9 +19,7 @@ export function updateRoute(
   fields: RouteFields,
   draft?: EditorDraft,
 ): Promise<Route> {
-  return apiClient.sendRequest('PUT', `/routes/${routeId}`, {
-    body: { ...fields, ...(draft && getLineFields(draft)) },
-  });
+  return apiClient.sendRequest('PUT', `/routes/${routeId}`, buildSaveOptions(fields, draft));
 }
 
 /** Returns a function that creates the route, and that is safe to call again after a failure. */
@@ -28,9 +30,11 @@ export function prepareRouteCreation(
   let attemptCount = 0;
   return async (fields, draft) => {
     attemptCount++;
-    const route = await apiClient.sendRequest<Route>('POST', '/routes', {
-      body: { id: routeId, ...fields, ...getLineFields(draft) },
-    });
+    const route = await apiClient.sendRequest<Route>(
+      'POST',
+      '/routes',
+      buildSaveOptions({ id: routeId, ...fields }, draft),
+    );
     // An attempt that timed out may have created the route, with what the form held at that time.
     return attemptCount === 1 ? route : updateRoute(apiClient, routeId, fields);
   };

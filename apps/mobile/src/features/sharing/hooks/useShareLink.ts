@@ -51,8 +51,11 @@ export function useShareLinkChange(
 
   return useMutation({
     mutationFn: changeLink,
-    onSuccess: (activeLink) => {
-      queryClient.setQueryData(getShareLinkQueryKey(routeId), activeLink);
+    onSuccess: async (activeLink) => {
+      const queryKey = getShareLinkQueryKey(routeId);
+      // A read that began before this change would otherwise overwrite it.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, activeLink);
       refreshRoute(queryClient, routeId);
     },
   });

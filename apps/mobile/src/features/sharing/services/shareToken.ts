@@ -2,8 +2,11 @@ import { SHARE_TOKEN_LENGTH } from '@fernmile/contracts';
 
 import type { RandomSource } from '../../../shared/ports';
 
-/** Its length of 64 divides 256, so every character is equally likely. */
-const TOKEN_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789_-';
+/**
+ * Omits "-" and "_", which messaging apps can cut from the end of a link or read as formatting. Its
+ * length of 32 divides 256, so every character is equally likely and a token has 105 random bits.
+ */
+const TOKEN_ALPHABET = 'abcdefghijkmnpqrstuvwxyz23456789';
 
 export function generateShareToken(randomSource: RandomSource): string {
   const bytes = randomSource.getRandomBytes(SHARE_TOKEN_LENGTH);
