@@ -20,6 +20,9 @@ export type ImportedDraft = z.infer<typeof importedDraftSchema>;
 export type InvalidFileReason =
   | 'empty'
   | 'unsupported_format'
+  | 'unsupported_archive'
+  | 'damaged_archive'
+  | 'too_large'
   | 'malformed_xml'
   | 'unsafe_xml'
   | 'no_line'

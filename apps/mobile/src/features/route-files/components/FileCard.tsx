@@ -27,7 +27,7 @@ export function FileCard({ file, onPress }: FileCardProps): ReactNode {
           {title}
         </AppText>
         <AppText color="textMuted">
-          {file ? formatBytes(file.byteCount) : 'GPX, TCX or KML'}
+          {file ? formatBytes(file.byteCount) : 'GPX, TCX, KML or KMZ'}
         </AppText>
       </View>
       {file && (

@@ -1,6 +1,7 @@
 import { type Activity, DEFAULT_IMPORT_TITLE, type ImportedDraft } from '@fernmile/contracts';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { UPLOAD_TIMEOUT_MS } from '../../../shared/api';
 import { useApiClient } from '../../../shared/hooks';
 import type { EditorDraft } from '../../../shared/navigator';
 import type { ExternalFile } from '../../../shared/ports';
@@ -20,7 +21,7 @@ export function useRouteImport(): UseMutationResult<EditorDraft, Error, ImportRe
     const { title, gaps, ...details } = await apiClient.sendRequest<ImportedDraft>(
       'POST',
       '/routes/import',
-      { query: { activity }, body },
+      { query: { activity }, body, timeoutMs: UPLOAD_TIMEOUT_MS },
     );
     return {
       source: 'imported',

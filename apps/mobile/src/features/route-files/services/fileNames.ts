@@ -4,7 +4,7 @@ import { type ExportFormat, MAX_TITLE_LENGTH } from '@fernmile/contracts';
 const MAX_NAME_CHARACTER_COUNT = 60;
 /** Reserved by a file system, or by the URL that addresses the file. */
 const UNSAFE_CHARACTERS = /[\\/:*?"<>|%#[\]{}^`\p{Cc}\p{Cf}\s]+/gu;
-const ROUTE_FILE_NAME = /([^/:]+)\.(?:gpx|tcx|kml)$/i;
+const ROUTE_FILE_NAME = /([^/:]+)\.(?:gpx|tcx|kml|kmz)$/i;
 
 export function createExportFileName(title: string, format: ExportFormat): string {
   const safeTitle = title.replace(UNSAFE_CHARACTERS, ' ').replace(/^[. ]+/, '');

@@ -1,4 +1,4 @@
-import type { RoutePoint } from '@fernmile/contracts';
+import { MAX_TITLE_LENGTH, type RoutePoint } from '@fernmile/contracts';
 
 import { InvalidFileError } from './routeFile';
 import { checkPointCount, SegmentList } from './SegmentList';
@@ -26,9 +26,25 @@ export interface FormatReader {
   getContent(): FileContent;
 }
 
+/** The lines of one element type in a file. */
+interface NamedLines {
+  lines: SegmentList;
+  names: string[];
+}
+
+function createNamedLines(): NamedLines {
+  return { lines: new SegmentList(), names: [] };
+}
+
+/** A file can hold one line in several forms, so only the first form that is present counts. */
+function selectLines(forms: NamedLines[]): Pick<FileContent, 'lineNames' | 'segments'> {
+  const { lines, names } = forms.find((form) => form.lines.pointCount >= 2) ?? forms[0];
+  return { lineNames: names, segments: lines.segments };
+}
+
 class GpxReader implements FormatReader {
-  private readonly tracks = { lines: new SegmentList(), names: [] as string[] };
-  private readonly routes = { lines: new SegmentList(), names: [] as string[] };
+  private readonly tracks = createNamedLines();
+  private readonly routes = createNamedLines();
   private documentName = '';
   private hasWaypoints = false;
   private elevationText?: string;
@@ -47,9 +63,8 @@ class GpxReader implements FormatReader {
 
   /** Where a file has both, the route is only the plan from which the track was calculated. */
   getContent(): FileContent {
-    const { lines, names } = this.tracks.lines.pointCount >= 2 ? this.tracks : this.routes;
     const { documentName, hasWaypoints } = this;
-    return { documentName, lineNames: names, segments: lines.segments, hasWaypoints };
+    return { documentName, hasWaypoints, ...selectLines([this.tracks, this.routes]) };
   }
 
   private readPoint(name: 'trkpt' | 'rtept' | 'wpt', { lon, lat }: XmlAttributes): void {
@@ -95,7 +110,9 @@ class TcxReader implements FormatReader {
 
   /** A course name has at most 15 characters, so our export repeats the whole title in the notes. */
   getContent(): FileContent {
-    const documentName = this.notes.startsWith(this.courseName) ? this.notes : this.courseName;
+    const { notes, courseName } = this;
+    const isTitle = notes.startsWith(courseName) && notes.length <= MAX_TITLE_LENGTH;
+    const documentName = isTitle ? notes : courseName;
     return { documentName, lineNames: [], segments: this.lines.segments, hasWaypoints: false };
   }
 
@@ -107,17 +124,24 @@ class TcxReader implements FormatReader {
   }
 }
 
+const KML_LINE_NAMES = ['Track', 'LineString', 'LinearRing'];
+
 class KmlReader implements FormatReader {
-  private readonly lines = new SegmentList();
-  private readonly lineNames: string[] = [];
+  private readonly tracks = createNamedLines();
+  private readonly paths = createNamedLines();
+  /** Google Earth saves a path that ends at its start as a polygon. */
+  private readonly outlines = createNamedLines();
   private documentName = '';
-  private placemark = { name: '', hasLine: false };
+  private placemark: { name: string; form?: NamedLines } = { name: '' };
+  /** An altitude that is relative to the ground is not an elevation. */
+  private line = { coordinatesText: '', isAltitudeRelative: false };
   private hasWaypoints = false;
 
   readElement({ name, parentName, text }: XmlElement): void {
-    if (parentName === 'LineString' && name === 'coordinates') this.readCoordinates(text);
-    else if (parentName === 'Track' && name === 'coord') this.readTuple(text.trim(), /\s+/);
-    else if (name === 'LineString' || name === 'Track') this.endLine();
+    if (KML_LINE_NAMES.includes(parentName)) this.readLineProperty(name, text);
+    else if (name === 'Track') this.endLine(this.tracks);
+    else if (name === 'LineString') this.readCoordinates(this.paths);
+    else if (name === 'outerBoundaryIs') this.readCoordinates(this.outlines);
     else if (name === 'Point') this.hasWaypoints = true;
     else if (name === 'Placemark') this.endPlacemark();
     else if (parentName === 'Placemark' && name === 'name') this.placemark.name = text;
@@ -125,18 +149,26 @@ class KmlReader implements FormatReader {
   }
 
   getContent(): FileContent {
-    const { lineNames, lines, hasWaypoints } = this;
+    const { tracks, paths, outlines, hasWaypoints } = this;
     const documentName = this.documentName.trim().replace(/\.km[lz]$/i, '');
-    return { documentName, lineNames, segments: lines.segments, hasWaypoints };
+    return { documentName, hasWaypoints, ...selectLines([tracks, paths, outlines]) };
+  }
+
+  private readLineProperty(name: string, text: string): void {
+    if (name === 'altitudeMode') this.line.isAltitudeRelative = text.includes('relativeTo');
+    else if (name === 'coordinates') this.line.coordinatesText = text;
+    else if (name === 'coord') this.readTuple(this.tracks, text.trim(), /\s+/);
   }
 
   /** White space separates the tuples, and some tools also write it after a comma. */
-  private readCoordinates(text: string): void {
-    for (const [tuple] of text.replace(/,\s+/g, ',').matchAll(/\S+/g)) this.readTuple(tuple, /,/);
+  private readCoordinates(form: NamedLines): void {
+    const tuples = this.line.coordinatesText.replace(/,\s+/g, ',').matchAll(/\S+/g);
+    for (const [tuple] of tuples) this.readTuple(form, tuple, /,/);
+    this.endLine(form);
   }
 
-  private readTuple(tuple: string, separator: RegExp): void {
-    const [lon, lat, elevation, ...surplusValues] = tuple.split(separator, 4);
+  private readTuple({ lines }: NamedLines, tuple: string, separator: RegExp): void {
+    const [lon, lat, altitude, ...surplusValues] = tuple.split(separator, 4);
     if (surplusValues.some(Boolean)) {
       throw new InvalidFileError(
         'invalid_coordinate',
@@ -144,17 +176,18 @@ class KmlReader implements FormatReader {
       );
     }
     // An empty `gx:coord` marks a time without a position.
-    if (tuple) this.lines.addPoint(lon, lat, elevation);
+    if (tuple) lines.addPoint(lon, lat, this.line.isAltitudeRelative ? undefined : altitude);
   }
 
-  private endLine(): void {
-    this.lines.endSegment();
-    this.placemark.hasLine = true;
+  private endLine(form: NamedLines): void {
+    form.lines.endSegment();
+    this.placemark.form = form;
+    this.line = { coordinatesText: '', isAltitudeRelative: false };
   }
 
   private endPlacemark(): void {
-    if (this.placemark.hasLine) this.lineNames.push(this.placemark.name);
-    this.placemark = { name: '', hasLine: false };
+    this.placemark.form?.names.push(this.placemark.name);
+    this.placemark = { name: '' };
   }
 }
 

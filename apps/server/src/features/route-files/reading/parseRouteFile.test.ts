@@ -1,6 +1,5 @@
-import { gzipSync } from 'node:zlib';
-
 import { DEFAULT_IMPORT_TITLE, MAX_TITLE_LENGTH } from '@fernmile/contracts';
+import { zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import {
@@ -25,6 +24,14 @@ const TCX_ACTIVITY = `<TrainingCenterDatabase><Activities><Activity>
   <Lap><Track><Trackpoint><HeartRateBpm><Value>90</Value></HeartRateBpm></Trackpoint>${TCX_POINTS[0]}</Track></Lap>
   <Lap><Track>${TCX_POINTS[1]}${TCX_POINTS[2]}</Track></Lap>
 </Activity></Activities></TrainingCenterDatabase>`;
+const KML_COORDINATES = `<coordinates>\n${POINTS.join('\n')}</coordinates>`;
+const KML_LINE = `<LineString>${KML_COORDINATES}</LineString>`;
+const KML_TRACK = `<gx:Track>${POINTS.map((point) => `<gx:coord>${point.join(' ')}</gx:coord>`).join('')}</gx:Track>`;
+const KML_POLYGON = `<Polygon>
+  <outerBoundaryIs><LinearRing>${KML_COORDINATES}</LinearRing></outerBoundaryIs>
+  <innerBoundaryIs><LinearRing><coordinates>1,1 2,2</coordinates></LinearRing></innerBoundaryIs>
+</Polygon>`;
+const RELATIVE_ALTITUDE_MODE = '<altitudeMode>relativeToGround</altitudeMode>';
 
 function parseContent(content) {
   return parseRouteFile(Buffer.from(content));
@@ -65,22 +72,17 @@ it.each([
   ['a name in CDATA', CLEAN_GPX.replace(TITLE, `<![CDATA[ ${TITLE}\n]]>`)],
   ['decimal commas', CLEAN_GPX.replaceAll('"47.', '"47,')],
   ['namespace prefixes', CLEAN_GPX.replace(/<(\/?)(\w)/g, '<$1g:$2')],
+  ['a KML line', buildKml(KML_LINE)],
+  ['KML with spaces after commas', buildKml(KML_LINE.replaceAll(',', ', '))],
+  ['a KML track', buildKml(KML_TRACK)],
+  ['a KML track beside its copy as a line', buildKml(KML_LINE + KML_TRACK)],
+  ['a KML polygon', buildKml(KML_POLYGON)],
+  ['a KML line beside a polygon', buildKml(KML_POLYGON + KML_LINE)],
   [
-    'a KML line',
-    buildKml(`<LineString><coordinates>\n${POINTS.join('\n')}</coordinates></LineString>`),
+    'a KML line with a saved view',
+    buildKml(`<LookAt>${RELATIVE_ALTITUDE_MODE}</LookAt>${KML_LINE}`),
   ],
-  [
-    'KML with spaces after commas',
-    buildKml(
-      `<LineString><coordinates>${POINTS.join(' ').replaceAll(',', ', ')}</coordinates></LineString>`,
-    ),
-  ],
-  [
-    'a KML track',
-    buildKml(
-      `<gx:Track>${POINTS.map((point) => `<gx:coord>${point.join(' ')}</gx:coord>`).join('')}</gx:Track>`,
-    ),
-  ],
+  ['a KMZ file', zipSync({ 'doc.kml': Buffer.from(buildKml(KML_LINE)) })],
 ])('reads the same route from %s', (_variant, content) => {
   expect(parseContent(content)).toEqual({ title: TITLE, geometry: POINTS, gapIndexes: [] });
 });
@@ -115,7 +117,8 @@ it('shortens a long name to a valid title', () => {
 describe('elevation', () => {
   it.each([
     ['is missing', [450, null, 460], [450, null, 460]],
-    ['is a placeholder', [450, -32_768, 0], [450, null, 0]],
+    ['is out of range', [5, -32_768, 0], [5, null, 0]],
+    ['is 0 on a line far above sea level', [0, 455, 460], [null, 455, 460]],
     ['is 0 throughout', [0, 0, 0], [null, null, null]],
   ])('is unknown where it %s', (_condition, fileElevationsM, expectedElevationsM) => {
     const { geometry } = parseTrack(
@@ -124,11 +127,18 @@ describe('elevation', () => {
 
     expect(geometry.map((point) => point[2])).toEqual(expectedElevationsM);
   });
+
+  it('is unknown where KML gives the height above the ground', () => {
+    const line = `<LineString>${RELATIVE_ALTITUDE_MODE}${KML_COORDINATES}</LineString>`;
+
+    expect(parseContent(buildKml(line)).geometry[0]).toEqual([9.5, 47.1, null]);
+  });
 });
 
 it.each([
   ['an empty file', ' \n', 'empty', 'empty'],
-  ['a compressed file', gzipSync(CLEAN_GPX), 'unsupported_format', 'Unpack'],
+  ['a FIT file', '\x0e\x10\x43\x08\0\0\0\0.FIT', 'unsupported_format', 'as GPX'],
+  ['plain text', 'lat,lon\n47.1,9.5', 'unsupported_format', 'not a GPX'],
   [
     'a web page',
     '<!doctype html><html><body>Sign in</body></html>',

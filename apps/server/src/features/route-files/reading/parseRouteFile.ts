@@ -8,13 +8,15 @@ import { getDistanceM } from '@fernmile/geometry';
 import { decodeBuffer } from 'encoding-sniffer';
 
 import { cleanText, truncateText } from '../../../shared/plainText';
+import { decompressFile } from './decompressFile';
 import type { FileContent } from './formatReaders';
 import { InvalidFileError, type RouteFile } from './routeFile';
-import { createUnsupportedFormatError, readXmlDocument } from './xmlDocument';
+import { readXmlDocument } from './xmlDocument';
 
 /** A longer break between two segments is reported as a gap. */
 const MAX_SEGMENT_BREAK_M = 200;
 const MIN_ORIGIN_DISTANCE_M = 500_000;
+const MAX_NEAR_SEA_LEVEL_M = 50;
 
 function chooseTitle({ documentName, lineNames }: FileContent): string {
   const [lineName = ''] = lineNames;
@@ -36,10 +38,14 @@ function removeEmptyFixes(segments: RoutePoint[][]): RoutePoint[][] {
     .filter((segment) => segment.length > 0);
 }
 
-/** Tools without elevation data write 0 for every point. */
+/** Many tools write 0 for an unknown elevation. It is real only on a line that nears sea level. */
 function removePlaceholderElevation(geometry: RoutePoint[]): RoutePoint[] {
-  const hasElevation = geometry.some(([, , elevationM]) => elevationM !== 0 && elevationM !== null);
-  return hasElevation ? geometry : geometry.map(([lon, lat]) => [lon, lat, null]);
+  const isNearSeaLevel = geometry.some(
+    ([, , elevationM]) =>
+      elevationM !== null && elevationM !== 0 && elevationM <= MAX_NEAR_SEA_LEVEL_M,
+  );
+  if (isNearSeaLevel) return geometry;
+  return geometry.map(([lon, lat, elevationM]) => [lon, lat, elevationM === 0 ? null : elevationM]);
 }
 
 function findGapIndexes(segments: RoutePoint[][]): number[] {
@@ -55,13 +61,9 @@ function findGapIndexes(segments: RoutePoint[][]): number[] {
 
 /** Reads a GPX, TCX or KML file, or throws an `InvalidFileError` that names the cause. */
 export function parseRouteFile(fileBytes: Uint8Array): RouteFile {
-  const xmlText = decodeBuffer(Buffer.from(fileBytes), { defaultEncoding: 'utf-8' }).trim();
+  const xmlBytes = decompressFile(Buffer.from(fileBytes));
+  const xmlText = decodeBuffer(xmlBytes, { defaultEncoding: 'utf-8' }).trim();
   if (xmlText === '') throw new InvalidFileError('empty', 'The file is empty.');
-  if (!xmlText.startsWith('<')) {
-    throw createUnsupportedFormatError(
-      'Unpack a KMZ, ZIP or GZ file first, or export the route as GPX.',
-    );
-  }
   const content = readXmlDocument(xmlText);
   const segments = removeEmptyFixes(content.segments);
   const geometry = removePlaceholderElevation(segments.flat());

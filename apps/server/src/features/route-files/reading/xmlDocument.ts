@@ -11,10 +11,10 @@ import { InvalidFileError } from './routeFile';
 const MAX_ELEMENT_DEPTH = 64;
 const MAX_ATTRIBUTE_COUNT = 256;
 
-export function createUnsupportedFormatError(advice = ''): InvalidFileError {
+function createUnsupportedFormatError(): InvalidFileError {
   return new InvalidFileError(
     'unsupported_format',
-    `This is not a GPX, TCX or KML file. ${advice}`.trim(),
+    'This is not a GPX, TCX or KML file. Export the route as GPX.',
   );
 }
 

@@ -42,9 +42,10 @@ const NAMES_BY_HAZARD_TYPE: Record<HazardType, string> = {
   ford: 'Ford',
   steps: 'Steps',
   dismount: 'Dismount',
-  demanding_path: 'Demanding path',
+  demanding_path: 'Demanding',
   lock: 'Lock',
   portage: 'Portage',
+  closure: 'Closure',
 };
 
 interface Trackpoint {
@@ -72,8 +73,9 @@ function buildTrackpoints(route: Route, distancesM: Float64Array): Trackpoint[] 
 }
 
 function toCoursePoint(instruction: Instruction): CoursePoint {
-  const { type, atDistanceM, text, streetName, roundaboutExit } = instruction;
+  const { type, atDistanceM, text, streetName, roundaboutExit, nodeRef, nextNodeRef } = instruction;
   const turn = { ...TURNS_BY_INSTRUCTION_TYPE[type], atDistanceM, notes: text };
+  if (nodeRef && nextNodeRef) return { ...turn, name: `${nodeRef} to ${nextNodeRef}` };
   if (roundaboutExit) return { ...turn, name: `Exit ${roundaboutExit}` };
   return streetName && turn.pointType !== 'Generic' ? { ...turn, name: streetName } : turn;
 }
