@@ -64,6 +64,16 @@ it('acceptance check 9: music lowers during an instruction and continues afterwa
   expect(audio.isMusicDucked()).toBe(false);
 });
 
+it('does not say that navigation has started while a locked phone delays the start', async () => {
+  const { services } = createApp(phone);
+  appState.setState('background');
+
+  void services.guidanceService.startGuidance({ route, isReversed: false });
+  await flushPromises();
+
+  expect(listAudibleTexts()).toEqual([]);
+});
+
 describe('with the phone locked, timers frozen and no React tree', () => {
   async function startLockedTrip(preferences = {}) {
     const { context, services } = createApp(phone);
@@ -71,6 +81,7 @@ describe('with the phone locked, timers frozen and no React tree', () => {
     await services.guidanceService.startGuidance({ route, isReversed: false });
     await flushPromises();
     appState.setState('background');
+    phone.appLifecycle.setForeground(false);
     return services.guidanceService;
   }
 
@@ -86,6 +97,29 @@ describe('with the phone locked, timers frozen and no React tree', () => {
       'In 50 meters, arrive at your destination.',
       'You have arrived.',
     ]);
+  });
+
+  it('lowers music for the arrival, and only then stops the location task', async () => {
+    await startLockedTrip();
+
+    await deliverFixes(simulateFixes(route.geometry.slice(-4)));
+
+    expect(audio.audibleUtterances.at(-1)).toMatchObject({
+      text: 'You have arrived.',
+      wasMusicDucked: true,
+    });
+    expect(location.registeredTask).toBeNull();
+  });
+
+  it('updates the screen only when the phone is unlocked', async () => {
+    const { session } = (await startLockedTrip()).store.getState();
+    const shownProgressM = [];
+    session.store.subscribe(({ guidance }) => shownProgressM.push(guidance.trip.progressM));
+
+    await deliverFixes(simulateFixes(route.geometry.slice(0, 3)));
+    phone.appLifecycle.setForeground(true);
+
+    expect(shownProgressM).toEqual([expect.closeTo(100, 0)]);
   });
 
   it('speaks the off-route warning after 10 s', async () => {

@@ -1,5 +1,5 @@
 import { getCanvasMap } from '@fernmile/fakes/src/canvas-map/testing/getCanvasMap';
-import { screen } from '@testing-library/react-native';
+import { cleanupAsync, screen } from '@testing-library/react-native';
 
 import {
   createTestPhone,
@@ -117,6 +117,15 @@ describe('end of a trip', () => {
     expect(screen.getByRole('button', { name: 'Navigate' })).toBeOnTheScreen();
   });
 
+  it('releases location and notices when the app is swiped away', async () => {
+    const phone = await startNavigation();
+
+    await cleanupAsync();
+
+    expect(phone.locationSource.isTracking).toBe(false);
+    expect(phone.instructionNotifier.currentNotice).toBeNull();
+  });
+
   it('releases location, notices, audio and the wake lock on arrival', async () => {
     const phone = await startNavigation();
     expect(phone.wakeLock.isHeld).toBe(true);
@@ -151,7 +160,11 @@ describe('after a restart', () => {
   });
 
   it('stops the location task and the notice of the previous process', async () => {
-    const phone = await launchApp(await interruptTrip());
+    const phone = createTestPhone();
+    await phone.locationSource.startTracking({ activity: 'walk' });
+    phone.instructionNotifier.showNotice({ instructionText: 'Turn left' });
+
+    await launchApp(phone);
 
     expect(phone.locationSource.isTracking).toBe(false);
     expect(phone.instructionNotifier.currentNotice).toBeNull();
@@ -179,6 +192,29 @@ describe('after a restart', () => {
 describe('guidance on a downloaded route continues', () => {
   const getStoredRoute = (api) => api.state.routes.get(api.seededRoutes.castleWalk.id);
 
+  async function startOnDownload() {
+    const phone = await launchAsMember();
+    await openRouteCard('Castle walk');
+    await pressButton('Download');
+    await pressDialogButton('Download');
+    await advanceTime(3000);
+    await pressButton('Done');
+    await pressButton('Navigate');
+    return phone;
+  }
+
+  it('when the route is deleted before a restart', async () => {
+    const phone = await startOnDownload();
+    await simulateTravel(phone, 1);
+    phone.api.state.routes.delete(getStoredRoute(phone.api).id);
+
+    await launchApp(phone);
+    await pressDialogButton('Resume');
+    await settleApp(() => phone.networkMonitor.setConnected(false));
+
+    expect(getCanvasMap('Navigation map').getTileSource().kind).toBe('local');
+  });
+
   it.each([
     [
       'the download turns stale',
@@ -187,13 +223,7 @@ describe('guidance on a downloaded route continues', () => {
     ['the route is deleted', (api) => api.state.routes.delete(getStoredRoute(api).id)],
     ['the token expires', (api) => api.state.sessions.clear()],
   ])('when %s', async (_description, changeServerState) => {
-    const phone = await launchAsMember();
-    await openRouteCard('Castle walk');
-    await pressButton('Download');
-    await pressDialogButton('Download');
-    await advanceTime(3000);
-    await pressButton('Done');
-    await pressButton('Navigate');
+    const phone = await startOnDownload();
 
     changeServerState(phone.api);
     await settleApp(() => phone.appLifecycle.setForeground(true));

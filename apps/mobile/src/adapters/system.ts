@@ -5,7 +5,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState, Vibration } from 'react-native';
+import { AppState, Platform, Vibration } from 'react-native';
 
 import type {
   AppLifecycle,
@@ -22,8 +22,14 @@ import { tryOperation } from './tryOperation';
 /** Development builds hold the default tag themselves. */
 const WAKE_LOCK_TAG = 'fernmile-guidance';
 
-/** Alternating pause and vibration durations. iOS plays no haptic feedback in the background. */
-const VIBRATION_PATTERNS_MS = { turn: [0, 400], warning: [0, 400, 200, 400] };
+/**
+ * One pulse for a turn and two for a warning. Android reads alternating pauses and pulses; iOS reads
+ * the delay before each 400 ms pulse. expo-haptics would play nothing in the background on iOS.
+ */
+const VIBRATION_PATTERNS_MS =
+  Platform.OS === 'ios'
+    ? { turn: [0], warning: [0, 700] }
+    : { turn: [0, 400], warning: [0, 400, 300, 400] };
 
 export const clock: Clock = { getTimestampMs: () => Date.now() };
 

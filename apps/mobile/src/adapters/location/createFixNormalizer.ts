@@ -8,11 +8,18 @@ const UNKNOWN_ACCURACY_M = 100;
 const MAX_FIRST_FIX_AGE_MS = 10_000;
 /** A reported speed of 0 is not believed when the position changes faster than this. */
 const MAX_STATIONARY_DRIFT_MPS = 0.5;
+/** A fix that is later than this may follow a clock change, which guidance detects. */
+const MAX_DELIVERY_DELAY_MS = 30_000;
 const MIN_LOGGED_GAP_MS = 30_000;
 
 /** Android drops fixes without an error when it refuses a job, so this is the only trace of that. */
 function logDeliveryGap(gapMs: number): void {
   if (gapMs > MIN_LOGGED_GAP_MS) console.warn(`No location fix arrived for ${gapMs} ms`);
+}
+
+function isDuplicateOrLate(fix: LocationFix, previousFix: LocationFix): boolean {
+  const delayMs = previousFix.timestampMs - fix.timestampMs;
+  return delayMs >= 0 && delayMs <= MAX_DELIVERY_DELAY_MS;
 }
 
 function isMoving(fix: LocationFix, previousFix: LocationFix): boolean {
@@ -38,24 +45,28 @@ function convertLocation(location: LocationObject, previousFix: LocationFix | nu
 }
 
 /**
- * Converts the batches of one tracking session to fixes with increasing timestamps. Inaccurate
- * fixes are kept, because guidance reports weak GPS from them.
+ * Converts the batches of one tracking session to fixes, without duplicate and late ones.
+ * Inaccurate fixes are kept, because guidance reports weak GPS from them.
  */
 export function createFixNormalizer(
   startTimestampMs: number,
 ): (locations: LocationObject[]) => LocationFix[] {
   let previousFix: LocationFix | null = null;
+  let cachedTimestampMs: number | null = null;
 
   return (locations) => {
     const fixes: LocationFix[] = [];
     const sortedLocations = [...locations].sort((a, b) => a.timestamp - b.timestamp);
     for (const location of sortedLocations) {
       const fix = convertLocation(location, previousFix);
-      if (previousFix && fix.timestampMs <= previousFix.timestampMs) continue;
+      if (previousFix && isDuplicateOrLate(fix, previousFix)) continue;
       // Only the first fix can come from the system's cache. Later ones are not compared with the
       // device clock, which may differ from GPS time.
       const isCached = !previousFix && fix.timestampMs < startTimestampMs - MAX_FIRST_FIX_AGE_MS;
-      if (!isCached) fixes.push(fix);
+      if (isCached) cachedTimestampMs ??= fix.timestampMs;
+      // The watcher and the task each deliver the cached fix.
+      if (fix.timestampMs === cachedTimestampMs) continue;
+      fixes.push(fix);
       logDeliveryGap(fix.timestampMs - Math.max(previousFix?.timestampMs ?? 0, startTimestampMs));
       previousFix = fix;
     }

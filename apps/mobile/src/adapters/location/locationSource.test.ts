@@ -167,6 +167,15 @@ describe('fixes', () => {
     expect(fixes).toEqual([createFix(3), createFix(4)]);
   });
 
+  it('continue after one that is dated in the future', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await location.emitFixes([createFix(3600)]);
+
+    await location.emitFixes([createFix(1)]);
+
+    expect(fixes.at(-1)).toEqual(createFix(1));
+  });
+
   it('exclude a first fix from the cache', async () => {
     await location.emitFixes([createFix(-600), createFix(1)]);
 

@@ -2,8 +2,8 @@ import { type Activity, isWaterActivity } from '@fernmile/contracts';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
+import { createSerialQueue } from '../../shared/createSerialQueue';
 import { lightPalette } from '../../shared/design';
-import { createSerialQueue } from '../createSerialQueue';
 import { tryOperation } from '../tryOperation';
 
 const TASK_NAME = 'fernmile-guidance-location';

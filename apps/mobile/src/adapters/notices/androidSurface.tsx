@@ -5,8 +5,8 @@ import { createNoticeThrottle } from './createNoticeThrottle';
 import { NextTurnWidget } from './NextTurnWidget';
 import type { NoticeSurface } from './noticeSurface';
 import {
-  createNotificationChannel,
-  dismissNotification,
+  createNotificationChannels,
+  dismissNotifications,
   postNotification,
   requestNotificationPermission,
 } from './notification';
@@ -39,7 +39,7 @@ registerWidgetTaskHandler(({ renderWidget }) => {
 export const androidSurface: NoticeSurface = {
   async requestPermission() {
     // Android 13 shows no dialog to an app that has no channel.
-    await createNotificationChannel();
+    await createNotificationChannels();
     return requestNotificationPermission();
   },
 
@@ -54,12 +54,12 @@ export const androidSurface: NoticeSurface = {
       ]);
     }
 
-    await createNotificationChannel();
+    await createNotificationChannels();
     await updateNotice(firstNotice);
     return updateNotice;
   },
 
   async removeNotices() {
-    await Promise.all([dismissNotification(), updateWidget(null)]);
+    await Promise.all([dismissNotifications(), updateWidget(null)]);
   },
 };

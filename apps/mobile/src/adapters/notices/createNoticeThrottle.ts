@@ -23,7 +23,8 @@ export function createNoticeThrottle(
     const hasNewFigures =
       notice.distanceText !== lastNotice.distanceText ||
       notice.remainingText !== lastNotice.remainingText;
-    const elapsedMs = clock.getTimestampMs() - lastTimestampMs;
+    // The clock can be set back.
+    const elapsedMs = Math.abs(clock.getTimestampMs() - lastTimestampMs);
     return elapsedMs >= (hasNewFigures ? minIntervalMs : refreshIntervalMs);
   }
 

@@ -7,7 +7,7 @@ import { createNoticeThrottle } from './createNoticeThrottle';
 import { nextTurnActivity, type NextTurnActivityProps } from './nextTurnActivity';
 import type { NoticeSurface } from './noticeSurface';
 import {
-  dismissNotification,
+  dismissNotifications,
   postNotification,
   requestNotificationPermission,
 } from './notification';
@@ -70,6 +70,6 @@ export const iosSurface: NoticeSurface = {
 
   async removeNotices() {
     const endings = nextTurnActivity.getInstances().map((activity) => activity.end('immediate'));
-    await Promise.all([...endings, dismissNotification()]);
+    await Promise.all([...endings, dismissNotifications()]);
   },
 };

@@ -7,7 +7,7 @@ import {
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { createSerialQueue } from '../createSerialQueue';
+import { createSerialQueue } from '../../shared/createSerialQueue';
 import { tryOperation } from '../tryOperation';
 import { createSilentWav } from './createSilentWav';
 

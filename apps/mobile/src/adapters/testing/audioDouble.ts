@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { appState } from './appStateDouble';
+import { location } from './locationDouble';
 
 const isAndroid = Platform.OS === 'android';
 
@@ -73,6 +74,8 @@ export const expoAudio = {
   createAudioPlayer: ({ uri }) => ({
     seekTo: async () => {},
     play() {
+      // In the background, Android grants focus only to an app with a foreground service.
+      if (!appState.isActive() && !location.registeredTask) return;
       if (audio.isActive && uri.startsWith('file://')) audio.hasFocus = true;
     },
   }),
@@ -84,6 +87,7 @@ export const expoSpeech = {
   speak(text, options) {
     if (audio.isEngineDead) return;
     audio.queuedUtterances.push(options);
+    options.onStart?.();
     const language = isAndroid && options.language.includes('-') ? 'device' : options.language;
     if (isSpeechAudible()) {
       audio.audibleUtterances.push({ text, language, wasMusicDucked: audio.isMusicDucked() });

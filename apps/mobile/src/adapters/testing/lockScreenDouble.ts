@@ -15,6 +15,8 @@ function createState() {
     channels: new Map(),
     /** Content by identifier. */
     notifications: new Map(),
+    /** Requests with a time trigger, by identifier. They survive the process. */
+    pendingRequests: new Map(),
     postCount: 0,
     /** Posts that played a sound or vibrated. */
     alertCount: 0,
@@ -40,6 +42,16 @@ export const lockScreen = {
     ),
   ],
 
+  /** Lets time pass for the system's scheduler, which posts the requests that become due. */
+  advanceScheduler(durationS) {
+    for (const request of lockScreen.pendingRequests.values()) {
+      request.trigger.seconds -= durationS;
+      if (request.trigger.seconds > 0) continue;
+      lockScreen.pendingRequests.delete(request.identifier);
+      showNotification(request);
+    }
+  },
+
   /** The launcher asks for the widget's content, as it does when the user adds the widget. */
   addWidget: () => widgetTaskHandler({ widgetAction: 'WIDGET_ADDED', renderWidget: drawWidget }),
 };
@@ -62,7 +74,8 @@ function showNotification(request) {
 }
 
 export const expoNotifications = {
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   AndroidNotificationVisibility: { PUBLIC: 1 },
   setNotificationHandler: (handler) => (notificationHandler = handler),
   setNotificationChannelAsync: async (id, channel) => lockScreen.channels.set(id, channel),
@@ -72,12 +85,17 @@ export const expoNotifications = {
 
   async scheduleNotificationAsync(request) {
     if (!lockScreen.allowsNotifications) return;
+    if (request.trigger.seconds)
+      return void lockScreen.pendingRequests.set(request.identifier, request);
+    if (!isAndroid) lockScreen.pendingRequests.delete(request.identifier);
     const behavior = await notificationHandler?.handleNotification();
     if (appState.isActive() && !behavior?.shouldShowList) return;
     if (lockScreen.postDelayMs > 0) setTimeout(showNotification, lockScreen.postDelayMs, request);
     else showNotification(request);
   },
-  dismissNotificationAsync: async (identifier) => lockScreen.notifications.delete(identifier),
+  cancelScheduledNotificationAsync: async (identifier) =>
+    lockScreen.pendingRequests.delete(identifier),
+  dismissAllNotificationsAsync: async () => lockScreen.notifications.clear(),
 };
 
 function startLiveActivity(props, _url, staleDate) {

@@ -19,7 +19,10 @@ export interface InstructionNotifier {
   requestPermission(): Promise<boolean>;
   /** Must be called in the foreground. */
   startNotices(routeTitle: string, notice: InstructionNotice): Promise<void>;
-  /** Returns at once. May be called on every fix: the notifier limits its own update rate. */
+  /**
+   * Returns at once, and limits its own update rate. Call it on every fix: when calls stop outside
+   * a pause, the user is alerted that guidance has stopped.
+   */
   showNotice(notice: InstructionNotice): void;
   /** Also removes what an earlier process left. */
   endNotices(): Promise<void>;

@@ -16,8 +16,10 @@ export function ResumeGuidancePrompt(): ReactNode {
   const [isAnswered, setIsAnswered] = useState(false);
 
   useEffect(() => {
-    // Android keeps the process of an app that was swiped away, but ends its location service.
-    void service.interruptGuidance();
+    // Android unmounts an app that is swiped away and ends its location service, but keeps its process.
+    const interruptGuidance = (): void => void service.interruptGuidance();
+    interruptGuidance();
+    return interruptGuidance;
   }, [service]);
 
   if (!interruptedTrip || isAnswered) return null;
@@ -32,7 +34,8 @@ export function ResumeGuidancePrompt(): ReactNode {
   return (
     <AppDialog
       isVisible
-      onDismiss={() => setIsAnswered(true)}
+      // A stray tap must not hide the only way to resume.
+      onDismiss={() => undefined}
       footer={
         <ButtonRow
           buttons={[

@@ -6,14 +6,13 @@ import {
 } from '@fernmile/guidance-engine';
 
 import type { AppContext } from '../../../shared/appContext';
+import type { UtteranceOptions } from '../../../shared/ports';
 import type { TogglesStore } from '../store/togglesStore';
 
-function isWarning({ announcementType }: Announcement): boolean {
-  return (
-    announcementType === 'off_route' ||
-    announcementType === 'wrong_way' ||
-    announcementType === 'hazard'
-  );
+function isWarning(announcement: Announcement): boolean {
+  return announcement.announcementType === 'on_route'
+    ? ['skipped', 'repeating'].includes(announcement.reason)
+    : ['off_route', 'wrong_way', 'hazard'].includes(announcement.announcementType);
 }
 
 function isImminentTurn(announcement: Announcement): boolean {
@@ -40,17 +39,19 @@ export class Announcer {
       .map((announcement) =>
         composeAnnouncementText(announcement, { language: voiceLanguage, units }),
       );
-    if (sentences.length > 0) this.speakText(sentences.join(' '));
+    // A warning is given only once, so a later turn must not replace it.
+    const hasWarning = announcements.some(isWarning);
+    if (sentences.length > 0) this.speakText(sentences.join(' '), { isEssential: hasWarning });
 
     if (!vibratesAtTurns) return;
     const { haptics } = this.context.dependencies;
-    if (announcements.some(isWarning)) haptics.playFeedback('warning');
+    if (hasWarning) haptics.playFeedback('warning');
     else if (announcements.some(isImminentTurn)) haptics.playFeedback('turn');
   }
 
-  private speakText(text: string): void {
+  private speakText(text: string, options?: UtteranceOptions): void {
     if (!this.togglesStore.getState().isVoiceOn) return;
     const { dependencies, preferencesStore } = this.context;
-    dependencies.speechOutput.speakText(text, preferencesStore.getState().voiceLanguage);
+    dependencies.speechOutput.speakText(text, preferencesStore.getState().voiceLanguage, options);
   }
 }

@@ -10,7 +10,12 @@ import {
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppContext } from '../../../shared/appContext';
-import type { InstructionNotice, SpeechHealth, TrackingMode } from '../../../shared/ports';
+import type {
+  InstructionNotice,
+  SpeechHealth,
+  TrackingMode,
+  Unsubscribe,
+} from '../../../shared/ports';
 import type { TripPlan, TripProgress } from '../types';
 import type { Announcer } from './Announcer';
 import { buildNotice, FOREGROUND_ONLY_NOTICE } from './describeDirections';
@@ -36,7 +41,14 @@ interface SessionOptions {
 
 /** One trip. It runs outside React and sets no timers, because Android stops both in the background. */
 export class GuidanceSession {
+  /**
+   * For the screen, and updated only in the foreground. Android would queue the view updates of
+   * every fix while the phone is locked, and apply hours of them when it is unlocked.
+   */
   readonly store: StoreApi<SessionState>;
+  private state: SessionState;
+  private isForeground = true;
+  private unsubscribeFromLifecycle: Unsubscribe | undefined;
   private isStopped = false;
   private elapsedBeforePauseMs: number;
   private runningSinceMs: number | null;
@@ -47,12 +59,13 @@ export class GuidanceSession {
     readonly plan: TripPlan,
     private readonly options: SessionOptions,
   ) {
-    this.store = createStore<SessionState>(() => ({
+    this.state = {
       guidance: createGuidanceState(plan.guidanceRoute, options.savedProgress?.trip),
       trackingMode: 'background',
       areNotificationsAllowed: true,
       speechHealth: 'working',
-    }));
+    };
+    this.store = createStore(() => this.state);
     this.elapsedBeforePauseMs = options.savedProgress?.elapsedMs ?? 0;
     this.runningSinceMs = this.getTimestampMs();
     this.fixReceivedAtMs = this.getTimestampMs();
@@ -60,7 +73,12 @@ export class GuidanceSession {
 
   /** Rejects only when location updates fail: the screen still guides without speech or notices. */
   async start(): Promise<void> {
-    const { instructionNotifier, locationSource, speechOutput } = this.options.context.dependencies;
+    const { appLifecycle, instructionNotifier, locationSource, speechOutput } =
+      this.options.context.dependencies;
+    this.unsubscribeFromLifecycle = appLifecycle.subscribe((isForeground) => {
+      this.isForeground = isForeground;
+      this.store.setState(this.state);
+    });
     // A permission dialog counts as the background, in which tracking cannot start.
     const areNotificationsAllowed = await instructionNotifier
       .requestPermission()
@@ -69,30 +87,36 @@ export class GuidanceSession {
       speechOutput.startSession(),
       instructionNotifier.startNotices(this.plan.route.title, this.getNotice([])),
     ]);
-    this.options.announcer.announceStart();
     const trackingMode = await locationSource.startTracking({
       activity: this.plan.route.activity,
       onFixes: (fixes) => this.handleFixes(fixes),
     });
-    this.store.setState({ trackingMode, areNotificationsAllowed });
+    this.updateState({ trackingMode, areNotificationsAllowed });
+    // Only now, because the user locks the phone on hearing it.
+    this.options.announcer.announceStart();
     instructionNotifier.showNotice(this.getNotice([]));
   }
 
   async stop(): Promise<void> {
     this.isStopped = true;
+    this.unsubscribeFromLifecycle?.();
     const { instructionNotifier, locationSource, speechOutput } = this.options.context.dependencies;
     await Promise.allSettled([
-      locationSource.stopTracking(),
       instructionNotifier.endNotices(),
-      speechOutput.endSession(),
+      // With the phone locked, only location updates entitle the app to speak the arrival.
+      speechOutput.endSession().finally(() => locationSource.stopTracking()),
     ]);
+  }
+
+  hasArrived(): boolean {
+    return this.state.guidance.status === 'finished';
   }
 
   getProgress(): TripProgress {
     const runningMs =
       this.runningSinceMs === null ? 0 : this.getTimestampMs() - this.runningSinceMs;
     return {
-      trip: this.store.getState().guidance.trip,
+      trip: this.state.guidance.trip,
       elapsedMs: this.elapsedBeforePauseMs + runningMs,
     };
   }
@@ -122,6 +146,7 @@ export class GuidanceSession {
   /** Applies the deadlines that can pass without a fix. The visible screen calls it regularly. */
   checkDeadlines(): void {
     const timestampMs = this.getTimestampMs();
+    this.checkSpeechHealth();
     this.sendEvent({ type: 'clock_tick', timestampMs });
     if (timestampMs - this.fixReceivedAtMs >= FIX_TIMEOUT_MS)
       this.sendEvent({ type: 'fix_timeout' });
@@ -131,29 +156,33 @@ export class GuidanceSession {
     return this.options.context.dependencies.clock.getTimestampMs();
   }
 
+  private updateState(changes: Partial<SessionState>): void {
+    this.state = { ...this.state, ...changes };
+    if (this.isForeground) this.store.setState(this.state);
+  }
+
+  private checkSpeechHealth(): void {
+    const speechHealth = this.options.context.dependencies.speechOutput.checkHealth();
+    if (speechHealth !== this.state.speechHealth) this.updateState({ speechHealth });
+  }
+
   private sendEvent(event: GuidanceEvent): void {
-    const { guidance } = this.store.getState();
+    const { guidance } = this.state;
     const { state, effects } = reduceGuidance(this.plan.guidanceRoute, guidance, event);
-    if (state !== guidance) this.store.setState({ guidance: state });
+    if (state !== guidance) this.updateState({ guidance: state });
     if (effects.length > 0) this.updateOutputs(effects);
   }
 
   private handleFixes(fixes: readonly LocationFix[]): void {
+    this.checkSpeechHealth();
     if (this.isStopped) return;
-    const { context, storage, onArrival } = this.options;
+    const { storage, onArrival } = this.options;
     this.fixReceivedAtMs = this.getTimestampMs();
-    const { state, effects } = reduceFixBatch(
-      this.plan.guidanceRoute,
-      this.store.getState().guidance,
-      fixes,
-    );
-    this.store.setState({
-      guidance: state,
-      speechHealth: context.dependencies.speechOutput.checkHealth(),
-    });
+    const { state, effects } = reduceFixBatch(this.plan.guidanceRoute, this.state.guidance, fixes);
+    this.updateState({ guidance: state });
     this.updateOutputs(effects);
 
-    if (state.status === 'finished') {
+    if (this.hasArrived()) {
       onArrival();
     } else if (Math.abs(this.fixReceivedAtMs - this.savedAtMs) >= SAVE_INTERVAL_MS) {
       this.savedAtMs = this.fixReceivedAtMs;
@@ -162,7 +191,7 @@ export class GuidanceSession {
   }
 
   private getNotice(announcements: readonly Announcement[]): InstructionNotice {
-    const { guidance, trackingMode } = this.store.getState();
+    const { guidance, trackingMode } = this.state;
     if (trackingMode === 'foreground') return FOREGROUND_ONLY_NOTICE;
     const { units } = this.options.context.preferencesStore.getState();
     return {

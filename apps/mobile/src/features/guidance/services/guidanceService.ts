@@ -2,6 +2,7 @@ import { prepareGuidanceRoute, reverseRoute } from '@fernmile/guidance-engine';
 import type { StoreApi } from 'zustand';
 
 import type { AppContext, FeatureService } from '../../../shared/appContext';
+import { createSerialQueue } from '../../../shared/createSerialQueue';
 import type { Unsubscribe } from '../../../shared/ports';
 import type { DownloadService } from '../../downloads';
 import { createGuidanceStore, type GuidanceStoreState } from '../store/guidanceStore';
@@ -39,6 +40,24 @@ function createTripPlan(request: TripRequest): TripPlan {
   };
 }
 
+function getTripRouteId({ session, interruptedTrip }: GuidanceStoreState): string | undefined {
+  return (session?.plan ?? interruptedTrip?.request)?.route.id;
+}
+
+/** Keeps sync from deleting the map of a trip that is running or can be resumed. */
+function retainTripDownloads(
+  store: StoreApi<GuidanceStoreState>,
+  downloadService: DownloadService,
+): void {
+  let releaseDownload: Unsubscribe | null = null;
+  store.subscribe((state, previousState) => {
+    const routeId = getTripRouteId(state);
+    if (routeId === getTripRouteId(previousState)) return;
+    releaseDownload?.();
+    releaseDownload = routeId ? downloadService.retainDownload(routeId) : null;
+  });
+}
+
 export function createGuidanceService(
   context: AppContext,
   downloadService: DownloadService,
@@ -48,25 +67,20 @@ export function createGuidanceService(
   const togglesStore = createTogglesStore(keyValueStore);
   const storage = createTripStorage(context.dependencies);
   const announcer = new Announcer(context, togglesStore);
-  let releaseDownload: Unsubscribe | null = null;
-  let previousStart: Promise<unknown> = Promise.resolve();
-
-  async function stopSession(session: GuidanceSession): Promise<void> {
-    releaseDownload?.();
-    releaseDownload = null;
-    await session.stop();
-  }
+  // Sessions share the adapters, so one must have stopped before the next starts.
+  const enqueueOperation = createSerialQueue();
+  retainTripDownloads(store, downloadService);
 
   async function endGuidance(): Promise<void> {
     const { session } = store.getState();
     if (!session) return;
-    const hasArrived = session.store.getState().guidance.status === 'finished';
+    const hasArrived = session.hasArrived();
     if (!hasArrived) speechOutput.cancelSpeech();
     store.setState({
       session: null,
       summary: { ...session.getProgress(), plan: session.plan, hasArrived },
     });
-    await Promise.all([stopSession(session), storage.deleteTrip()]);
+    await enqueueOperation(() => Promise.all([session.stop(), storage.deleteTrip()]));
   }
 
   async function startSession(
@@ -80,7 +94,6 @@ export function createGuidanceService(
       savedProgress,
       onArrival: () => void endGuidance(),
     });
-    releaseDownload = downloadService.retainDownload(request.route.id);
     try {
       await storage.saveRoute(request.route);
       await session.start();
@@ -88,7 +101,7 @@ export function createGuidanceService(
         throw new Error(`Start of guidance on route ${request.route.id} was aborted`);
     } catch (error) {
       speechOutput.cancelSpeech();
-      await stopSession(session);
+      await session.stop();
       if (!savedProgress) await storage.deleteTrip();
       throw error;
     }
@@ -117,12 +130,8 @@ export function createGuidanceService(
       else await storage.deleteTrip();
     },
 
-    startGuidance(request, options = {}) {
-      // An aborted start stops the adapters when it settles, so the next one must wait for that.
-      const start = previousStart.then(() => startSession(request, options));
-      previousStart = Promise.allSettled([start]);
-      return start;
-    },
+    startGuidance: (request, options = {}) =>
+      enqueueOperation(() => startSession(request, options)),
 
     async interruptGuidance() {
       const { session } = store.getState();
@@ -131,7 +140,8 @@ export function createGuidanceService(
         session: null,
         interruptedTrip: { request: session.plan, progress: session.getProgress() },
       });
-      await stopSession(session);
+      speechOutput.cancelSpeech();
+      await enqueueOperation(() => session.stop());
     },
 
     toggleVoice() {

@@ -1,6 +1,6 @@
 type SerialQueue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
-/** Runs each operation after the previous one has settled, so that native calls keep their order. */
+/** Runs each operation after the previous one has settled. */
 export function createSerialQueue(): SerialQueue {
   let lastResult: Promise<unknown> = Promise.resolve();
   return (operation) => {
