@@ -23,6 +23,22 @@ function convertDashLength(length: number): number {
   return Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(length) : length;
 }
 
+/**
+ * iOS ignores `zIndex`, and puts an overlay on top whenever it is mounted or changed. So there a
+ * line remounts with each change of a layer beneath it.
+ */
+export function getLineKey(
+  line: MapLine,
+  lowerLines: readonly MapLine[],
+  tileLayerKey: string,
+): string {
+  if (Platform.OS === 'android') return line.id;
+  const lowerLineKeys = lowerLines.map(({ id, positions }) =>
+    [id, positions.length, positions[0], positions.at(-1)].join(),
+  );
+  return [tileLayerKey, ...lowerLineKeys, line.id, line.casingColor].join();
+}
+
 export function NativeLine({ line, index }: { line: MapLine; index: number }): ReactElement {
   const coordinates = useMemo(
     () => limitPointCount(line.positions).map(toLatLng),

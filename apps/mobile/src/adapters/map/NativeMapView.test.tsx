@@ -18,6 +18,7 @@ jest.mock('expo-file-system', () => ({
 
 const CENTER = [9.52, 47.14];
 const LINE = { id: 'route', positions: [CENTER, [9.53, 47.14]], width: 5, isPressable: true };
+const UPPER_LINE = { ...LINE, id: 'turn' };
 const LOCAL_TILES = { kind: 'local', directoryPath: 'downloads/a/tiles', hidesProviderMap: true };
 /** At zoom 14, a map that is 512 dp wide spans two tiles. */
 const REGION = {
@@ -187,13 +188,17 @@ describe('layers', () => {
     expect(getNativeMap().props.mapType).toBe('standard');
   });
 
-  it('remounts a line above a tile layer that appears later', () => {
-    const { setProps } = renderMap({ lines: [LINE] });
-    const [firstPolyline] = listChildren('Polyline');
+  it.each([
+    ['a tile layer appears', { lines: [LINE, UPPER_LINE], tileSource: LOCAL_TILES }],
+    ['a lower line changes', { lines: [{ ...LINE, positions: [[9, 47], CENTER] }, UPPER_LINE] }],
+  ])('remounts a line on iOS only, to keep it on top, when %s', (_description, changedProps) => {
+    const { setProps } = renderMap({ lines: [LINE, UPPER_LINE] });
+    const upperPolyline = listChildren('Polyline')[1];
 
-    setProps({ lines: [LINE], tileSource: LOCAL_TILES });
+    setProps(changedProps);
 
-    expect(listChildren('Polyline').includes(firstPolyline)).toBe(false);
+    const isRemounted = !listChildren('Polyline').includes(upperPolyline);
+    expect(isRemounted).toBe(Platform.OS === 'ios');
   });
 
   it('simplifies a very long line', () => {

@@ -22,7 +22,7 @@ import {
 import type { MapViewport, MapViewProps } from '../../shared/ports';
 import { convertRegion, fromLatLng, getZoomFields, toLatLng } from './nativeCamera';
 import { NativeCameraController } from './NativeCameraController';
-import { NativeLine } from './NativeLine';
+import { getLineKey, NativeLine } from './NativeLine';
 import { getMarkerKey, NativeMarker, NativeUserPosition } from './NativeMarker';
 import { getTileLayerKey, NativeTileLayer } from './NativeTileLayer';
 
@@ -108,13 +108,6 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   const tileSource = isAtTileZoom ? props.tileSource : null;
   const tileLayerKey = tileSource ? getTileLayerKey(tileSource) : '';
   const hidesProviderMap = tileSource?.kind === 'local' && tileSource.hidesProviderMap;
-  // iOS stacks overlays in mount order, so a line remounts when a layer beneath it does.
-  const getLineKey = (index: number): string =>
-    [
-      tileLayerKey,
-      ...lines.slice(0, index + 1).map(({ id }) => id),
-      lines[index].casingColor,
-    ].join();
 
   return (
     <View
@@ -140,7 +133,11 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       >
         {tileSource && <NativeTileLayer key={tileLayerKey} tileSource={tileSource} />}
         {lines.map((line, index) => (
-          <NativeLine key={getLineKey(index)} line={line} index={index} />
+          <NativeLine
+            key={getLineKey(line, lines.slice(0, index), tileLayerKey)}
+            line={line}
+            index={index}
+          />
         ))}
         {markers.map((marker, index) => (
           <NativeMarker
