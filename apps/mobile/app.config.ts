@@ -23,6 +23,7 @@ const ROUTE_FILE_TYPES = [
     mimeType: 'application/vnd.google-earth.kml+xml',
     uti: 'com.google.earth.kml',
   },
+  { extension: 'kmz', mimeType: 'application/vnd.google-earth.kmz', uti: 'com.google.earth.kmz' },
 ];
 /** Android's mail and chat apps label a route file with one of these, and hide its extension. */
 const GENERIC_MIME_TYPES = [
@@ -30,6 +31,27 @@ const GENERIC_MIME_TYPES = [
   'application/xml',
   'text/xml',
   'application/octet-stream',
+];
+
+/** expo-notifications' dependencies declare these for push messages and launcher badges. */
+const UNUSED_NOTIFICATION_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** Share links are `https://HOST/s/TOKEN`. Both systems verify only https hosts. */
@@ -55,7 +77,7 @@ const ios: ExpoConfig['ios'] = {
     UTImportedTypeDeclarations: ROUTE_FILE_TYPES.map(({ extension, mimeType, uti }) => ({
       UTTypeIdentifier: uti,
       UTTypeDescription: `${extension.toUpperCase()} route`,
-      UTTypeConformsTo: ['public.xml'],
+      UTTypeConformsTo: [mimeType.endsWith('+xml') ? 'public.xml' : 'public.data'],
       UTTypeTagSpecification: {
         'public.filename-extension': [extension],
         'public.mime-type': [mimeType],
@@ -80,6 +102,7 @@ const android: ExpoConfig['android'] = {
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.USE_BIOMETRIC',
     'android.permission.USE_FINGERPRINT',
+    ...UNUSED_NOTIFICATION_PERMISSIONS,
   ],
   intentFilters: [
     {
