@@ -27,13 +27,15 @@ function getFailure({ dependencies }: DownloadContext, error: unknown): Download
   return error instanceof DownloadError ? error.failure : 'corrupt';
 }
 
-/** Progress renews the retries. Before any, there are none, so an offline start fails at once. */
+/** Progress renews the retries. A transfer that starts offline has none, and fails at once. */
 async function retryOnConnectionLoss<Result>(
   context: DownloadContext,
   signal: AbortSignal,
   action: () => Promise<Result>,
 ): Promise<Result> {
-  let remainingDelaysMs: number[] = [];
+  let remainingDelaysMs = context.connectivityStore.getState().isOffline
+    ? []
+    : [...RETRY_DELAYS_MS];
   let maxPercent = 0;
   for (;;) {
     try {

@@ -164,7 +164,7 @@ describe('a lost connection', () => {
   });
 
   it('does not fail the packaging when it is brief', async () => {
-    phone.api.state.packagingStatus = PACKAGING;
+    phone.api.state.packagingStatus = { state: 'queued', progressPercent: 0 };
     await app.downloadRoute(route);
 
     phone.networkMonitor.setConnected(false);
@@ -176,8 +176,9 @@ describe('a lost connection', () => {
     expect(app.getStatus(route)).toBe('ready');
   });
 
-  it('fails a download at once when nothing has arrived yet', async () => {
+  it('fails a download at once when it starts offline', async () => {
     phone.networkMonitor.setConnected(false);
+    app.context.connectivityStore.setState({ isOffline: true });
 
     app.startDownload({ route }, 'bbox');
     await jest.advanceTimersByTimeAsync(0);
