@@ -30,6 +30,13 @@ describe('classifyWay', () => {
   ])('gives a track with %o the variant %s', (tags, expectedVariant) => {
     expect(classifyWay({ highway: 'track', ...tags }).variant).toBe(expectedVariant);
   });
+
+  it.each([
+    ['path', 'restricted'],
+    ['primary', undefined],
+  ])('gives a %s with foot=no the variant %s', (highway, expectedVariant) => {
+    expect(classifyWay({ highway, foot: 'no' }).variant).toBe(expectedVariant);
+  });
 });
 
 describe('classifyArea', () => {

@@ -41,6 +41,7 @@ const WATERWAY_KINDS = ['ditch', 'stream', 'canal', 'river'];
 const MOUNTAIN_SAC_SCALES = ['mountain_hiking', 'demanding_mountain_hiking'];
 const UNPAVED_SURFACE_PATTERN = /^(unpaved|ground|dirt|earth|grass|sand|compacted|(fine_)?gravel)$/;
 const PAVED_SURFACE_PATTERN = /^(paved|asphalt|concrete|paving_stones|sett)$/;
+const WALKING_HIGHWAY_VALUES = ['path', 'footway', 'steps'];
 const OPEN_ACCESS_VALUES = ['yes', 'designated', 'permissive'];
 
 const findBaseKind = createKindLookup({
@@ -93,7 +94,9 @@ function findWayKind(tags: OsmTags): WayKind | undefined {
 }
 
 function isClosedToPublic(tags: OsmTags): boolean {
-  if (tags.access !== 'private' && tags.access !== 'no') return false;
+  const isWalkingWay = WALKING_HIGHWAY_VALUES.includes(tags.highway ?? '');
+  const access = isWalkingWay ? (tags.foot ?? tags.access) : tags.access;
+  if (access !== 'private' && access !== 'no') return false;
   return !OPEN_ACCESS_VALUES.some((value) => value === tags.foot || value === tags.bicycle);
 }
 

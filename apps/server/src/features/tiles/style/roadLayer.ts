@@ -46,9 +46,9 @@ const ROADS = {
 const TRAILS = {
   track: { color: COLORS.track, widths: [0.7, 1, 1.3, 1.7], dashes: [] },
   rough_track: { color: COLORS.track, widths: [0.7, 1, 1.3, 1.7], dashes: [7, 2] },
-  path: { color: COLORS.path, widths: [0.8, 1.1, 1.4, 1.7], dashes: [4, 1.6] },
-  mountain_path: { color: COLORS.path, widths: [0.7, 1, 1.3, 1.6, 1.9], dashes: [2, 1.4] },
-  alpine_path: { color: COLORS.alpinePath, widths: [1.1, 1.4, 1.7, 2], dashes: [1, 1.3] },
+  path: { color: COLORS.path, widths: [1, 1.2, 1.5, 1.8], dashes: [4, 1.6] },
+  mountain_path: { color: COLORS.path, widths: [0.9, 1.35, 1.5, 1.7, 2], dashes: [2, 1.4] },
+  alpine_path: { color: COLORS.alpinePath, widths: [1.5, 1.8, 2, 2.3], dashes: [1, 1.3] },
   footway: { color: COLORS.footway, widths: [0.9, 1.2], dashes: [2.5, 1.5] },
   cycleway: { color: COLORS.cycleway, widths: [0.5, 0.8, 1, 1.4], dashes: [] },
   bridleway: { color: COLORS.bridleway, widths: [1, 1.3, 1.6], dashes: [4, 1.5, 1, 1.5] },

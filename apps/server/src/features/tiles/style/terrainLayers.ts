@@ -52,8 +52,8 @@ export function createGroundLayer(zoom: number): Layer {
 }
 
 export function createContourLayer(zoom: number): Layer {
-  const indexOpacity = selectByZoom(zoom, [0.2, 0.3, 0.42, 0.48, 0.5]);
-  const minorOpacity = selectByZoom(zoom, [0.22, 0.3, 0.36]);
+  const indexOpacity = selectByZoom(zoom, [0.2, 0.3, 0.42, 0.5, 0.6]);
+  const minorOpacity = selectByZoom(zoom, [0.22, 0.32, 0.48]);
   return createLayer('contour', zoom, [
     createRule(
       matchKinds('index'),
