@@ -7,9 +7,12 @@ interface ShareCriterion {
   excessWeight: number;
 }
 
-const LENGTH_ERROR: ShareCriterion = { weight: 2, tolerance: 0.04, excessWeight: 20 };
-const REPETITION: ShareCriterion = { weight: 4, tolerance: 0.08, excessWeight: 12 };
+export const LENGTH_TOLERANCE = 0.045;
+const LENGTH_ERROR: ShareCriterion = { weight: 2, tolerance: LENGTH_TOLERANCE, excessWeight: 40 };
+const REPETITION: ShareCriterion = { weight: 4, tolerance: 0.09, excessWeight: 12 };
 const OVERLAP: ShareCriterion = { weight: 0.7, tolerance: 0.4, excessWeight: 5 };
+/** Keeps scenery from outweighing the requested length and a true loop. */
+const OUT_OF_TOLERANCE_PENALTY = 1;
 const SCENIC_WEIGHT = 1.5;
 /** A loop that is less compact than this looks like two parallel lines on the map. */
 const SUFFICIENT_COMPACTNESS = 0.35;
@@ -17,7 +20,7 @@ const COMPACTNESS_WEIGHT = 1.5;
 
 /** A loop beyond any of these limits is not what the user asked for. */
 const MAX_LENGTH_ERROR = 0.3;
-const MAX_REPEATED_SHARE = 0.4;
+export const MAX_REPEATED_SHARE = 0.4;
 const MAX_OVERLAP_SHARE = 0.6;
 /** Keeps the search from trading a true loop for an out-and-back of exactly the right length. */
 const OUT_AND_BACK_PENALTY = 10;
@@ -26,6 +29,10 @@ function getSharePenalty(share: number, criterion: ShareCriterion): number {
   return (
     share * criterion.weight + Math.max(0, share - criterion.tolerance) * criterion.excessWeight
   );
+}
+
+export function getRepetitionPenalty(repeatedShare: number): number {
+  return getSharePenalty(repeatedShare, REPETITION);
 }
 
 export function getLengthError(loop: LoopMeasures, targetM: number): number {
@@ -59,7 +66,8 @@ export function getLoopPenalty(
 ): number {
   return (
     getSharePenalty(getLengthError(loop, targetM), LENGTH_ERROR) +
-    getSharePenalty(loop.repeatedShare, REPETITION) +
+    getRepetitionPenalty(loop.repeatedShare) +
+    (isWithinTolerance(loop, targetM) ? 0 : OUT_OF_TOLERANCE_PENALTY) +
     getSharePenalty(getOverlapShare(loop, selectedLoops), OVERLAP) +
     (loop.repeatedShare > MAX_REPEATED_SHARE ? OUT_AND_BACK_PENALTY : 0) +
     SCENIC_WEIGHT * Math.log(loop.relativeCost) +

@@ -1,13 +1,21 @@
 import { getDistanceM, type Position, toLatLon } from '@fernmile/geometry';
 
 import { getEdgePoint } from '../details/routeLine';
-import { type EdgePath, toDirectedEdge } from '../graph';
+import { type EdgePath, getPathDistanceM, toDirectedEdge } from '../graph';
 import { PlanningError } from '../planning/PlanningError';
 import { findLegs } from '../planning/planRoute';
 import { trimWaypointSpurs } from '../planning/spurs';
 import { createCostModel } from '../profiles';
 import { getActivityGraph } from '../profiles/activityGraph';
-import { getComponentId, type Router, snapPosition, snapToLargeComponent } from '../search';
+import {
+  getComponentId,
+  type Router,
+  type SnappedPosition,
+  snapPosition,
+  snapToLargeComponent,
+} from '../search';
+import { searchCycle } from './cycleSearch';
+import { listCycleWaypoints } from './cycleWaypoints';
 import { type LoopMeasures, measureLoop } from './loopMeasures';
 
 export interface Loop extends LoopMeasures {
@@ -26,6 +34,8 @@ export interface LoopPlanner {
   sketchLoop(positions: readonly Position[]): LoopSketch | null;
   /** Exactly the loop that the Planner gives for these waypoints. */
   planLoop(viaPositions: Position[]): Loop | null;
+  /** The loop with the least repetition, from a search that only a sparse network can complete. */
+  planBestCycle(): Loop | null;
 }
 
 const MIN_WAYPOINT_SPACING_M = 30;
@@ -45,14 +55,23 @@ function memoizeLegs(router: Router): Router {
   };
 }
 
-function getStartComponentId({ network, activity }: Router, start: Position): number {
+function snapStart({ network, activity }: Router, start: Position): SnappedPosition {
   const snappedStart = snapToLargeComponent(network, activity, start);
-  if (snappedStart) return getComponentId(network, activity, snappedStart.edge);
+  if (snappedStart) return snappedStart;
   throw new PlanningError(
     'no_way_nearby',
     `start is too far from a connected way that is open to activity "${activity}"`,
     { waypointIndex: 0 },
   );
+}
+
+function tryFindLegs(router: Router, positions: readonly Position[]): EdgePath[] | null {
+  try {
+    return findLegs(router, positions.map(toLatLon));
+  } catch (error) {
+    if (error instanceof PlanningError) return null;
+    throw error;
+  }
 }
 
 export function createLoopPlanner(
@@ -65,7 +84,8 @@ export function createLoopPlanner(
   const { graph } = network;
   const activityGraph = getActivityGraph(graph, activity);
   const costModel = createCostModel(graph, activity, 'scenic');
-  const componentId = getStartComponentId(router, start);
+  const snappedStart = snapStart(router, start);
+  const componentId = getComponentId(network, activity, snappedStart.edge);
   const snapOptions = {
     maxDistanceM: MAX_SNAP_SHARE * targetM,
     acceptsEdge: (edge: number): boolean =>
@@ -84,19 +104,22 @@ export function createLoopPlanner(
     return waypoints.slice(1);
   }
 
-  function findLoopLegs(viaPositions: readonly Position[]): EdgePath[] | null {
-    try {
-      return findLegs(router, [start, ...viaPositions, start].map(toLatLon));
-    } catch (error) {
-      if (error instanceof PlanningError) return null;
-      throw error;
-    }
+  function planLoop(viaPositions: Position[]): Loop | null {
+    const legs = tryFindLegs(router, [start, ...viaPositions, start]);
+    return legs && { viaPositions, legs, ...measureLoop(graph, costModel, legs) };
+  }
+
+  function planLegM(from: Position, to: Position): number {
+    const legs = tryFindLegs(router, [from, to]);
+    return legs ? getPathDistanceM(graph, legs[0]) : Infinity;
   }
 
   return {
+    planLoop,
+
     sketchLoop(positions) {
       const untrimmedPositions = snapViaPositions(positions);
-      const untrimmedLegs = findLoopLegs(untrimmedPositions);
+      const untrimmedLegs = tryFindLegs(router, [start, ...untrimmedPositions, start]);
       if (!untrimmedLegs) return null;
       const legs = trimWaypointSpurs(router, untrimmedLegs, Infinity);
       const viaPositions = legs
@@ -105,9 +128,9 @@ export function createLoopPlanner(
       return { viaPositions, untrimmedPositions, legs, ...measureLoop(graph, costModel, legs) };
     },
 
-    planLoop(viaPositions) {
-      const legs = findLoopLegs(viaPositions);
-      return legs && { viaPositions, legs, ...measureLoop(graph, costModel, legs) };
+    planBestCycle() {
+      const cycle = searchCycle({ graph, costModel, start: snappedStart, targetM });
+      return cycle && planLoop(listCycleWaypoints(graph, start, cycle, planLegM));
     },
   };
 }

@@ -24,14 +24,22 @@ function sortByPenalty(loops: Loop[], targetM: number, selectedLoops: readonly L
     .map(({ loop }) => loop);
 }
 
-/** Refines `candidates`, best first, until a loop is within tolerance. */
+/** Each attempt at the first loop, in the order in which they are worth making. */
+function* generateFirstLoops(search: LoopSearch, candidates: Loop[]): Generator<Loop | null> {
+  for (const candidate of candidates.slice(0, 1 + MAX_RESTART_COUNT)) {
+    yield refineLoop(search, candidate, [], FIRST_BUDGET);
+  }
+  const cycle = search.planner.planBestCycle();
+  if (cycle) yield refineLoop(search, cycle, [], { ...FIRST_BUDGET, min: 0 });
+}
+
+/** The first attempt that is within tolerance, or else the best one. */
 function findFirstLoop(search: LoopSearch, candidates: Loop[]): Loop | undefined {
   const loops: Loop[] = [];
-  for (const candidate of candidates.slice(0, 1 + MAX_RESTART_COUNT)) {
-    const loop = refineLoop(search, candidate, [], FIRST_BUDGET);
+  for (const loop of generateFirstLoops(search, candidates)) {
     if (!loop) continue;
+    if (isWithinTolerance(loop, search.targetM)) return loop;
     loops.push(loop);
-    if (isWithinTolerance(loop, search.targetM)) break;
   }
   return sortByPenalty(loops, search.targetM, []).at(0);
 }
