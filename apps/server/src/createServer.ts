@@ -19,6 +19,8 @@ import { RequestLogController } from './shared/logger';
 const DEFAULT_BODY_LIMIT_BYTES = 65_536;
 /** Time for a client to send one request: 10 MB at about 35 kB/s. */
 const REQUEST_TIMEOUT_MS = 300_000;
+/** Up to this size, a stream through the thread pool costs more CPU time than the compression. */
+const MAX_SYNC_COMPRESSION_BYTES = 131_072;
 
 /** Builds the HTTP server without listening. The caller owns and closes `context.database`. */
 export async function createServer(context: ServerContext): Promise<HttpServer> {
@@ -44,6 +46,7 @@ export async function createServer(context: ServerContext): Promise<HttpServer> 
   await server.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
     globalDecompression: false,
   });
   await server.register(swagger, {

@@ -1,5 +1,7 @@
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
+
+const FLUSH_INTERVAL_MS = 200;
 
 /** Logs the route pattern, because a URL can hold a share token, search text or coordinates. */
 function serializeRequest(request: FastifyRequest): object {
@@ -30,6 +32,11 @@ export class RequestLogController extends LogController {
   }
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+/** Standard output, with one system call for many lines. pino flushes it when the process exits. */
+function createBufferedOutput(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: FLUSH_INTERVAL_MS });
+}
+
+export function createLogger(level: string, destination = createBufferedOutput()): Logger {
   return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
 }

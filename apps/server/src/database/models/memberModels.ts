@@ -36,15 +36,13 @@ export interface MemberModels {
 export function defineMemberModels(sequelize: Sequelize): MemberModels {
   const User = defineUserModel(sequelize);
   const Route = defineRouteModel(sequelize, User);
-  const RouteContent = defineRouteContentModel(sequelize);
-  Route.hasOne(RouteContent, { as: 'content', foreignKey: 'routeId' });
   return {
     User,
     Session: defineSessionModel(sequelize),
     SignInCode: defineSignInCodeModel(sequelize),
     RateLimitCounter: defineRateLimitCounterModel(sequelize),
     Route,
-    RouteContent,
+    RouteContent: defineRouteContentModel(sequelize),
     ShareLink: defineShareLinkModel(sequelize),
     UsedShareToken: defineUsedShareTokenModel(sequelize),
     Rating: defineRatingModel(sequelize),

@@ -1,5 +1,6 @@
 export { registerRouteEndpoints } from './route.controller';
 export { canViewRoute, PUBLIC_ROUTE_SQL } from './route.policy';
+export { ROUTE_SUMMARY_COLUMNS_SQL } from './route.repository';
 export { type RouteSummaryRow, serializeRouteSummary, serializeScore } from './route.serializer';
 export {
   assertRouteOwner,

@@ -1,7 +1,7 @@
 import type { RouteRecord } from '../../database/models/route.model';
 import type { AuthenticatedUser } from '../accounts';
 
-type RouteAccessColumns = Pick<RouteRecord, 'ownerId' | 'visibility' | 'isUnpublished'>;
+export type RouteAccessColumns = Pick<RouteRecord, 'ownerId' | 'visibility' | 'isUnpublished'>;
 
 /** SQL condition on `routes` that equals `canViewRoute(route, null, false)`. */
 export const PUBLIC_ROUTE_SQL = `(visibility = 'public' AND NOT is_unpublished)`;

@@ -1,7 +1,6 @@
 import { MIN_SCORE_COUNT, type Route, type RouteSummary, type Score } from '@fernmile/contracts';
 
 import type { RouteRecord } from '../../database/models/route.model';
-import type { RouteWithContent } from './route.repository';
 
 /** A `RouteRecord`, or a raw query row with the same fields. */
 export type RouteSummaryRow = Pick<
@@ -26,6 +25,10 @@ export type RouteSummaryRow = Pick<
   | 'createdAt'
   | 'updatedAt'
 >;
+
+export type RouteDetailRow = RouteSummaryRow &
+  Pick<Route, 'ownerId'> &
+  Omit<Route, keyof RouteSummary>;
 
 export function serializeScore({
   scoreSum,
@@ -57,21 +60,20 @@ export function serializeRouteSummary(route: RouteSummaryRow): RouteSummary {
   };
 }
 
-export function serializeRoute(route: RouteWithContent, viewerStars: number | null): Route {
-  const { content } = route;
+export function serializeRoute(route: RouteDetailRow): Route {
   return {
     ...serializeRouteSummary(route),
     description: route.description,
     preference: route.preference,
     source: route.source,
     isUnpublished: route.isUnpublished,
-    viewerStars,
-    geometry: content.geometry,
-    waypoints: content.waypoints,
-    instructions: content.instructions,
-    pois: content.pois,
-    hazards: content.hazards,
-    surfaces: content.surfaces,
-    oneWaySections: content.oneWaySections,
+    viewerStars: route.viewerStars,
+    geometry: route.geometry,
+    waypoints: route.waypoints,
+    instructions: route.instructions,
+    pois: route.pois,
+    hazards: route.hazards,
+    surfaces: route.surfaces,
+    oneWaySections: route.oneWaySections,
   };
 }

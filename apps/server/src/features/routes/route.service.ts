@@ -4,8 +4,8 @@ import type { Transaction } from 'sequelize';
 import type { RouteRecord } from '../../database/models/route.model';
 import { ApiError } from '../../shared/ApiError';
 import type { ServerContext } from '../../shared/context';
-import { canViewRoute } from './route.policy';
-import { findRoute, findRouteWithContent } from './route.repository';
+import { canViewRoute, type RouteAccessColumns } from './route.policy';
+import { findRoute, findRouteDetail } from './route.repository';
 import { serializeRoute } from './route.serializer';
 import type { MemberViewer, RouteViewer } from './routeViewer';
 
@@ -26,7 +26,7 @@ export async function findActiveShareToken(
   return link?.routeId === routeId ? shareToken : null;
 }
 
-async function authorizeViewer<Row extends RouteRecord>(
+async function authorizeViewer<Row extends RouteAccessColumns & { id: string }>(
   context: ServerContext,
   route: Row | null,
   viewer: RouteViewer,
@@ -73,12 +73,8 @@ export async function getRouteDetail(
   routeId: string,
   viewer: RouteViewer,
 ): Promise<Route> {
-  const { database } = context;
-  const [route, rating] = await Promise.all([
-    findRouteWithContent(database, routeId),
-    viewer.user && database.models.Rating.findOne({ where: { routeId, userId: viewer.user.id } }),
-  ]);
-  return serializeRoute(await authorizeViewer(context, route, viewer), rating?.stars ?? null);
+  const route = await findRouteDetail(context.database, routeId, viewer.user?.id ?? null);
+  return serializeRoute(await authorizeViewer(context, route, viewer));
 }
 
 /** Applies no visibility policy: the endpoint that serves the archive does. */
@@ -86,6 +82,6 @@ export async function findRouteForArchive(
   { database }: Pick<ServerContext, 'database'>,
   routeId: string,
 ): Promise<Route | null> {
-  const route = await findRouteWithContent(database, routeId);
-  return route && serializeRoute(route, null);
+  const route = await findRouteDetail(database, routeId, null);
+  return route && serializeRoute(route);
 }
