@@ -61,6 +61,7 @@ export function defineAccountCases({ visitor, signIn, getSignInCode }) {
     ['two addresses', 'a@fernmile.example,b@fernmile.example'],
     ['a mail header', 'a@fernmile.example\r\nBcc: b@fernmile.example'],
     ['no domain', 'walker'],
+    ['no top-level domain', 'walker@fernmile'],
   ])('refuses an address with %s', async (_description, email) => {
     expect((await visitor.post('/auth/code', { email })).body.code).toBe('invalid_request');
   });

@@ -14,7 +14,7 @@ import { startTcpProxy } from '../support/tcpProxy';
 import { createTestContext } from '../support/testServer';
 
 function startDatabaseProxy(databaseUrl) {
-  const { host, port = 5432 } = parseDatabaseUrl(databaseUrl);
+  const { host, port } = parseDatabaseUrl(databaseUrl);
   const isSocketDirectory = host.startsWith('/');
   return startTcpProxy(
     isSocketDirectory ? { path: path.join(host, `.s.PGSQL.${port}`) } : { host, port },
@@ -90,6 +90,17 @@ describe('SMTP outage', () => {
     const reply = await visitor.post('/auth/code', { email: createEmailAddress() });
 
     expect(reply).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
+  });
+
+  it('keeps the previous code valid when a new one cannot be sent', async () => {
+    const email = createEmailAddress();
+    await visitor.post('/auth/code', { email });
+    const { code } = inbox.findLatestMessage(email);
+    smtpProxy.stopForwarding();
+
+    await visitor.post('/auth/code', { email });
+
+    expect((await visitor.post('/auth/verify', { email, code })).status).toBe(200);
   });
 
   it('lets a member sign in afterward, however often the request failed', async () => {

@@ -6,16 +6,18 @@ import { timestampSchema, userTextSchema } from './primitives';
 
 // The app's forms use these schemas too, so their messages are written for users.
 
+const EMAIL_FORMAT_MESSAGE = 'Enter an email address, like name@example.com';
+
+/** HTML's pattern alone would accept a domain without its ending, as in `name@example`. */
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254, 'That email address is too long')
   .pipe(
-    z.email({
-      pattern: z.regexes.html5Email,
-      error: 'Enter an email address, like name@example.com',
-    }),
+    z
+      .email({ pattern: z.regexes.html5Email, error: EMAIL_FORMAT_MESSAGE })
+      .regex(/@.+\./, EMAIL_FORMAT_MESSAGE),
   );
 
 export const signInCodeSchema = z
@@ -26,7 +28,7 @@ export const signInCodeSchema = z
     `Enter the ${SIGN_IN_CODE_LENGTH} digits from the email`,
   );
 
-export const displayNameSchema = userTextSchema
+const displayNameSchema = userTextSchema
   .min(1, 'Enter a name')
   .max(MAX_DISPLAY_NAME_LENGTH, `Keep the name within ${MAX_DISPLAY_NAME_LENGTH} characters`);
 

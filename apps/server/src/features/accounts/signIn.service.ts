@@ -59,24 +59,24 @@ function hashSignInCode(
   };
 }
 
-/** Replaces the address's code. Returns whether the SMTP server accepted the mail. */
+/** Returns whether the SMTP server accepted the mail. Only then is the previous code replaced. */
 async function issueCode(context: ServerContext, email: string): Promise<boolean> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await context.database.models.SignInCode.upsert({
-    ...hashSignInCode(context, email, code),
-    guessCount: 0,
-    isUsed: false,
-    expiresAt: addMinutes(context.clock.getNow(), SIGN_IN_CODE_LIFETIME_MINUTES),
-  });
   try {
     await context.mailer.sendMail(buildSignInMail(email, code));
-    return true;
   } catch (error) {
     // The message is not logged, because an SMTP server may repeat the address in it.
     const { code: errorCode, responseCode } = error as { code?: string; responseCode?: number };
     context.logger.error({ errorCode, responseCode }, 'SMTP delivery failed');
     return false;
   }
+  await context.database.models.SignInCode.upsert({
+    ...hashSignInCode(context, email, code),
+    guessCount: 0,
+    isUsed: false,
+    expiresAt: addMinutes(context.clock.getNow(), SIGN_IN_CODE_LIFETIME_MINUTES),
+  });
+  return true;
 }
 
 export async function sendSignInCode(
