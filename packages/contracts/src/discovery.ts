@@ -83,7 +83,7 @@ export const routeClusterQuerySchema = routeFilterSchema.extend({
 });
 export type RouteClusterQuery = z.infer<typeof routeClusterQuerySchema>;
 
-/** The position is the mean of the routes' starts. A cluster of one route identifies it. */
+/** The position is the mean of the routes' starts. A cluster of one route in view identifies it. */
 const routeClusterSchema = z.object({
   lat: latSchema,
   lon: lonSchema,

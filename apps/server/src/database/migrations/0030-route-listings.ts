@@ -46,6 +46,7 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
     CREATE INDEX route_listings_distance ON route_listings
       (distance_m, route_id, x, y, activity, ${OTHER_FILTERS});
 
+    CREATE INDEX route_listings_activity_distance ON route_listings (activity, distance_m, x, y);
     CREATE INDEX route_listings_y ON route_listings (y, x);
     CREATE INDEX route_listings_bounds ON route_listings USING gist (bounds);
     CREATE INDEX route_listings_owner ON route_listings (owner_id);
@@ -56,8 +57,11 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
 
     CREATE TABLE route_keywords (
       route_id uuid PRIMARY KEY REFERENCES route_listings ON DELETE CASCADE,
+      -- Repeats the listing's, so that matches are sorted without reading their listings.
+      rank integer NOT NULL,
       words tsvector NOT NULL
     );
+    CREATE INDEX route_keywords_rank ON route_keywords (rank, route_id);
     -- Every search reads the whole pending list, so it is limited to 256 kB.
     CREATE INDEX route_keywords_words ON route_keywords USING gin (words)
       WITH (gin_pending_list_limit = 256);
@@ -96,11 +100,13 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
       DELETE FROM route_keywords USING changed_routes
       WHERE route_id = id AND words <> array_to_tsvector(title_tokens || description_tokens);
 
-      INSERT INTO route_keywords (route_id, words)
-      SELECT id, array_to_tsvector(title_tokens || description_tokens)
+      INSERT INTO route_keywords (route_id, rank, words)
+      SELECT id, (SELECT rank FROM route_listings WHERE route_id = id),
+        array_to_tsvector(title_tokens || description_tokens)
       FROM changed_routes
       WHERE visibility = 'public' AND NOT is_unpublished
-      ON CONFLICT (route_id) DO NOTHING;
+      ON CONFLICT (route_id) DO UPDATE SET rank = excluded.rank
+        WHERE route_keywords.rank <> excluded.rank;
 
       RETURN NULL;
     END $$;

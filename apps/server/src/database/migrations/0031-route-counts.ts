@@ -31,7 +31,7 @@ export async function up({ queryInterface, transaction }: MigrationContext): Pro
         SELECT level, x >> (30 - level) AS cell_x, y >> (30 - level) AS cell_y,
           counted_activity AS activity,
           delta * count(*) AS route_count, delta * sum(x) AS x_sum, delta * sum(y) AS y_sum
-        FROM changed_listings, generate_series(2, 12) AS level,
+        FROM changed_listings, generate_series(2, 13) AS level,
           unnest(ARRAY[activity, 'all']) AS counted_activity
         GROUP BY 1, 2, 3, 4
       ), merged AS (

@@ -8,7 +8,9 @@ import type { KeywordMatch } from './routeSearch';
 const MIN_CORRECTION_FREQUENCY_RATIO = 50;
 const MAX_TYPO_ROUTE_COUNT = 20;
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
-const MAX_RARE_ROUTE_COUNT = 8000;
+const MAX_RARE_ROUTE_COUNT = 7000;
+/** Each "e" that "Schoenbuehl" has more than "Schönbühl". */
+const SPELLED_OUT_UMLAUT_PATTERN = /(?<=[aou])e/g;
 
 /** What one word of the query can stand for. */
 interface Spellings {
@@ -18,8 +20,9 @@ interface Spellings {
 }
 
 async function findSpellings(database: Database, word: string): Promise<Spellings> {
-  const variants = listTypoVariants(word).filter((variant) => variant.length > 2);
-  const usages = await findPrefixUsages(database, [word, ...variants]);
+  const variants = [word.replace(SPELLED_OUT_UMLAUT_PATTERN, ''), ...listTypoVariants(word)];
+  const prefixes = new Set([word, ...variants.filter((variant) => variant.length > 2)]);
+  const usages = await findPrefixUsages(database, [...prefixes]);
   const variantUsages = usages.filter(({ prefix }) => prefix !== word);
   const wholeWords = variantUsages.filter(({ isWholeWord }) => isWholeWord);
   const partialWords = variantUsages.filter(
@@ -47,12 +50,12 @@ function listUsages({ typed, corrections }: Spellings): PrefixUsage[] {
   return typed ? [typed, ...corrections] : corrections;
 }
 
-function listAlternatives(spellings: Spellings): string[] {
+function listAlternatives(spellings: Spellings, isOnlyWord: boolean): string[] {
   const usages = listUsages(spellings);
   // "Stage 1" must not find "Stage 12".
   if (usages.length === 0 || /^\d+$/.test(spellings.word)) return [spellings.word];
-  // The index intersects listed words much faster than prefixes.
-  return usages.flatMap(({ prefix, words }) => words ?? [`${prefix}:*`]);
+  // A row is tested faster against prefixes, but the index intersects listed words much faster.
+  return usages.flatMap(({ prefix, words }) => (words && !isOnlyWord ? words : [`${prefix}:*`]));
 }
 
 function getRouteCount(spellings: Spellings): number {
@@ -60,8 +63,11 @@ function getRouteCount(spellings: Spellings): number {
 }
 
 function buildKeywordMatch(querySpellings: Spellings[]): KeywordMatch {
+  const isOnlyWord = querySpellings.length === 1;
   return {
-    textQuery: formatTextQuery(querySpellings.map(listAlternatives)),
+    textQuery: formatTextQuery(
+      querySpellings.map((spellings) => listAlternatives(spellings, isOnlyWord)),
+    ),
     isRare: Math.min(...querySpellings.map(getRouteCount)) <= MAX_RARE_ROUTE_COUNT,
   };
 }
@@ -79,7 +85,10 @@ export async function resolveKeywords(database: Database, words: string[]): Prom
 
   const { textQuery } = likelyMatch;
   const routeCount = await countKeywordMatches(database, textQuery, MAX_RARE_ROUTE_COUNT + 1);
-  // A typo that forms another word shows only in that the words never occur together.
-  if (routeCount === 0) return buildKeywordMatch(querySpellings);
-  return { textQuery, isRare: routeCount <= MAX_RARE_ROUTE_COUNT };
+  if (routeCount > 0) return { textQuery, isRare: routeCount <= MAX_RARE_ROUTE_COUNT };
+
+  // The words never occur together: they are a split compound, or a typo has formed another word.
+  const word = words.join('');
+  const typed = (await findPrefixUsages(database, [word])).at(0);
+  return buildKeywordMatch(typed ? [{ word, typed, corrections: [] }] : querySpellings);
 }

@@ -1,5 +1,5 @@
 import { ACTIVITIES, type RouteTag } from '@fernmile/contracts';
-import { type BoundingBox, splitAtAntimeridian } from '@fernmile/geometry';
+import { splitAtAntimeridian } from '@fernmile/geometry';
 
 import { type BindParameters, joinWithAnd, joinWithOr } from '../../database/searchSql';
 import { type GridRectangle, toGridRectangles } from './grid';

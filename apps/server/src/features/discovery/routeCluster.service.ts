@@ -1,5 +1,5 @@
 import type { RouteCluster, RouteClusterQuery, RouteFilter } from '@fernmile/contracts';
-import type { BoundingBox } from '@fernmile/geometry';
+import { type BoundingBox, containsPosition, toPosition } from '@fernmile/geometry';
 
 import type { Database } from '../../database';
 import type { ServerContext } from '../../shared/context';
@@ -18,9 +18,9 @@ const WORLD: BoundingBox = [-180, -90, 180, 90];
 
 /** The levels that `route_cell_counts` holds. */
 const MIN_STORED_LEVEL = 2;
-const MAX_STORED_LEVEL = 12;
+const MAX_STORED_LEVEL = 13;
 /** Beyond this many cells along a side of the view, reading the listings of the edge is cheaper. */
-const MAX_EDGE_CELL_COUNT = 256;
+const MAX_EDGE_CELL_COUNT = 1024;
 
 /** A cell of level `zoom + 2` is 64 px wide. */
 const CLUSTER_LEVEL_OFFSET = 2;
@@ -71,7 +71,12 @@ export async function listClusters(
   const search = await resolveRouteSearch(context, query, user);
   const groups = await groupRoutes(database, search, getClusterLevel(query));
 
-  const singleGroups = groups.filter(({ routeCount }) => routeCount === 1);
+  // A start outside the view is not drawn, and identifying its route would read the line again.
+  const singleGroups = groups.filter(
+    ({ routeCount, x, y }) =>
+      routeCount === 1 &&
+      containsPosition(query.bbox ?? WORLD, toPosition(getLatLonFromGrid(x, y))),
+  );
   const starts =
     singleGroups.length > 0 ? await findRouteStarts(database, search, singleGroups) : [];
   const startsByPoint = new Map(starts.map((start) => [`${start.x},${start.y}`, start]));

@@ -3,9 +3,9 @@ import type { LatLon } from '@fernmile/geometry';
 
 import { type Database, queryPreparedRows, queryRows } from '../../database';
 import { BindParameters } from '../../database/searchSql';
-import { PUBLIC_ROUTE_SQL, type RouteSummaryRow } from '../routes';
+import { PUBLIC_ROUTE_SQL, ROUTE_SUMMARY_COLUMNS_SQL, type RouteSummaryRow } from '../routes';
 import { buildSearchSql } from './listingConditions';
-import type { RouteSearch } from './routeSearch';
+import type { KeywordMatch, RouteSearch } from './routeSearch';
 
 /** An outline deviates from the line by at most this share of the route's diagonal. */
 const OUTLINE_TOLERANCE_SHARE = 0.01;
@@ -98,6 +98,35 @@ export function findEntriesBySorting(
 }
 
 /**
+ * Finds keywords in score order, reading listings only until the page is full. For words that are
+ * not rare it gives up after `maxRowCount` routes, so a result shorter than the limit may be incomplete.
+ */
+export function findEntriesByKeywordRank(
+  database: Database,
+  request: ListRequest,
+  { textQuery, isRare }: KeywordMatch,
+  maxRowCount: number,
+): Promise<ListEntry[]> {
+  const bind = new BindParameters();
+  const { sortKey, orderBy, isAfterCursor } = buildOrderSql(request, bind);
+  const { columnCondition } = buildSearchSql({ ...request.search, keywords: undefined }, bind);
+  const rowLimit = isRare ? '' : `ORDER BY ${orderBy} LIMIT ${bind.add(maxRowCount)}`;
+  return queryRows<ListEntry>(
+    database,
+    `SELECT route_id AS "routeId", sort_key AS "sortKey" FROM (
+       SELECT route_id, sort_key FROM (
+         SELECT *, ${sortKey} AS sort_key FROM route_keywords WHERE ${isAfterCursor} ${rowLimit}
+       ) keywords
+       WHERE words @@ ${bind.add(textQuery)}::tsquery
+       ORDER BY ${orderBy} OFFSET 0
+     ) match
+     WHERE (SELECT ${columnCondition} FROM route_listings WHERE route_id = match.route_id)
+     ORDER BY ${orderBy} LIMIT ${bind.add(request.limit)}`,
+    bind.values,
+  );
+}
+
+/**
  * Follows a sorted index, which is fast when matches are common. It gives up after reading
  * `maxRowCount` listings, so a result that is shorter than the limit may be incomplete.
  */
@@ -130,20 +159,15 @@ export function findEntriesByScanning(
 }
 
 const PUBLIC_ROUTES_SQL = `
-  SELECT routes.id, json_build_object('id', users.id, 'displayName', display_name) AS owner,
-    title, activity, visibility, verified, is_loop AS "isLoop", to_json(tags) AS tags,
-    distance_m AS "distanceM", duration_s AS "durationS",
-    ascent_m AS "ascentM", descent_m AS "descentM",
-    score_sum AS "scoreSum", score_count AS "scoreCount",
-    start_lon AS "startLon", start_lat AS "startLat", to_json(bbox) AS bbox,
-    routes.created_at AS "createdAt", routes.updated_at AS "updatedAt",
+  SELECT ${ROUTE_SUMMARY_COLUMNS_SQL},
     CASE WHEN $2 THEN ST_AsGeoJSON(
       ST_Simplify(line, ST_Length(ST_BoundingDiagonal(line)) * ${OUTLINE_TOLERANCE_SHARE}, true), 5
     )::json -> 'coordinates' END AS "outlineParts"
   FROM routes JOIN users ON users.id = owner_id
-  WHERE routes.id = ANY ($1) AND ${PUBLIC_ROUTE_SQL}`;
+  WHERE routes.id = ANY ($1) AND ${PUBLIC_ROUTE_SQL}
+  ORDER BY array_position($1, routes.id)`;
 
-/** In no particular order. Omits a route that has become hidden since its listing was read. */
+/** In the order of `routeIds`. Omits a route that has become hidden since its listing was read. */
 export function findPublicRoutes(
   database: Database,
   routeIds: string[],

@@ -14,6 +14,7 @@ import type { ServerContext } from '../../shared/context';
 import type { AuthenticatedUser } from '../accounts';
 import { serializeRouteSummary } from '../routes';
 import {
+  findEntriesByKeywordRank,
   findEntriesByScanning,
   findEntriesBySorting,
   findPublicRoutes,
@@ -22,7 +23,7 @@ import {
   type ListOrder,
   type ListRequest,
 } from './routeList.repository';
-import { isTownScale, type RouteSearch } from './routeSearch';
+import { isTownScale } from './routeSearch';
 import { resolveRouteSearch } from './routeSearch.service';
 
 // In a catalog of a million routes, sorting and scanning cost about the same at these numbers.
@@ -55,17 +56,25 @@ function getListOrder({ sort = 'score', lat, lon, bbox }: RouteListQuery): ListO
   );
 }
 
-async function hasManyMatches(database: Database, search: RouteSearch): Promise<boolean> {
-  if (search.bbox && isTownScale(search.bbox)) return false;
-  if (search.keywords?.isRare) return false;
-  return hasMoreListingsThan(database, search, MAX_SORTED_LISTING_COUNT);
-}
-
 /** Chooses the plan by real numbers, since PostgreSQL's estimates of combined filters are far off. */
 async function findPageEntries(database: Database, request: ListRequest): Promise<ListEntry[]> {
   const { search, order, limit } = request;
-  if (await hasManyMatches(database, search)) {
-    const readsOnlyMatches = !search.keywords && order.sort !== 'proximity';
+  const { bbox, keywords } = search;
+  if (bbox && isTownScale(bbox)) return findEntriesBySorting(database, request);
+  if (keywords && order.sort === 'score') {
+    const entries = await findEntriesByKeywordRank(
+      database,
+      request,
+      keywords,
+      MAX_SCANNED_LISTING_COUNT,
+    );
+    if (entries.length === limit || keywords.isRare) return entries;
+  }
+  if (
+    !keywords?.isRare &&
+    (await hasMoreListingsThan(database, search, MAX_SORTED_LISTING_COUNT))
+  ) {
+    const readsOnlyMatches = !keywords && order.sort !== 'proximity';
     const entries = await findEntriesByScanning(
       database,
       request,
@@ -91,7 +100,6 @@ export async function listRoutes(
   if (entries.length === 0) return { items: [], nextCursor: null };
   const routeIds = entries.slice(0, query.limit).map(({ routeId }) => routeId);
   const routes = await findPublicRoutes(database, routeIds, query.outline ?? false);
-  routes.sort((first, second) => routeIds.indexOf(first.id) - routeIds.indexOf(second.id));
 
   const hasNextPage = entries.length > query.limit;
   return {

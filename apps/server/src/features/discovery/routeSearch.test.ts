@@ -1,10 +1,14 @@
-import { getDistanceM, toPosition } from '@fernmile/geometry';
+import { containsPosition, getDistanceM, toPosition } from '@fernmile/geometry';
 import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 import { createInjectClient } from '../../../../../test/support/apiClient';
 import { signInMember } from '../../../../../test/support/members';
 import { createTestServer } from '../../../../../test/support/testServer';
-import { findEntriesByScanning, findEntriesBySorting } from './routeList.repository';
+import {
+  findEntriesByKeywordRank,
+  findEntriesByScanning,
+  findEntriesBySorting,
+} from './routeList.repository';
 import { resolveRouteSearch } from './routeSearch.service';
 import { filterRoutes, getSortKey } from './testing/catalogOracle';
 import { createCatalogSampler } from './testing/randomCatalog';
@@ -29,8 +33,10 @@ async function storeEditedCatalog() {
   const routes = Array.from({ length: 1500 }, () => pickRoute());
   await Route.bulkCreate(routes);
   for (let index = 0; index < 60; index++) {
-    const { id, geometry, activity } = routes[index];
-    routes[index] = pickRoute(index % 2 === 0 ? { id } : { id, geometry, activity });
+    const { id, geometry, activity, title, description } = routes[index];
+    routes[index] = pickRoute(
+      index % 2 === 0 ? { id } : { id, geometry, activity, title, description },
+    );
     await Route.update(routes[index], { where: { id } });
   }
   await Route.destroy({ where: { id: routes.splice(-100).map(({ id }) => id) } });
@@ -100,18 +106,28 @@ describe.each([
     }
   });
 
-  it('a cluster of one route lies at the start of a matching route, which it names', async () => {
+  it('a cluster of one route in view lies at the start of a matching route, which it names', async () => {
     for (const query of pickQueries(20)) {
       const { items } = await fetchBody(client, '/routes/clusters', query);
 
       const expectedRoutes = findExpectedRoutes(query);
-      for (const pin of items.filter(({ routeCount }) => routeCount === 1)) {
+      const isInView = (pin) => !query.bbox || containsPosition(query.bbox, toPosition(pin));
+      for (const pin of items.filter(({ routeCount }) => routeCount === 1).filter(isInView)) {
         const route = expectedRoutes.find(({ id }) => id === pin.routeId);
         expect(pin.activity).toBe(route.activity);
         expect(getDistanceM(toPosition(pin), toPosition(route.start))).toBeLessThan(0.2);
       }
     }
   });
+});
+
+it('lists the matches of a keyword in the order of their current scores', async () => {
+  const query = { q: 'castle', sort: 'score' };
+
+  const sortKeys = (await fetchAllPages(visitor, query)).map((route) => getSortKey(route, query));
+
+  const expectedKeys = filterRoutes(routes, query).map((route) => getSortKey(route, query));
+  expect(sortKeys).toEqual(expectedKeys.sort((first, second) => first - second));
 });
 
 // This catalog is too small for the service to choose the scanning plan.
@@ -127,6 +143,19 @@ it('gives the same page by scanning as by sorting', async () => {
       await findEntriesBySorting(database, request),
     );
   }
+});
+
+it('gives the same page for a common keyword by its rank index as by sorting', async () => {
+  const { database } = context;
+  const search = await resolveRouteSearch(context, { q: 'river', verified: true }, member);
+  const firstPageRequest = { search, order: { sort: 'score' }, limit: 10 };
+  const after = (await findEntriesBySorting(database, firstPageRequest)).at(4);
+  const request = { ...firstPageRequest, after };
+  const commonKeywords = { ...search.keywords, isRare: false };
+
+  expect(await findEntriesByKeywordRank(database, request, commonKeywords, routes.length)).toEqual(
+    await findEntriesBySorting(database, request),
+  );
 });
 
 describe('concurrent writes', () => {

@@ -15,6 +15,7 @@ for (const overrides of [
   { title: 'Fürstensteig – Drei Schwestern', description: 'An exposed ridge', ownerId: maker.id },
   { title: 'Liechtensteiner Panoramaweg' },
   { title: 'King’s Lake', activity: 'walk' },
+  { title: 'Schönbühl' },
   { title: 'Green Lane', activity: 'horse' },
   { title: 'Coast path, stage 1' },
   { title: 'Coast path, stage 12' },
@@ -49,6 +50,8 @@ describe('keyword search', () => {
 
   it.each([
     ["king's", 'King’s Lake'],
+    ['Schoenbuehl', 'Schönbühl'],
+    ['panorama weg', 'Liechtensteiner Panoramaweg'],
     ['kings', 'King’s Lake'],
     ['タワー', '東京タワー散歩'],
     ['залотое', 'Золотое кольцо'],
