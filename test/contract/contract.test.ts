@@ -9,6 +9,7 @@ import { defineMakerCases } from './makerCases';
 import { defineModerationCases } from './moderationCases';
 import { defineRatingCases } from './ratingCases';
 import { defineRouteCreationCases } from './routeCreationCases';
+import { defineRouteFileCases } from './routeFileCases';
 import { defineRouteUpdateCases } from './routeUpdateCases';
 import { defineSharingCases } from './sharingCases';
 import { defineVisibilityCases } from './visibilityCases';
@@ -23,6 +24,7 @@ describe.each([
   describe('accounts', () => defineAccountCases(api));
   describe('route creation', () => defineRouteCreationCases(api));
   describe('route update', () => defineRouteUpdateCases(api));
+  describe('route files', () => defineRouteFileCases(api));
   describe('ratings', () => defineRatingCases(api));
   describe('bookmarks', () => defineBookmarkCases(api));
   describe('sharing', () => defineSharingCases(api));

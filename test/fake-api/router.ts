@@ -38,7 +38,7 @@ function findEndpoint(endpoints, method, pathname) {
       return { endpoint, params: { ...match.groups } };
     }
   }
-  throw new ApiError('not_found', `No endpoint matches ${method} ${pathname}`);
+  throw new ApiError('unknown_endpoint', `No endpoint matches ${method} ${pathname}`);
 }
 
 function parseInput(schema, value) {

@@ -18,8 +18,8 @@ it('describes its endpoints in OpenAPI', async () => {
   expect(document.paths).toHaveProperty('/health');
 });
 
-it('answers an unknown path with the error format', async () => {
-  expect((await server.inject('/unknown')).json()).toMatchObject({ code: 'not_found' });
+it('distinguishes an unknown path from a missing route', async () => {
+  expect((await server.inject('/unknown')).json()).toMatchObject({ code: 'unknown_endpoint' });
 });
 
 it('keeps query strings out of the log', async () => {

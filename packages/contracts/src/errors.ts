@@ -8,6 +8,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   unauthorized: 401,
   forbidden: 403,
   not_found: 404,
+  /** Not `not_found`, which makes the app delete its download of the route. */
+  unknown_endpoint: 404,
   conflict: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,

@@ -52,5 +52,5 @@ export function handleError(
 }
 
 export function handleUnknownEndpoint(): never {
-  throw new ApiError('not_found', 'No endpoint matches this method and path');
+  throw new ApiError('unknown_endpoint', 'No endpoint matches this method and path');
 }
