@@ -7,12 +7,13 @@ import { getAbbreviatedKey } from './searchKeys';
 const EXACT_SCORING: Scoring = { bonus: 2.5, penaltyWeight: 1, distanceWeight: 1.2 };
 const TYPO_SCORING: Scoring = { ...EXACT_SCORING, bonus: -1.2 };
 /** An unfinished name says less, so proximity counts for more. */
-const PREFIX_SCORING: Scoring = { ...EXACT_SCORING, bonus: 0, distanceWeight: 1.8 };
+const PREFIX_SCORING: Scoring = { ...EXACT_SCORING, bonus: -0.6, distanceWeight: 1.8 };
+const MISSING_LAST_LETTER_SCORING: Scoring = { ...PREFIX_SCORING, bonus: 1 };
 const ABBREVIATED_SCORING: Scoring = { ...EXACT_SCORING, bonus: 2.2 };
 /** A town that the user names must outrank a nearby street of another town. */
 const FRAGMENT_SCORING: Scoring = { ...EXACT_SCORING, distanceWeight: 0.4 };
 /** Any one wrong or extra letter is less probable than a missing letter or a swap. */
-const WRONG_LETTER_PENALTY = 1;
+const WRONG_LETTER_SCORING: Scoring = { ...EXACT_SCORING, bonus: -2.7 };
 /** A query is more probably one name than a name with an area or a number. */
 const SPLIT_QUERY_PENALTY = 0.5;
 
@@ -77,23 +78,24 @@ function isOmissionOrSwap(key: string, variant: string): boolean {
   return key[index + 1] !== variant[index + 1];
 }
 
+function getTypoScoring(key: string, variant: string): Scoring {
+  if (variant.startsWith(key)) return MISSING_LAST_LETTER_SCORING;
+  return isOmissionOrSwap(key, variant) ? TYPO_SCORING : WRONG_LETTER_SCORING;
+}
+
 /** The whole name with one typo. */
 export function listTypoLookups(query: LocatedQuery): KeyLookup[] {
   const key = query.nameWords.join('');
   const variants = listTypoVariants(key);
-  const scoring = { ...TYPO_SCORING, penaltyWeight: getInexactPenaltyWeight(key) + 1 };
-  return toLookups(query, [
-    {
-      keys: variants.filter((variant) => isOmissionOrSwap(key, variant)),
+  const penaltyWeight = getInexactPenaltyWeight(key) + 1;
+  return toLookups(
+    query,
+    [MISSING_LAST_LETTER_SCORING, TYPO_SCORING, WRONG_LETTER_SCORING].map((scoring) => ({
+      keys: variants.filter((variant) => getTypoScoring(key, variant) === scoring),
       isPrefix: false,
-      scoring,
-    },
-    {
-      keys: variants.filter((variant) => !isOmissionOrSwap(key, variant)),
-      isPrefix: false,
-      scoring: { ...scoring, bonus: scoring.bonus - WRONG_LETTER_PENALTY },
-    },
-  ]);
+      scoring: { ...scoring, penaltyWeight },
+    })),
+  );
 }
 
 /** A whole or unfinished name with one typo. */
