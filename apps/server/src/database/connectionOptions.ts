@@ -7,8 +7,11 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 import { OperatorError } from '../shared/OperatorError';
 
 const SOCKET_DIRECTORY = '/var/run/postgresql';
+const DEFAULT_PORT = 5432;
 
 export interface ConnectionOptions extends ClientConfig {
+  host: string;
+  port: number;
   user: string;
   database: string;
   password?: string;
@@ -22,13 +25,27 @@ export function getLocalDatabaseUrl(databaseName: string): string {
 }
 
 /** Uses pg's parser, because Sequelize misreads socket URLs. */
+function parseClientConfig(databaseUrl: string): ClientConfig {
+  try {
+    return parseIntoClientConfig(databaseUrl);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_INVALID_URL') throw error;
+    throw new OperatorError(
+      'DATABASE_URL is not a valid URL. Percent-encode special characters in its password.',
+    );
+  }
+}
+
+/** Parts that the URL omits default to `PGHOST`, `PGPORT` and `PGUSER`, as they do for psql. */
 export function parseDatabaseUrl(databaseUrl: string): ConnectionOptions {
-  const { user, password, database, ...options } = parseIntoClientConfig(databaseUrl);
+  const { host, port, user, password, database, ...options } = parseClientConfig(databaseUrl);
   if (!database) {
     throw new OperatorError('DATABASE_URL must name a database: postgres://HOST/DATABASE');
   }
   return {
     ...options,
+    host: host || (process.env.PGHOST ?? 'localhost'),
+    port: port || Number(process.env.PGPORT ?? DEFAULT_PORT),
     database,
     user: user || (process.env.PGUSER ?? userInfo().username),
     password: typeof password === 'string' && password !== '' ? password : undefined,

@@ -11,6 +11,7 @@ import { type ConnectionOptions, parseDatabaseUrl } from './connectionOptions';
 import { explainSetupError } from './setupErrors';
 
 const UNDEFINED_DATABASE_CODE = '3D000';
+const MIGRATION_TABLE_NAME = 'schema_migrations';
 
 export interface MigrationContext {
   queryInterface: QueryInterface;
@@ -21,24 +22,34 @@ interface MigrationModule {
   up(context: MigrationContext): Promise<void>;
 }
 
-/** Migrations run in file name order, each in one transaction. They have no `down` step. */
+/** Applies and records the migration in one transaction, so that an interruption undoes both. */
+async function applyMigration(sequelize: Sequelize, name: string): Promise<void> {
+  const fileUrl = pathToFileURL(path.join(import.meta.dirname, 'migrations', `${name}.ts`));
+  const migration = (await import(fileUrl.href)) as MigrationModule;
+  const queryInterface = sequelize.getQueryInterface();
+  await sequelize.transaction(async (transaction) => {
+    await migration.up({ queryInterface, transaction });
+    await queryInterface.bulkInsert(MIGRATION_TABLE_NAME, [{ name }], { transaction });
+  });
+}
+
+/** Migrations run in file name order. They have no `down` step. */
 function createMigrator(sequelize: Sequelize): Umzug {
+  const storage = new SequelizeStorage({ sequelize, tableName: MIGRATION_TABLE_NAME });
   return new Umzug({
     migrations: {
       glob: ['migrations/*.ts', { cwd: import.meta.dirname }],
-      resolve: ({ name }) => ({
-        name: path.basename(name, '.ts'),
-        up: async () => {
-          const fileUrl = pathToFileURL(path.join(import.meta.dirname, 'migrations', name));
-          const migration = (await import(fileUrl.href)) as MigrationModule;
-          const queryInterface = sequelize.getQueryInterface();
-          await sequelize.transaction((transaction) =>
-            migration.up({ queryInterface, transaction }),
-          );
-        },
-      }),
+      resolve: ({ name: fileName }) => {
+        const name = path.basename(fileName, '.ts');
+        return { name, up: () => applyMigration(sequelize, name) };
+      },
     },
-    storage: new SequelizeStorage({ sequelize, tableName: 'schema_migrations' }),
+    storage: {
+      executed: () => storage.executed(),
+      // `applyMigration` has written the row.
+      logMigration: () => Promise.resolve(),
+      unlogMigration: (migration) => storage.unlogMigration(migration),
+    },
     logger: undefined,
   });
 }

@@ -6,7 +6,7 @@ interface DriverError extends Error {
 }
 
 function describeSetupError(error: DriverError, options: ConnectionOptions): string | null {
-  const address = `${options.host || 'localhost'}:${options.port ?? 5432}`;
+  const address = `${options.host}:${options.port}`;
   const passwordMessage = `PostgreSQL needs the password of role "${options.user}". Set DATABASE_URL=postgres://USER:PASSWORD@HOST/${options.database}`;
   if (error.message.startsWith('SASL')) return passwordMessage;
   switch (error.code) {
@@ -17,7 +17,7 @@ function describeSetupError(error: DriverError, options: ConnectionOptions): str
     case 'ETIMEDOUT':
       return `No PostgreSQL server answers at ${address}. Start it (Debian: sudo service postgresql start; Homebrew: brew services start postgresql), or set DATABASE_URL to a running server.`;
     case '28000':
-      return `PostgreSQL does not accept role "${options.user}". Create it with: sudo -u postgres createuser --superuser "${options.user}"`;
+      return `PostgreSQL does not accept role "${options.user}" (${error.message}). If it does not exist, create it with: sudo -u postgres createuser --superuser "${options.user}"`;
     case '28P01':
       return passwordMessage;
     case '3D000':
@@ -28,7 +28,9 @@ function describeSetupError(error: DriverError, options: ConnectionOptions): str
     case '58P01':
       return `PostGIS is not installed on the PostgreSQL server at ${address}. Install it (Debian: sudo apt install postgresql-postgis; Homebrew: brew install postgis).`;
     default:
-      return null;
+      return /\bSSL\b|certificate/.test(error.message)
+        ? `No TLS connection to PostgreSQL at ${address}: ${error.message}. Check sslmode and sslrootcert in DATABASE_URL.`
+        : null;
   }
 }
 
