@@ -1,4 +1,4 @@
-// Writes the database fixture of the current release. Needs pg_dump. See docs/deployment.md.
+// Writes the database fixture of the current release. Needs pg_dump. See docs/testing.md.
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
