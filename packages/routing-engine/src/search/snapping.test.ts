@@ -56,6 +56,15 @@ it('skips a nearer way that is closed to the activity', () => {
   expect(findSnappedWay({ diagram: PARALLEL_WAYS, ways }, 'motorcycle')).toBe('CD');
 });
 
+it.each([
+  ['walk', 'AB'],
+  ['cycle', 'CD'],
+])('beside a sidewalk AB and its street CD, snaps %s to %s', (activity, expectedWay) => {
+  const ways = { AB: { highway: 'footway' }, CD: ROAD };
+
+  expect(findSnappedWay({ diagram: PARALLEL_WAYS, ways }, activity)).toBe(expectedWay);
+});
+
 it('prefers a bridge to the ferry beneath it', () => {
   const diagram = `
                       C

@@ -2,6 +2,7 @@ import type { Activity } from '@fernmile/contracts';
 import { findSegmentIndex, interpolatePosition, type Position } from '@fernmile/geometry';
 
 import { getPointPosition, getWayAttributes, type RoadGraph } from '../graph';
+import { isLastResortEdge } from '../profiles';
 import { CLOSED_COMPONENT_ID, SMALL_COMPONENT_ID } from './components';
 import { type EdgeProjection, findNearbyEdges, projectOntoEdge } from './edgeIndex';
 import { getComponentId, type RoutingNetwork } from './routingNetwork';
@@ -24,10 +25,13 @@ const NODE_TOLERANCE_M = 2;
 /** A tap on the map means the way on the surface, so these count as farther away than they are. */
 const FERRY_PENALTY_M = 100;
 const TUNNEL_PENALTY_M = 15;
+/** A cyclist's tap beside a street means the street, not its sidewalk. */
+const LAST_RESORT_PENALTY_M = 30;
 
-function getPenaltyM(graph: RoadGraph, edge: number): number {
+function getPenaltyM(graph: RoadGraph, activity: Activity, edge: number): number {
   const { roadClass, structure } = getWayAttributes(graph, edge);
   if (roadClass === 'ferry') return FERRY_PENALTY_M;
+  if (isLastResortEdge(graph, activity, edge)) return LAST_RESORT_PENALTY_M;
   return structure === 'tunnel' ? TUNNEL_PENALTY_M : 0;
 }
 
@@ -69,7 +73,7 @@ export function snapPosition(
       if (acceptsEdge && !acceptsEdge(edge)) continue;
       const projection = projectOntoEdge(graph, edge, position);
       if (projection.distanceM > Math.min(nearestScoreM, maxDistanceM)) continue;
-      const scoreM = projection.distanceM + getPenaltyM(graph, edge);
+      const scoreM = projection.distanceM + getPenaltyM(graph, activity, edge);
       if (scoreM < nearestScoreM) [nearest, nearestScoreM] = [projection, scoreM];
     }
   }
