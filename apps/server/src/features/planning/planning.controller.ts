@@ -10,6 +10,8 @@ import { consumeRateLimit, type RateLimit, requireUser, TOKEN_REQUIRED } from '.
 import type { RoutingService } from './routing.service';
 
 const PLAN_LIMIT: RateLimit = { name: 'plans', maxCount: 1200, windowS: 60 };
+/** Up to this size, gzip takes at most about 3 ms, which a stream through the thread pool would double. */
+const MAX_SYNC_COMPRESSION_BYTES = 262_144;
 
 export function registerPlanningEndpoints(
   server: HttpServer,
@@ -27,6 +29,7 @@ export function registerPlanningEndpoints(
         body: planRequestSchema,
         response: { 200: routeDraftSchema },
       },
+      compress: { syncThreshold: MAX_SYNC_COMPRESSION_BYTES },
     },
     async (request) => {
       await consumeRateLimit(context, PLAN_LIMIT, requireUser(request).id);

@@ -11,7 +11,7 @@ new Uint8Array(buffer).set(bytes);
 const graph = { file: { importId: 'drawn', buffer }, network: loadGraphFile(buffer) };
 
 // With these limits, every graph counts as large and every search as long.
-const scheduler = new RoutingScheduler(1e6, { maxSmallGraphEdgeCount: 0, maxInlineWork: 0 });
+const scheduler = new RoutingScheduler(1e6, { maxSmallGraphEdgeCount: 0, maxEventLoopWork: 0 });
 const runTask = vi.spyOn(WorkerPool.prototype, 'runTask');
 
 beforeEach(() => {

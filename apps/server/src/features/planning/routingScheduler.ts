@@ -18,13 +18,13 @@ export interface SchedulerLimits {
   /** On a graph with more edges, a plan does not wait for the customization of its metric. */
   maxSmallGraphEdgeCount: number;
   /** A plan runs on the event loop while its query count times the edge count is at most this. */
-  maxInlineWork: number;
+  maxEventLoopWork: number;
 }
 
-/** About 0.2 s per customization, and about 5 ms of searching. */
+/** About 0.4 s per customization, and about 20 ms of searching. */
 const DEFAULT_LIMITS: SchedulerLimits = {
   maxSmallGraphEdgeCount: 250_000,
-  maxInlineWork: 6_000_000,
+  maxEventLoopWork: 6_000_000,
 };
 
 /** Decides which thread does each piece of routing work, and with which algorithm. */
@@ -62,7 +62,7 @@ export class RoutingScheduler {
 
     const metrics = await customization;
     const queryCount = (waypoints.length - 1) * listSearchedPreferences(preference).length;
-    if (queryCount * getEdgeCount(graph.network.graph) <= this.limits.maxInlineWork) {
+    if (queryCount * getEdgeCount(graph.network.graph) <= this.limits.maxEventLoopWork) {
       return findCachedLegs(graph, request, metrics);
     }
     return this.requestPool.runTask('findLegs', { file: graph.file, metrics, request });
