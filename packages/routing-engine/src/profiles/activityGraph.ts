@@ -111,6 +111,12 @@ export function isEdgeOpen(graph: RoadGraph, activity: Activity, directedEdge: n
   return getActivityGraph(graph, activity).isOpen(directedEdge);
 }
 
+/** Whether `activity` may use `edge` only on foot, or only where it has no alternative. */
+export function isLastResortEdge(graph: RoadGraph, activity: Activity, edge: number): boolean {
+  const access = getWayAttributes(graph, edge).access[ACTIVITY_PROFILES[activity].mode];
+  return access === 'dismount' || access === 'discouraged';
+}
+
 export function getPathDurationS(graph: RoadGraph, activity: Activity, path: EdgePath): number {
   const activityGraph = getActivityGraph(graph, activity);
   const { directedEdges } = path;

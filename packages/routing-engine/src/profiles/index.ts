@@ -1,2 +1,2 @@
-export { getPathDurationS, isEdgeOpen } from './activityGraph';
+export { getPathDurationS, isEdgeOpen, isLastResortEdge } from './activityGraph';
 export { COST_PER_M, type CostModel, createCostModel } from './costModel';
