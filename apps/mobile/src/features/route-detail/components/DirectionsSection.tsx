@@ -13,23 +13,30 @@ interface DirectionsSectionProps {
   onShowAll: () => void;
 }
 
-function NodeSequence({ nodeRefs }: { nodeRefs: string[] }): ReactNode {
+/** An arrow joins two numbers only where signs lead from one to the other. */
+function NodeSequence({ junctions }: { junctions: Instruction[] }): ReactNode {
   const styles = useStyles();
   return (
     <View
       accessible
       role="group"
-      aria-label={`Junction numbers: ${nodeRefs.join(', ')}`}
+      aria-label={`Junction numbers: ${junctions.map(({ nodeRef }) => nodeRef).join(', ')}`}
       style={styles.sequence}
     >
-      {nodeRefs.map((nodeRef, index) => (
+      {junctions.map(({ nodeRef, nextNodeRef }, index) => (
         <View key={index} style={styles.step}>
           <View style={styles.sign}>
             <AppText variant="label" color="action">
               {nodeRef}
             </AppText>
           </View>
-          {index < nodeRefs.length - 1 && <Icon name="chevron-right" size={18} color="textMuted" />}
+          {index < junctions.length - 1 && (
+            <Icon
+              name={nextNodeRef ? 'chevron-right' : 'dots-horizontal'}
+              size={18}
+              color="textMuted"
+            />
+          )}
         </View>
       ))}
     </View>
@@ -38,14 +45,14 @@ function NodeSequence({ nodeRefs }: { nodeRefs: string[] }): ReactNode {
 
 export function DirectionsSection({ instructions, onShowAll }: DirectionsSectionProps): ReactNode {
   // A large junction carries its number on several instructions in a row.
-  const nodeRefs = instructions
-    .flatMap((instruction) => instruction.nodeRef ?? [])
-    .filter((nodeRef, index, allRefs) => nodeRef !== allRefs[index - 1]);
+  const junctions = instructions
+    .filter(({ nodeRef }) => nodeRef !== undefined)
+    .filter(({ nodeRef }, index, numbered) => nodeRef !== numbered.at(index + 1)?.nodeRef);
   return (
     <>
-      {nodeRefs.length > 1 && (
+      {junctions.length > 1 && (
         <SectionCard title="Junction numbers">
-          <NodeSequence nodeRefs={nodeRefs} />
+          <NodeSequence junctions={junctions} />
         </SectionCard>
       )}
       <SectionCard title="Directions">

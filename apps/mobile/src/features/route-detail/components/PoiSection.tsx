@@ -49,7 +49,9 @@ function PoiGroup({
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   if (pois.length === 0) return null;
-  const shownPois = isExpanded ? pois : pois.slice(0, COLLAPSED_ROW_COUNT);
+  // The button is as tall as one row.
+  const isCollapsed = !isExpanded && pois.length > COLLAPSED_ROW_COUNT + 1;
+  const shownPois = isCollapsed ? pois.slice(0, COLLAPSED_ROW_COUNT) : pois;
   return (
     <View>
       <View style={styles.row}>
