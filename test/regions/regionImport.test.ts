@@ -52,6 +52,14 @@ describe('Liechtenstein', () => {
     ).toBeCloseTo(1, 1);
   });
 
+  it('publishes a route whole although its relation omits a crossing', () => {
+    expect(findRoute('Fürstin-Gina-Weg Malbun').distanceM).toBeGreaterThan(10_000);
+  });
+
+  it('returns along an out-and-back route', () => {
+    expect(findRoute('Gafadura-Tour').distanceM / 22_000).toBeCloseTo(1, 1);
+  });
+
   it('knows the elevation of every route, despite voids', () => {
     expect(routes.filter(({ ascentM }) => ascentM === null)).toEqual([]);
   });
