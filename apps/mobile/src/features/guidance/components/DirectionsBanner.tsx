@@ -17,11 +17,10 @@ import {
   spacing,
   usePalette,
 } from '../../../shared/design';
-import { HAZARD_LABELS } from '../../../shared/format';
 import { usePreference } from '../../../shared/hooks';
 import { useGuidanceSession, useGuidanceState } from '../hooks/useGuidanceSession';
 import { useMaxFontScale } from '../hooks/useIsShortScreen';
-import { describeDirections, formatCueDistance } from '../services/describeDirections';
+import { describeDirections, describeHazard } from '../services/describeDirections';
 import { ManeuverSymbol } from './ManeuverSymbol';
 
 const SYMBOL_SIZE = 60;
@@ -147,10 +146,7 @@ export function DirectionsBanner(): ReactNode {
             size={STRIP_SYMBOL_SIZE}
             color="onWarning"
           />
-          <StripText
-            color="onWarning"
-            text={`${HAZARD_LABELS[upcomingHazard.hazard.type]} in ${formatCueDistance(upcomingHazard.distanceM, units)}`}
-          />
+          <StripText color="onWarning" text={describeHazard(upcomingHazard, units)} />
         </View>
       )}
       {thenInstruction && (

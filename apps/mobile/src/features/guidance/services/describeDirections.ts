@@ -1,4 +1,4 @@
-import type { Units } from '@fernmile/contracts';
+import type { Hazard, Units } from '@fernmile/contracts';
 import {
   composeInstructionLabel,
   type Directions,
@@ -9,7 +9,7 @@ import {
   roundDistance,
 } from '@fernmile/guidance-engine';
 
-import { formatDistance, formatDuration } from '../../../shared/format';
+import { formatDistance, formatDuration, HAZARD_LABELS } from '../../../shared/format';
 import type { InstructionNotice } from '../../../shared/ports';
 
 const COMPASS_POINTS = [
@@ -49,6 +49,18 @@ export function formatCueDistance(distanceM: number, units: Units): string {
   return `${amount} ${unit}`;
 }
 
+function isReached(distanceM: number): boolean {
+  return roundDistance(distanceM, 'km').amount === 0;
+}
+
+export function describeHazard(
+  { hazard, distanceM }: { hazard: Hazard; distanceM: number },
+  units: Units,
+): string {
+  const label = HAZARD_LABELS[hazard.type];
+  return isReached(distanceM) ? label : `${label} in ${formatCueDistance(distanceM, units)}`;
+}
+
 function formatCompassPoint(bearingDeg: number): string {
   return COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
 }
@@ -60,7 +72,7 @@ export function describeDirections(
 ): { headline: string; detail: string } {
   switch (directions.kind) {
     case 'instruction': {
-      const isAtTurn = roundDistance(directions.distanceM, 'km').amount === 0;
+      const isAtTurn = isReached(directions.distanceM);
       return {
         headline: isAtTurn ? 'Now' : formatCueDistance(directions.distanceM, units),
         detail: composeInstructionLabel(directions.instruction),
