@@ -37,6 +37,11 @@ describe('createGraphBuilder', () => {
     expect(findNodePath(network, { activity: 'walk', to: 'E' })).toBeNull();
   });
 
+  it('omits the outline of a road surface', () => {
+    const { graph } = buildTestNetwork({ diagram, ways: {}, multipolygons: { CEGFC: STREET } });
+    expect(getEdgeCount(graph)).toBe(0);
+  });
+
   it('omits a way that is closed to every mode', () => {
     expect(getEdgeCount(buildSingleWayNetwork(PRIVATE_PATH).graph)).toBe(0);
   });

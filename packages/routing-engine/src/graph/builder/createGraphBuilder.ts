@@ -13,6 +13,9 @@ interface GraphBuilder extends Required<OsmFeatureHandler> {
   buildGraph(): RoadGraph;
 }
 
+/** Any other `highway` multipolygon is the surface of a road, whose outline is its curb. */
+const SQUARE_HIGHWAYS = ['pedestrian', 'footway', 'platform'];
+
 /** The fields that the stages after `buildTopology` replace. */
 const PENDING_FIELDS = {
   pointElevationsM: new Float32Array(),
@@ -72,7 +75,8 @@ export function createGraphBuilder(options: { elevationSource: ElevationSource }
     handleArea(area) {
       landscapeMap.addArea(area);
       // A square is routable along its outline. One that is a closed way has been added as a way.
-      if (area.sourceType !== 'relation' || area.tags.highway === undefined) return;
+      if (area.sourceType !== 'relation' || !SQUARE_HIGHWAYS.includes(area.tags.highway ?? ''))
+        return;
       for (const ring of area.polygons.flat()) {
         collector.addWay({ ...ring, id: -area.id, tags: area.tags });
       }
