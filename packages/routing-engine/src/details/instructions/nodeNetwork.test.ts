@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildTestNetwork, describeNodePath, listTurns, STREET } from '../../testing';
+import {
+  buildSingleWayNetwork,
+  buildTestNetwork,
+  describeNodePath,
+  listTurns,
+  STREET,
+} from '../../testing';
 
 function buildNodeNetwork(nodes, route = 'bicycle', signpostedWays = ['AXC', 'XYZ', 'ZB']) {
   return buildTestNetwork({
@@ -48,6 +54,15 @@ describe('node networks', () => {
   it('announce a junction that is mapped as several nodes once', () => {
     const network = buildNodeNetwork({ ...CYCLING_NODES, Y: { rcn_ref: '52' } });
     expect(listTurns(network, 'AXYZB').map(({ nodeRef }) => nodeRef)).toEqual(['52', '47']);
+  });
+
+  it('never point from a number toward the same number', () => {
+    const network = buildSingleWayNetwork(STREET, {
+      nodes: { A: { rcn_ref: '90' }, B: { rcn_ref: '90' } },
+      relations: [{ tags: { type: 'route', route: 'bicycle' }, members: [['way', 'AB']] }],
+    });
+
+    expect(describeNodePath(network, 'AB', 'cycle').instructions[0].text).toBe('Start at 90');
   });
 
   it('name no next junction where the route leaves the signposted ways', () => {

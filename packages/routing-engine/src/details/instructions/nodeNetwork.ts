@@ -114,7 +114,7 @@ export function addNodeRefs(
     const maneuver = getOrAddManeuver(activityGraph, trace, visit, maneuvers);
     maneuver.nodeRef = visit.nodeRef;
     const next = visits.at(index + 1);
-    if (!next) return;
+    if (!next || next.nodeRef === visit.nodeRef) return;
     const signpostedShare = (next.signpostedM - visit.signpostedM) / (next.startM - visit.startM);
     if (signpostedShare >= MIN_SIGNPOSTED_SHARE) maneuver.nextNodeRef = next.nodeRef;
   });
