@@ -1,4 +1,4 @@
-import type { Activity } from '@fernmile/contracts';
+import type { Activity, Preference } from '@fernmile/contracts';
 import { clampNumber } from '@fernmile/geometry';
 
 import { getEdgeTurnAngleDeg, type RoadGraph, toEdge } from '../graph';
@@ -6,8 +6,35 @@ import { COST_PER_M, createCostModel } from '../profiles';
 
 // The cost of a match is its negative log-likelihood, scaled so that a meter of route costs about 1.
 
-export const MIN_COST_PER_M = 0.85;
+/** An assumption about how the line's author chose between ways. */
+export interface RoutePrior {
+  preference: Preference;
+  /** Applied to the preference's cost per meter: 0 ignores that cost, and 1 takes it in full. */
+  costExponent: number;
+  /** Share of the preference's turn costs that applies. */
+  turnCostShare: number;
+  steeringCostPerDeg: number;
+}
+
+/** Weak, so that it only decides between ways that fit equally well. */
+export const DIRECT_PRIOR: RoutePrior = {
+  preference: 'shortest',
+  costExponent: 0.25,
+  turnCostShare: 0,
+  steeringCostPerDeg: 0.17,
+};
+/** Strong: someone who avoids traffic takes the path beside a road, also where it adds turns. */
+export const SCENIC_PRIOR: RoutePrior = {
+  preference: 'scenic',
+  costExponent: 1,
+  turnCostShare: 1,
+  steeringCostPerDeg: 0.04,
+};
+
+export const MIN_COST_PER_M = 0.5;
 export const U_TURN_COST = 80;
+/** A state that costs this much more than the best one is dropped. A U-turn must survive it. */
+export const BEAM_WIDTH = 1.75 * U_TURN_COST;
 /** Keeps a few points beside a redrawn way from forcing a detour on an otherwise exact line. */
 export const MAX_EMISSION_COST = 70;
 /** Paid on leaving the network for the user's own line, and again on returning. */
@@ -16,11 +43,10 @@ export const NETWORK_SWITCH_COST = 150;
 export const OFF_NETWORK_COST_PER_M = 3;
 
 const CLOSED_EDGE_COST_PER_M = 2.4;
-const STEERING_COST_PER_DEG = 0.27;
-const COST_PER_LOG_LIKELIHOOD = 7;
+/** Also the cost of a forbidden turn. */
+const MAX_TURN_COST = 60;
+const COST_PER_LOG_LIKELIHOOD = 5;
 const DEGREES_OF_FREEDOM = 16;
-/** Small, so that the activity's preference only decides between ways that fit equally well. */
-const PREFERENCE_WEIGHT = 0.12;
 /** A step backward is measured from the farthest of several noisy points, so it varies more. */
 const BACKWARD_NOISE_FACTOR = 1.5;
 const MAX_BACKWARD_DEVIATIONS = 10;
@@ -31,23 +57,44 @@ export function getEmissionCost(distanceM: number, noiseM: number): number {
   return (COST_PER_LOG_LIKELIHOOD * (DEGREES_OF_FREEDOM + 1) * logTerm) / 2;
 }
 
-export function getSteeringCost(graph: RoadGraph, fromEdge: number, nextEdge: number): number {
-  return STEERING_COST_PER_DEG * Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, nextEdge));
+interface TransitionCosts {
+  getSteeringCost: (fromEdge: number, nextEdge: number) => number;
+  /** `distanceM` is negative for a step backward. */
+  getTravelCost: (directedEdge: number, distanceM: number) => number;
 }
 
-/** The cost of moving along a directed edge. `distanceM` is negative for a step backward. */
-export function createTravelCostFunction(
+export function createTransitionCosts(
   graph: RoadGraph,
   activity: Activity,
+  { preference, costExponent, turnCostShare, steeringCostPerDeg }: RoutePrior,
   noiseM: number,
-): (directedEdge: number, distanceM: number) => number {
-  const { getEdgeCost } = createCostModel(graph, activity, 'scenic');
-  return (directedEdge, distanceM) => {
-    if (distanceM < -MAX_BACKWARD_DEVIATIONS * noiseM) return Infinity;
-    if (distanceM <= 0) return getEmissionCost(distanceM, BACKWARD_NOISE_FACTOR * noiseM);
-    const costFactor =
-      getEdgeCost(directedEdge) / (COST_PER_M * graph.edgeLengthsM[toEdge(directedEdge)]);
-    const costPerM = 1 + PREFERENCE_WEIGHT * Math.log(costFactor);
-    return distanceM * clampNumber(costPerM, MIN_COST_PER_M, CLOSED_EDGE_COST_PER_M);
+): TransitionCosts {
+  const { getEdgeCost, getTurnCost } = createCostModel(graph, activity, preference);
+  const costsPerMByEdge = new Map<number, number>();
+
+  function getCostPerM(directedEdge: number): number {
+    let costPerM = costsPerMByEdge.get(directedEdge);
+    if (costPerM === undefined) {
+      const lengthM = graph.edgeLengthsM[toEdge(directedEdge)];
+      const costFactor = getEdgeCost(directedEdge) / (COST_PER_M * lengthM);
+      costPerM = clampNumber(costFactor ** costExponent, MIN_COST_PER_M, CLOSED_EDGE_COST_PER_M);
+      costsPerMByEdge.set(directedEdge, costPerM);
+    }
+    return costPerM;
+  }
+
+  return {
+    getSteeringCost(fromEdge, nextEdge) {
+      const angleCost =
+        steeringCostPerDeg * Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, nextEdge));
+      if (turnCostShare === 0) return angleCost;
+      const turnCost = Math.min(getTurnCost(fromEdge, nextEdge) / COST_PER_M, MAX_TURN_COST);
+      return angleCost + turnCostShare * turnCost;
+    },
+    getTravelCost(directedEdge, distanceM) {
+      if (distanceM < -MAX_BACKWARD_DEVIATIONS * noiseM) return Infinity;
+      if (distanceM <= 0) return getEmissionCost(distanceM, BACKWARD_NOISE_FACTOR * noiseM);
+      return distanceM * getCostPerM(directedEdge);
+    },
   };
 }

@@ -2,7 +2,7 @@ import { getDestination, getDistanceM, getLineLengthM } from '@fernmile/geometry
 import { describe, expect, it } from 'vitest';
 
 import { buildRoutingNetwork } from '../search';
-import { buildTestNetwork } from '../testing';
+import { buildSingleWayNetwork, buildTestNetwork } from '../testing';
 import { matchLine } from './matchLine';
 import { createNoisyLine, resampleLine } from './testing/noisyLine';
 
@@ -109,6 +109,15 @@ describe('a line along the ways', () => {
     ['walk', []],
   ])('matches a canal for %s as %j', (activity, expectedNames) => {
     expect(listStreetNames(matchWalk(drawLine('PQ'), { activity }))).toEqual(expectedNames);
+  });
+
+  it('gains the hazard of a path that is too demanding for the planner', () => {
+    const path = buildSingleWayNetwork({ highway: 'path', sac_scale: 'alpine_hiking' });
+    const geometry = [...'AB'].map((name) => [...path.getPosition(name), null]);
+
+    expect(
+      matchLine(buildRoutingNetwork(path.graph), { activity: 'walk', geometry }).hazards,
+    ).toMatchObject([{ type: 'demanding_path' }]);
   });
 
   it('keeps a bend between two very long segments of one way', () => {

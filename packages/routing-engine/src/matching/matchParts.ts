@@ -5,12 +5,9 @@ import type { RouteStretch } from '../details';
 import { traceRoute } from '../details/routeTrace';
 import { getActivityGraph } from '../profiles/activityGraph';
 import type { RoutingNetwork } from '../search';
-import { createCandidateFinder } from './candidates';
-import { estimateLineModel } from './lineModel';
-import { selectObservations } from './observations';
+import { createLineDecoder } from './lineDecoder';
 import { collectMatchedSections } from './sections';
 import { buildStretches } from './stretches';
-import { createViterbiDecoder } from './viterbi';
 
 /** The part of a line between two gaps. */
 export interface Part {
@@ -40,10 +37,9 @@ function sumLengthsM(parts: Part[]): number {
 function runMatchingPass(network: RoutingNetwork, activity: Activity, parts: Part[]): Part[] {
   const { graph } = network;
   const allPoints = parts.flatMap(({ points }) => points);
-  const lineModel = estimateLineModel(allPoints, createCandidateFinder(network, activity));
-  const decodeObservations = createViterbiDecoder(network, activity, lineModel.noiseM);
+  const decodePoints = createLineDecoder(network, activity, allPoints);
   return parts.map(({ points }) => {
-    const lastStep = decodeObservations(selectObservations(points, lineModel));
+    const lastStep = decodePoints(points);
     const stretches = buildStretches(graph, points, collectMatchedSections(graph, lastStep));
     const { line, offNetworkRanges } = traceRoute(getActivityGraph(graph, activity), stretches);
     return {

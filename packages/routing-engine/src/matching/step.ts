@@ -13,6 +13,8 @@ export interface Step {
   pointIndex: number;
   /** Cost of the match so far; see `matchCosts.ts`. */
   cost: number;
+  /** The part of `cost` that this step adds for its distance from the point. */
+  emissionCost: number;
   /** Distance along the route from the latest hidden state. */
   routeM: number;
   previous: Step | null;
@@ -20,4 +22,11 @@ export interface Step {
 
 export function findCheapestStep(steps: readonly Step[]): Step {
   return steps.reduce((best, step) => (step.cost < best.cost ? step : best));
+}
+
+/** How far the whole match lies from the points of the line. */
+export function sumEmissionCosts(lastStep: Step): number {
+  let sum = 0;
+  for (let step: Step | null = lastStep; step; step = step.previous) sum += step.emissionCost;
+  return sum;
 }
