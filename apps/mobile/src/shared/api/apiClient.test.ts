@@ -10,11 +10,11 @@ function createDecliningClient(answerSignedOutRequest) {
   sessionStore.subscribe(({ signInReason, completeSignInRequest }) => {
     if (signInReason !== null) void Promise.resolve().then(completeSignInRequest);
   });
-  async function transport({ token }) {
+  async function sendRequest({ token }) {
     if (token) throw new ApiError('unauthorized', 'The bearer token has expired');
     return answerSignedOutRequest();
   }
-  return createApiClient(transport, sessionStore, createConnectivityStore());
+  return createApiClient(sendRequest, sessionStore, createConnectivityStore());
 }
 
 describe('after a 401 and a declined sign-in', () => {
