@@ -132,19 +132,22 @@ describe('outliers', () => {
     expect(trip.progressM).toBeCloseTo(10, 0);
   });
 
-  it.each([[3_000_000], [800]])('are dropped at %i m from the exit of a tunnel', (outlierEastM) => {
-    const trip = startRide([
-      [0, 0],
-      [0, 3000],
-    ]);
+  it.each([[3_000_000], [800], [30]])(
+    'are dropped at %i m from the exit of a tunnel',
+    (outlierEastM) => {
+      const trip = startRide([
+        [0, 0],
+        [0, 3000],
+      ]);
 
-    trip.skipTime(90);
-    trip.reportPosition([outlierEastM, 1000]);
-    trip.reportPosition([0, 1500]);
+      trip.skipTime(90);
+      trip.reportPosition([outlierEastM, 1000]);
+      trip.reportPosition([0, 1500]);
 
-    expect(trip.progressM).toBeCloseTo(1500, 0);
-    expect(trip.announcements).toEqual([]);
-  });
+      expect(trip.progressM).toBeCloseTo(1500, 0);
+      expect(trip.announcements).toEqual([]);
+    },
+  );
 });
 
 it.each([0, -1, NaN, 900, undefined])(

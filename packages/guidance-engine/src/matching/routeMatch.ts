@@ -1,8 +1,9 @@
 import { clampNumber, getDistanceM } from '@fernmile/geometry';
 
-import { OFF_ROUTE_DISTANCE_M } from '../deviation';
+import { BACK_ON_ROUTE_DISTANCE_M, OFF_ROUTE_DISTANCE_M } from '../deviation';
 import { getIntervalS } from '../fixes/locationFix';
 import type { MotionSample } from '../fixes/motion';
+import { MAX_REGULAR_INTERVAL_S } from '../fixes/signal';
 import type { LinePass, RouteLine } from '../route/routeLine';
 import {
   type DistantSection,
@@ -116,6 +117,13 @@ function smoothProgressM({ pass, filter }: Hypothesis, jitterM: number): number 
   return pass.progressM + clampNumber(filter.progressM - pass.progressM, -maxShiftM, maxShiftM);
 }
 
+function isProbableOutlier(match: RouteMatch, best: Hypothesis, sample: MotionSample): boolean {
+  // After a gap the search window is so wide that an outlier can land beside some part of it.
+  const isAfterGap = getIntervalS(match.matchedSample, sample) > MAX_REGULAR_INTERVAL_S;
+  const isBesideLine = best.pass.offsetM > BACK_ON_ROUTE_DISTANCE_M;
+  return best.cost - match.leader.cost > OUTLIER_COST || (isAfterGap && isBesideLine);
+}
+
 function followCurrentSection(
   line: RouteLine,
   match: RouteMatch,
@@ -132,8 +140,9 @@ function followCurrentSection(
   });
   const missCount = match.missCount + 1;
   if (extended.length === 0) return { ...match, missCount, isOnSection: false };
-  const isUnlikely = extended[0].cost - match.leader.cost > OUTLIER_COST;
-  if (isUnlikely && missCount === 1) return { ...match, missCount, lineStepM: 0 };
+  if (missCount === 1 && isProbableOutlier(match, extended[0], sample)) {
+    return { ...match, missCount, lineStepM: 0 };
+  }
 
   const leader = selectLeader(extended, match.leader);
   const offsetChangeM = Math.abs(leader.pass.offsetM - match.leader.pass.offsetM);
