@@ -4,15 +4,13 @@ import type { Position } from '@fernmile/geometry';
 import type { RoutingNetwork } from '../search';
 import { createCandidateFinder } from './candidates';
 import { estimateLineModel } from './lineModel';
-import { DIRECT_PRIOR, SCENIC_PRIOR } from './matchCosts';
+import { DIRECT_PRIOR, EXACT_PRIOR, MIN_AMBIGUOUS_NOISE_M, SCENIC_PRIOR } from './matchCosts';
 import { selectObservations } from './observations';
 import { type Step, sumEmissionCosts } from './step';
 import { createTransitionSearch } from './transitions';
 import { buildTrellis } from './trellis';
 import { decodeTrellis } from './viterbi';
 
-/** With less noise, the points alone distinguish a road from the path beside it. */
-const MIN_AMBIGUOUS_NOISE_M = 1.5;
 /** A weak prior also fits the noise, so the scenic match may lie this much farther from the points. */
 const MAX_SCENIC_EMISSION_RATIO = 1.002;
 
@@ -28,13 +26,15 @@ export function createLineDecoder(
   const findCandidates = createCandidateFinder(network, activity);
   const lineModel = estimateLineModel(wholeLine, findCandidates);
   const { noiseM } = lineModel;
-  const directSearch = createTransitionSearch(network, activity, DIRECT_PRIOR, noiseM);
+  const isExact = noiseM < MIN_AMBIGUOUS_NOISE_M;
+  const directPrior = isExact ? EXACT_PRIOR : DIRECT_PRIOR;
+  const directSearch = createTransitionSearch(network, activity, directPrior, noiseM);
   const scenicSearch = createTransitionSearch(network, activity, SCENIC_PRIOR, noiseM);
 
   return (points) => {
     const trellis = buildTrellis(selectObservations(points, lineModel), findCandidates, noiseM);
     const directMatch = decodeTrellis(network.graph, trellis, directSearch);
-    if (noiseM < MIN_AMBIGUOUS_NOISE_M) return directMatch;
+    if (isExact) return directMatch;
     const scenicMatch = decodeTrellis(network.graph, trellis, scenicSearch);
     const maxEmissionCost = MAX_SCENIC_EMISSION_RATIO * sumEmissionCosts(directMatch);
     return sumEmissionCosts(scenicMatch) <= maxEmissionCost ? scenicMatch : directMatch;

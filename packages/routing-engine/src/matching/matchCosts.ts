@@ -23,6 +23,8 @@ export const DIRECT_PRIOR: RoutePrior = {
   turnCostShare: 0,
   steeringCostPerDeg: 0.17,
 };
+/** For a line without noise. Its turns cost more, so that a detour cannot undercut a U-turn. */
+export const EXACT_PRIOR: RoutePrior = { ...DIRECT_PRIOR, steeringCostPerDeg: 0.27 };
 /** Strong: someone who avoids traffic takes the path beside a road, also where it adds turns. */
 export const SCENIC_PRIOR: RoutePrior = {
   preference: 'scenic',
@@ -31,6 +33,8 @@ export const SCENIC_PRIOR: RoutePrior = {
   steeringCostPerDeg: 0.04,
 };
 
+/** With less noise, the points alone distinguish a road from the path beside it. */
+export const MIN_AMBIGUOUS_NOISE_M = 1.5;
 export const MIN_COST_PER_M = 0.5;
 export const U_TURN_COST = 80;
 /** A state that costs this much more than the best one is dropped. A U-turn must survive it. */
@@ -45,7 +49,8 @@ export const OFF_NETWORK_COST_PER_M = 3;
 const CLOSED_EDGE_COST_PER_M = 2.4;
 /** Also the cost of a forbidden turn. */
 const MAX_TURN_COST = 60;
-const COST_PER_LOG_LIKELIHOOD = 5;
+/** The distance to the nearest way underestimates the noise, so noisy points weigh less. */
+const COST_PER_LOG_LIKELIHOOD = { exact: 7, noisy: 5 };
 const DEGREES_OF_FREEDOM = 16;
 /** A step backward is measured from the farthest of several noisy points, so it varies more. */
 const BACKWARD_NOISE_FACTOR = 1.5;
@@ -54,7 +59,8 @@ const MAX_BACKWARD_DEVIATIONS = 10;
 /** Student's t-distribution: unlike a normal one, it keeps a few far points from deciding. */
 export function getEmissionCost(distanceM: number, noiseM: number): number {
   const logTerm = Math.log1p((distanceM / noiseM) ** 2 / DEGREES_OF_FREEDOM);
-  return (COST_PER_LOG_LIKELIHOOD * (DEGREES_OF_FREEDOM + 1) * logTerm) / 2;
+  const weight = COST_PER_LOG_LIKELIHOOD[noiseM < MIN_AMBIGUOUS_NOISE_M ? 'exact' : 'noisy'];
+  return (weight * (DEGREES_OF_FREEDOM + 1) * logTerm) / 2;
 }
 
 interface TransitionCosts {

@@ -17,7 +17,7 @@ export type TransitionSearch = (
 ) => void;
 
 /** Bounds the work for one line. While it is used up, the line keeps its own shape. */
-const EXPANSION_BUDGET = { initialCount: 500_000, countPerObservation: 60 };
+const EXPANSION_LIMITS = { initialCount: 500_000, countPerObservation: 60 };
 
 /**
  * The cost of a transition is linear in the length of its route. One bounded A* search from
@@ -35,7 +35,7 @@ export function createTransitionSearch(
   const originalEdgeCount = getOriginalEdgeCount(graph);
   const { getTravelCost, getSteeringCost } = createTransitionCosts(graph, activity, prior, noiseM);
   const queue = new FlatQueue<Step>();
-  let remainingExpansionCount = EXPANSION_BUDGET.initialCount;
+  let remainingExpansionCount = EXPANSION_LIMITS.initialCount;
 
   function relaxState(from: Step, state: Step, maxRouteM: number): void {
     const distanceM = state.offsetM - from.offsetM;
@@ -83,7 +83,7 @@ export function createTransitionSearch(
 
   return (previousStates, states, column) => {
     const { pointIndex, maxRouteM } = column.observation;
-    remainingExpansionCount += EXPANSION_BUDGET.countPerObservation;
+    remainingExpansionCount += EXPANSION_LIMITS.countPerObservation;
     if (states.length === 0 || remainingExpansionCount < 0) return;
     const stateByEdge = new Map<number, Step>();
     for (const state of states) stateByEdge.set(state.directedEdge, state);
