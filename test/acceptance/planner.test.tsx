@@ -230,6 +230,16 @@ it('leads from an area without map data to the nearest region', async () => {
   expect(containsPosition(getMap().getViewport().bbox, START)).toBe(true);
 });
 
+it('offers no round trip for a water activity', async () => {
+  await planRoute(START);
+
+  await pressButton('Activity: Walking');
+  await pressControl('radio', 'Kayak');
+
+  expect(screen.getByText('Where to next?')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Round trip' })).toBeNull();
+});
+
 describe('round trips', () => {
   beforeEach(async () => {
     await planRoute(START);

@@ -1,3 +1,4 @@
+import { isWaterActivity } from '@fernmile/contracts';
 import type { BoundingBox } from '@fernmile/geometry';
 import type { ReactNode } from 'react';
 
@@ -50,14 +51,17 @@ export function PlanStartPrompt({
     navigation.navigate('RoundTrip', { start: waypoints.at(0) ?? viewCenter, activity });
   }
 
+  const roundTripButton: AppButtonProps = {
+    label: 'Round trip',
+    icon: 'auto-fix',
+    variant: 'outlined',
+    onPress: openRoundTrip,
+  };
   return (
     <PanelPrompt
       title={hasStart ? 'Where to next?' : 'Plan a route'}
       message={hasStart ? 'Tap the map to add a waypoint.' : 'Tap the map to set your start.'}
-      buttons={[
-        searchButton,
-        { label: 'Round trip', icon: 'auto-fix', variant: 'outlined', onPress: openRoundTrip },
-      ]}
+      buttons={isWaterActivity(activity) ? [searchButton] : [searchButton, roundTripButton]}
     />
   );
 }
