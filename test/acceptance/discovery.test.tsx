@@ -42,6 +42,12 @@ describe('start', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
+  it('does not present the results sheet to screen readers as a slider', async () => {
+    await launchApp();
+
+    expect(screen.queryAllByRole('adjustable')).toHaveLength(0);
+  });
+
   it('shows the world and its routes when location is denied', async () => {
     const phone = createTestPhone();
     phone.locationSource.access = 'denied';

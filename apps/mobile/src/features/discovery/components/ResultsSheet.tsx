@@ -1,4 +1,7 @@
-import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  useBottomSheetScrollableCreator,
+} from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -36,7 +39,7 @@ function SheetResults(): ReactNode {
   if (isOffline) {
     return (
       <>
-        <ResultsHeader title="Downloaded routes" />
+        <ResultsHeader title="Offline: downloaded routes" />
         <OfflineRouteList listProps={listProps} />
       </>
     );
@@ -57,6 +60,20 @@ function SheetResults(): ReactNode {
         listProps={listProps}
       />
     </>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
   );
 }
 
@@ -85,9 +102,9 @@ export function ResultsSheet({ heights, isHidden, ...sheetProps }: ResultsSheetP
         animateOnMount={false}
         // Otherwise iOS reads the whole sheet as one element.
         accessible={false}
-        backgroundStyle={styles.background}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={styles.handleIndicator}
+        // Screen readers announce the default components as sliders, which have no actions.
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
         {...sheetProps}
       >
         {/* Without a height limit the list mounts every row. */}
@@ -103,14 +120,15 @@ const useStyles = createThemedStyles((palette) => ({
   layer: { pointerEvents: 'box-none' },
   hiddenLayer: { transform: [{ translateY: '100%' }] },
   background: {
+    pointerEvents: 'none',
     borderRadius: radii.sheet,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
     backgroundColor: palette.surface,
     ...shadows.overlay,
   },
-  handle: { height: SHEET_HANDLE_HEIGHT, paddingTop: spacing.sm, paddingBottom: 0 },
-  handleIndicator: { width: 40, height: 4, backgroundColor: palette.outline },
+  handle: { height: SHEET_HANDLE_HEIGHT, paddingTop: spacing.sm, alignItems: 'center' },
+  handleIndicator: { width: 40, height: 4, borderRadius: 2, backgroundColor: palette.outline },
   content: { flex: 1 },
   list: {
     paddingHorizontal: spacing.gutter,
