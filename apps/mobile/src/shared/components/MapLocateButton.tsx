@@ -33,7 +33,7 @@ export function MapLocateButton({ onLocate }: { onLocate: (position: LatLon) => 
         isVisible={needsSettings}
         title="Location is off"
         message="Turn on location for Fernmile in your phone’s settings to see where you are."
-        confirmLabel="Open settings"
+        confirmLabel="Open Settings"
         cancelLabel="Not now"
         onConfirm={() => {
           setNeedsSettings(false);

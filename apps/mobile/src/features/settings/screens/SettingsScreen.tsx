@@ -15,7 +15,7 @@ import { DeleteAccountGroup } from '../components/DeleteAccountGroup';
 import { NavigationGroup } from '../components/NavigationGroup';
 import { LinkRow, SettingsGroup } from '../components/SettingsRows';
 
-const UNITS_LABELS: Record<Units, string> = { km: 'Kilometres', mi: 'Miles' };
+const UNITS_LABELS: Record<Units, string> = { km: 'Kilometers', mi: 'Miles' };
 
 export function SettingsScreen({ navigation }: MainTabScreenProps<'Settings'>): ReactNode {
   const { sessionStore, dependencies } = useAppContext();
