@@ -31,7 +31,7 @@ export function createTestPhone({ api = createFakeApi(), ...dependencyOverrides 
     return network.interceptRequest(request) ?? api.handleRequest(request);
   });
 
-  async function httpAdapter(config) {
+  async function sendToFakeApi(config) {
     const { status, headers, body } = await sendRequest({
       method: config.method.toUpperCase(),
       url: axios.getUri(config),
@@ -59,7 +59,7 @@ export function createTestPhone({ api = createFakeApi(), ...dependencyOverrides 
     api,
     network,
     config: { apiUrl: 'https://fernmile.example', appVersion: '1.0.0' },
-    httpAdapter,
+    httpAdapter: sendToFakeApi,
     fileStore,
     MapView: createCanvasMapView({ readLocalTile: (path) => fileStore.readLocalTile(path) }),
     locationSource: new SimulatedLocationSource(toLatLon(VADUZ)),

@@ -25,10 +25,10 @@ import {
 } from './lineMovement';
 
 const UNEXPECTED_PASS_COST = 2;
-/** A rival outside the search window must be better by this cost before it takes the lead. */
+/** A hypothesis outside the search window must be better by this cost to become the leader. */
 const LEADER_CHANGE_COST = 3;
 /** Identical laps fit equally well forever, so following one must gradually exclude the others. */
-const RIVAL_COST_PER_M = 0.2;
+const DISTANT_HYPOTHESIS_COST_PER_M = 0.2;
 /** A distant pass competes with the current one only when it is this much nearer to the fix. */
 const MIN_OFFSET_ADVANTAGE_M = 20;
 /** A fix that is this unlikely is skipped, unless the one before it was skipped too. */
@@ -90,7 +90,7 @@ export function joinRoute(
 ): RouteMatch | null {
   if (passes.every(({ offsetM }) => offsetM > OFF_ROUTE_DISTANCE_M)) return null;
   const candidates = sortByProximity(passes, expectedM);
-  // At the start of a loop, the end must not be a rival that a little noise could promote.
+  // At the start of a loop, the end must not be a hypothesis that a little noise could promote.
   const isAtStart = expectedM === 0 && candidates[0].progressM <= SEARCH_WINDOW_M;
   const hypotheses = candidates
     .slice(0, isAtStart ? 1 : MAX_HYPOTHESIS_COUNT)
@@ -154,13 +154,13 @@ function followCurrentSection(
     getDistanceM(match.matchedSample.position, sample.position),
   );
   const wrongWayScore = updateWrongWayScore(match.wrongWayScore, lineStepM, noiseM);
-  const rivalCost = wrongWayScore === 0 ? lineStepM * RIVAL_COST_PER_M : 0;
+  const distantHypothesisCost = wrongWayScore === 0 ? lineStepM * DISTANT_HYPOTHESIS_COST_PER_M : 0;
   return {
     ...match,
     leader,
     hypotheses: extended.map((hypothesis) =>
       Math.abs(hypothesis.pass.progressM - leader.pass.progressM) > SEARCH_WINDOW_M
-        ? { ...hypothesis, cost: hypothesis.cost + rivalCost }
+        ? { ...hypothesis, cost: hypothesis.cost + distantHypothesisCost }
         : hypothesis,
     ),
     matchedSample: sample,

@@ -18,7 +18,7 @@ export interface LoopSearch {
 }
 
 /** The search stops after `min` moves if the loop is within tolerance, and after `max` in any case. */
-export interface MoveBudget {
+export interface MoveLimits {
   min: number;
   max: number;
 }
@@ -102,12 +102,12 @@ export function refineLoop(
   search: LoopSearch,
   initialLoop: Loop,
   selectedLoops: readonly Loop[],
-  budget: MoveBudget,
+  moveLimits: MoveLimits,
 ): Loop | null {
   const { planner, targetM } = search;
   let bestLoop = planner.planLoop(initialLoop.viaPositions);
-  for (let moveCount = 0; bestLoop && moveCount < budget.max; moveCount++) {
-    if (moveCount >= budget.min && isWithinTolerance(bestLoop, targetM)) break;
+  for (let moveCount = 0; bestLoop && moveCount < moveLimits.max; moveCount++) {
+    if (moveCount >= moveLimits.min && isWithinTolerance(bestLoop, targetM)) break;
     const bestPenalty = getLoopPenalty(bestLoop, targetM, selectedLoops);
     const sketch = planner.sketchLoop(perturbWaypoints(search, bestLoop));
     if (!sketch) continue;

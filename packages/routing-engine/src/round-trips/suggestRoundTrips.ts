@@ -8,12 +8,12 @@ import { buildPlannedDraft } from '../planning/planRoute';
 import type { Router } from '../search';
 import { getLoopPenalty, isAcceptable, isWithinTolerance } from './loopPenalty';
 import { createLoopPlanner, type Loop } from './loopPlanner';
-import { type LoopSearch, type MoveBudget, refineLoop, sketchInitialLoops } from './loopSearch';
+import { type LoopSearch, type MoveLimits, refineLoop, sketchInitialLoops } from './loopSearch';
 
 const SUGGESTION_COUNT = 3;
 /** Counting moves instead of time makes the answer to a seed repeatable. */
-const FIRST_BUDGET: MoveBudget = { min: 20, max: 40 };
-const LATER_BUDGET: MoveBudget = { min: 10, max: 30 };
+const FIRST_LOOP_MOVE_LIMITS: MoveLimits = { min: 20, max: 40 };
+const LATER_LOOP_MOVE_LIMITS: MoveLimits = { min: 10, max: 30 };
 /** In a sparse network, hill climbing often ends in a local optimum, so the first loop restarts. */
 const MAX_RESTART_COUNT = 4;
 
@@ -27,10 +27,10 @@ function sortByPenalty(loops: Loop[], targetM: number, selectedLoops: readonly L
 /** Each attempt at the first loop, in the order in which they are worth making. */
 function* generateFirstLoops(search: LoopSearch, candidates: Loop[]): Generator<Loop | null> {
   for (const candidate of candidates.slice(0, 1 + MAX_RESTART_COUNT)) {
-    yield refineLoop(search, candidate, [], FIRST_BUDGET);
+    yield refineLoop(search, candidate, [], FIRST_LOOP_MOVE_LIMITS);
   }
   const cycle = search.planner.planBestCycle();
-  if (cycle) yield refineLoop(search, cycle, [], { ...FIRST_BUDGET, min: 0 });
+  if (cycle) yield refineLoop(search, cycle, [], { ...FIRST_LOOP_MOVE_LIMITS, min: 0 });
 }
 
 /** The first attempt that is within tolerance, or else the best one. */
@@ -53,7 +53,7 @@ function selectLoops(search: LoopSearch): Loop[] {
     const loop =
       index === 0
         ? findFirstLoop(search, candidates)
-        : refineLoop(search, candidates[0], selectedLoops, LATER_BUDGET);
+        : refineLoop(search, candidates[0], selectedLoops, LATER_LOOP_MOVE_LIMITS);
     if (loop && isAcceptable(loop, targetM, selectedLoops)) selectedLoops.push(loop);
     candidates.shift();
   }

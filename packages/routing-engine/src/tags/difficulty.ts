@@ -33,7 +33,7 @@ const SMOOTHNESS_VALUES = [
 /** On the hiking scale, T3 is the first grade at which a path need not be visible. */
 const PATHLESS_SAC_SCALE = 3;
 /** Only a grade 1 track has sound paving. Any other is at least `smoothness=bad`. */
-const MIN_UNSOUND_TRACK_ROUGHNESS = 2;
+const MIN_UNPAVED_TRACK_ROUGHNESS = 2;
 
 /** The highest digit in a value such as `2+`, `T4` or `2-3`. */
 function parseNumericGrade(value: string | undefined): number {
@@ -54,7 +54,7 @@ function parseSacScale(tags: OsmTags): number {
 
 function parseRoughness(tags: OsmTags): number {
   if (tags.smoothness !== undefined) return parseNamedGrade(tags.smoothness, SMOOTHNESS_VALUES);
-  return parseNumericGrade(tags.tracktype) > 1 ? MIN_UNSOUND_TRACK_ROUGHNESS : 0;
+  return parseNumericGrade(tags.tracktype) > 1 ? MIN_UNPAVED_TRACK_ROUGHNESS : 0;
 }
 
 export function parseDifficulty(tags: OsmTags): Difficulty {

@@ -8,17 +8,19 @@ const WATER_BARRIERS = [
 ];
 
 /** Most covered waterways are drains without headroom. A navigable tunnel has boat tags. */
-function isBuried(tags: OsmTags): boolean {
+function isCoveredDrain(tags: OsmTags): boolean {
   const hasBoatTag = [tags.boat, tags.motorboat, tags.canoe].some(isTagSet);
   return (
     tags.tunnel === 'culvert' || tags.tunnel === 'flooded' || (tags.tunnel === 'yes' && !hasBoatTag)
   );
 }
 
-/** Whether a waterway is buried, a power plant channel or usually dry. */
+/** Whether a waterway is a covered drain, a power plant channel or usually dry. */
 export function isUnnavigable(tags: OsmTags): boolean {
   return (
-    isBuried(tags) || tags.intermittent === 'yes' || POWER_PLANT_USAGES.includes(tags.usage ?? '')
+    isCoveredDrain(tags) ||
+    tags.intermittent === 'yes' ||
+    POWER_PLANT_USAGES.includes(tags.usage ?? '')
   );
 }
 

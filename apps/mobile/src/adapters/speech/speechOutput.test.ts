@@ -55,7 +55,7 @@ describe('ducking', () => {
     }
   });
 
-  it('restores music after a cancelled utterance', async () => {
+  it('restores music after a canceled utterance', async () => {
     await speakText('Turn left');
 
     speechOutput.cancelSpeech();
@@ -64,7 +64,7 @@ describe('ducking', () => {
     expect(audio.isMusicDucked()).toBe(false);
   });
 
-  it('neither speaks nor ducks when cancelled before audio focus arrives', async () => {
+  it('neither speaks nor ducks when canceled before audio focus arrives', async () => {
     speechOutput.speakText('Turn left', 'en');
     speechOutput.cancelSpeech();
     await flushPromises();

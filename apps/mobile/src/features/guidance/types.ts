@@ -8,7 +8,7 @@ export interface TripRequest {
   isReversed: boolean;
 }
 
-export interface TripPlan extends TripRequest {
+export interface GuidancePlan extends TripRequest {
   /** In the direction of travel. */
   geometry: readonly RoutePoint[];
   guidanceRoute: GuidanceRoute;
@@ -27,6 +27,6 @@ export interface InterruptedTrip {
 }
 
 export interface TripSummary extends TripProgress {
-  plan: TripPlan;
+  plan: GuidancePlan;
   hasArrived: boolean;
 }

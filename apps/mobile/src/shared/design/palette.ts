@@ -85,7 +85,7 @@ export const POI_CATEGORY_COLORS: Record<PoiCategory, string> = {
   services: '#1565C0',
 };
 
-export const SURFACE_COLORS: Record<SurfaceType, string> = {
+export const SURFACE_BAR_COLORS: Record<SurfaceType, string> = {
   paved: '#607D8B',
   cobblestones: '#7E57C2',
   gravel: '#E0A030',

@@ -53,7 +53,7 @@ function formatClusterCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
 }
 
-function MarkerShape({ appearance }: { appearance: MarkerAppearance }): ReactElement {
+function MarkerGraphic({ appearance }: { appearance: MarkerAppearance }): ReactElement {
   switch (appearance.kind) {
     case 'cluster':
       return (
@@ -88,7 +88,7 @@ export function MarkerView({ appearance }: { appearance: MarkerAppearance }): Re
   const { width, height } = getMarkerFrame(appearance);
   return (
     <View collapsable={false} style={[styles.frame, { width, height }]}>
-      <MarkerShape appearance={appearance} />
+      <MarkerGraphic appearance={appearance} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import type {
 
 import { LandmarkIndex, type NamedEnds } from './LandmarkIndex';
 import { ROUTE_KINDS_BY_TAG, type RouteKind } from './routeKinds';
-import { getRouteName } from './routeText';
+import { getRelationName } from './routeText';
 
 /** Roles of members beside the main line. */
 const SIDE_ROLE_PATTERN =
@@ -91,7 +91,7 @@ export class RouteRelationCollector implements OsmFeatureHandler {
       id,
       tags,
       kind,
-      name: isSignpostedRoute(tags) ? getRouteName(tags, kind) : null,
+      name: isSignpostedRoute(tags) ? getRelationName(tags, kind) : null,
       startPosition: startNode ? geometry.findNodePosition(startNode.id) : null,
       members: members
         .filter(({ type, role }) => type !== 'node' && !SIDE_ROLE_PATTERN.test(role))

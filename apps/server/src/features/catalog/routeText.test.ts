@@ -2,7 +2,7 @@ import { MAX_TITLE_LENGTH } from '@fernmile/contracts';
 import { expect, it } from 'vitest';
 
 import { ROUTE_KINDS_BY_TAG } from './routeKinds';
-import { formatRouteDescription, formatRouteTitle, getRouteName } from './routeText';
+import { formatRouteDescription, formatRouteTitle, getRelationName } from './routeText';
 
 const CYCLING = ROUTE_KINDS_BY_TAG.get('bicycle');
 
@@ -14,7 +14,7 @@ it.each([
   [{ name: '7' }, 'Cycle route 7'],
   [{ name: 'Vaduz - fixme' }, null],
 ])('names a route with the tags %j %j', (tags, expectedName) => {
-  expect(getRouteName(tags, CYCLING)).toBe(expectedName);
+  expect(getRelationName(tags, CYCLING)).toBe(expectedName);
 });
 
 it('keeps the section label when it shortens a title', () => {
@@ -41,7 +41,7 @@ it('describes a route from its tags', () => {
 });
 
 it('uses the English name of a route that has no default name', () => {
-  expect(getRouteName({ 'name:en': 'Lakes Route' }, CYCLING)).toBe('Lakes Route');
+  expect(getRelationName({ 'name:en': 'Lakes Route' }, CYCLING)).toBe('Lakes Route');
 });
 
 it.each([

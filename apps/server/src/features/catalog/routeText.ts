@@ -54,7 +54,7 @@ function endSentence(text: string): string {
 }
 
 /** Returns `null` for a route that nothing identifies to a user. */
-export function getRouteName(tags: OsmTags, { noun }: RouteKind): string | null {
+export function getRelationName(tags: OsmTags, { noun }: RouteKind): string | null {
   const name = readTag(tags, 'name') || readTag(tags, 'name:en') || readTag(tags, 'osmc:name');
   const [ref, from, to] = ['ref', 'from', 'to'].map((key) => readTag(tags, key));
   if (name.length >= MIN_TITLE_LENGTH && /\p{L}/u.test(name)) return name.replaceAll(' - ', ' – ');

@@ -18,7 +18,12 @@ import { requireUser, TOKEN_REQUIRED } from '../accounts';
 import { getMemberViewer, getRouteViewer, getVisibleRoute } from '../routes';
 import { ARCHIVE_FILE_NAME, getArchiveDirectory } from './archiveFiles';
 import { getArchiveUrl } from './download.serializer';
-import { deleteDownload, estimateDownload, getDownload, listDownloads } from './download.service';
+import {
+  deleteDownload,
+  estimateDownloadSize,
+  getDownload,
+  listDownloads,
+} from './download.service';
 import { requestDownload } from './downloadRequest.service';
 
 const ROUTE_SCHEMA = { params: routeParamsSchema, querystring: routeAccessQuerySchema };
@@ -38,7 +43,7 @@ function registerRouteQueryEndpoints(server: HttpServer, context: ServerContext)
         response: { 200: downloadEstimateSchema },
       },
     },
-    (request) => estimateDownload(context, request.params.id, getRouteViewer(request)),
+    (request) => estimateDownloadSize(context, request.params.id, getRouteViewer(request)),
   );
 
   server.get(

@@ -17,7 +17,7 @@ import { findRouteMapCoverage } from '../tiles';
 import { estimateArchiveSize } from './archiveContent';
 import { serializeDownload } from './download.serializer';
 
-export async function estimateDownload(
+export async function estimateDownloadSize(
   context: ServerContext,
   routeId: string,
   viewer: RouteViewer,

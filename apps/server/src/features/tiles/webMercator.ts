@@ -5,7 +5,7 @@ export const WORLD_SIZE_M = 40_075_016.685_578_49;
 
 /** EPSG:3857 meters, which equal ground meters only at the equator. */
 export type MapPoint = [x: number, y: number];
-export type MapBounds = [minX: number, minY: number, maxX: number, maxY: number];
+export type MercatorBounds = [minX: number, minY: number, maxX: number, maxY: number];
 
 export function projectPosition(position: Position): MapPoint {
   return [
@@ -18,7 +18,7 @@ export function getTileSizeM(zoom: number): number {
   return WORLD_SIZE_M / 2 ** zoom;
 }
 
-export function getTileBounds({ zoom, x, y }: Tile, marginPx = 0): MapBounds {
+export function getTileBounds({ zoom, x, y }: Tile, marginPx = 0): MercatorBounds {
   const sizeM = getTileSizeM(zoom);
   const marginM = (marginPx / TILE_SIZE_PX) * sizeM;
   const west = x * sizeM - WORLD_SIZE_M / 2;

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../shared/design';
 import type { MapPadding, MapViewHandle } from '../../../shared/ports';
 import { DirectionsBanner } from './DirectionsBanner';
+import { GuidanceControls } from './GuidanceControls';
 import { GuidanceMap } from './GuidanceMap';
-import { MapControls } from './MapControls';
 import { RecenterButton } from './RecenterButton';
 import { SessionNotice } from './SessionNotice';
-import { TripCard } from './TripCard';
+import { TripPanel } from './TripPanel';
 
 const EDGE_MARGIN = spacing.md;
 const MAX_COLUMN_WIDTH = 380;
@@ -42,18 +42,18 @@ export function GuidanceLayout({ onEnd }: { onEnd: () => void }): ReactNode {
         {isLandscape && (
           <View testID="guidance-side-column" style={[styles.sideColumn, { width: columnWidth }]}>
             <DirectionsBanner />
-            <TripCard onEnd={onEnd} />
+            <TripPanel onEnd={onEnd} />
           </View>
         )}
         <View style={styles.mapColumn}>
           {!isLandscape && <DirectionsBanner />}
           <SessionNotice />
           <View style={styles.controls}>
-            <MapControls onZoom={(deltaZoom) => mapRef.current?.changeZoom(deltaZoom)} />
+            <GuidanceControls onZoom={(deltaZoom) => mapRef.current?.changeZoom(deltaZoom)} />
             <RecenterButton />
           </View>
           {!isLandscape && (
-            <TripCard
+            <TripPanel
               onEnd={onEnd}
               onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)}
             />

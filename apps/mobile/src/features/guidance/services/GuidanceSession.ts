@@ -16,7 +16,7 @@ import type {
   TrackingMode,
   Unsubscribe,
 } from '../../../shared/ports';
-import type { TripPlan, TripProgress } from '../types';
+import type { GuidancePlan, TripProgress } from '../types';
 import type { Announcer } from './Announcer';
 import { buildNotice, FOREGROUND_ONLY_NOTICE } from './describeDirections';
 import type { TripStorage } from './tripStorage';
@@ -56,7 +56,7 @@ export class GuidanceSession {
   private savedAtMs = -Infinity;
 
   constructor(
-    readonly plan: TripPlan,
+    readonly plan: GuidancePlan,
     private readonly options: SessionOptions,
   ) {
     this.state = {

@@ -11,7 +11,7 @@ import { HAZARD_ICONS, mapColors } from '../../../shared/design';
 import { HAZARD_LABELS } from '../../../shared/format';
 import type { MapLine, MapMarker } from '../../../shared/ports';
 import { buildPoiMarker, buildRouteLine } from '../../routes';
-import type { TripPlan } from '../types';
+import type { GuidancePlan } from '../types';
 
 const DISPLAY_TOLERANCE_M = 1;
 const MAX_MARKER_COUNT = 100;
@@ -26,7 +26,7 @@ const MAX_ARROW_EXTENSION_STEPS = 8;
 const MIN_STRAIGHTNESS_RATIO = 0.97;
 
 /** The whole route, which shows as the traveled part where no other line covers it. */
-export function buildTraveledLine({ geometry }: TripPlan): MapLine {
+export function buildTraveledLine({ geometry }: GuidancePlan): MapLine {
   return { ...buildRouteLine(geometry), color: mapColors.inactiveRoute, casingColor: undefined };
 }
 
@@ -83,7 +83,7 @@ export function buildReturnLine(position: Position, target: Position): MapLine {
 }
 
 export function buildRouteMarkers(
-  { route, guidanceRoute }: TripPlan,
+  { route, guidanceRoute }: GuidancePlan,
   finishM: number,
 ): MapMarker[] {
   const { line, lengthM, hazards } = guidanceRoute;

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../../../shared/ports';
 import type { DownloadService } from '../../downloads';
 import { createGuidanceStore, type GuidanceStoreState } from '../store/guidanceStore';
 import { createTogglesStore, type TogglesStore } from '../store/togglesStore';
-import type { TripPlan, TripProgress, TripRequest } from '../types';
+import type { GuidancePlan, TripProgress, TripRequest } from '../types';
 import { Announcer } from './Announcer';
 import { GuidanceSession } from './GuidanceSession';
 import { createTripStorage } from './tripStorage';
@@ -31,7 +31,7 @@ export interface GuidanceService extends FeatureService {
   toggleProfile(): void;
 }
 
-function createTripPlan(request: TripRequest): TripPlan {
+function createGuidancePlan(request: TripRequest): GuidancePlan {
   const orientedRoute = request.isReversed ? reverseRoute(request.route) : request.route;
   return {
     ...request,
@@ -87,7 +87,7 @@ export function createGuidanceService(
     request: TripRequest,
     { savedProgress, signal }: StartOptions,
   ): Promise<void> {
-    const session = new GuidanceSession(createTripPlan(request), {
+    const session = new GuidanceSession(createGuidancePlan(request), {
       context,
       announcer,
       storage,

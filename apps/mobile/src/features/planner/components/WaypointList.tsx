@@ -11,7 +11,7 @@ import { getWaypointColor, getWaypointName } from '../services/planMapFeatures';
 import { usePlan, usePlannerService } from '../services/plannerService';
 import { getWaypointDistancesM } from '../services/waypointDistances';
 
-function WaypointRow({ index, distanceM }: { index: number; distanceM?: number }): ReactNode {
+function WaypointListRow({ index, distanceM }: { index: number; distanceM?: number }): ReactNode {
   const units = usePreference('units');
   const currentPlan = usePlan();
   const { editPlan } = usePlannerService();
@@ -60,7 +60,7 @@ export function WaypointList({ draft }: { draft: RouteDraft | null }): ReactNode
   return (
     <View>
       {waypoints.map((_waypoint, index) => (
-        <WaypointRow key={index} index={index} distanceM={distancesM?.[index]} />
+        <WaypointListRow key={index} index={index} distanceM={distancesM?.[index]} />
       ))}
     </View>
   );

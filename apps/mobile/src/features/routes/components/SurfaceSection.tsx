@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, SectionCard } from '../../../shared/components';
-import { radii, spacing, SURFACE_COLORS } from '../../../shared/design';
+import { radii, spacing, SURFACE_BAR_COLORS } from '../../../shared/design';
 import { formatDistance, SURFACE_LABELS } from '../../../shared/format';
 import { usePreference } from '../../../shared/hooks';
 
@@ -22,14 +22,14 @@ export function SurfaceSection({ surfaces }: { surfaces: SurfaceShare[] }): Reac
         {shares.map(({ surface, distanceM }) => (
           <View
             key={surface}
-            style={{ flexGrow: distanceM, backgroundColor: SURFACE_COLORS[surface] }}
+            style={{ flexGrow: distanceM, backgroundColor: SURFACE_BAR_COLORS[surface] }}
           />
         ))}
       </View>
       <View style={styles.legend}>
         {shares.map(({ surface, distanceM }) => (
           <View key={surface} accessible style={styles.legendRow}>
-            <View style={[styles.swatch, { backgroundColor: SURFACE_COLORS[surface] }]} />
+            <View style={[styles.swatch, { backgroundColor: SURFACE_BAR_COLORS[surface] }]} />
             <AppText style={styles.label}>{SURFACE_LABELS[surface]}</AppText>
             <AppText color="textMuted">{formatDistance(distanceM, units)}</AppText>
           </View>

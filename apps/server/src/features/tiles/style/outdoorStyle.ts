@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@fernmile/contracts';
 import { range } from 'd3-array';
 
-import type { MapBounds } from '../webMercator';
+import type { MercatorBounds } from '../webMercator';
 import { createLineLabelLayers } from './lineLabelLayers';
 import { createPointLabelLayer } from './pointLabelLayer';
 import { createRoadLayer } from './roadLayer';
@@ -20,7 +20,10 @@ import {
 /** Mapnik's format string: a PNG with a palette of at most 64 colors. */
 export const TILE_FORMAT = 'png8:m=h:c=64';
 
-export function createHillshadeLayer(filePath: string, [lox, loy, hix, hiy]: MapBounds): Layer {
+export function createHillshadeLayer(
+  filePath: string,
+  [lox, loy, hix, hiy]: MercatorBounds,
+): Layer {
   const rule = createRule('true', { type: 'Raster', attributes: { scaling: 'bilinear' } });
   return {
     datasource: { type: 'raster', file: filePath, format: 'png', lox, loy, hix, hiy },

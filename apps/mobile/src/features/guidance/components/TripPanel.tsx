@@ -35,13 +35,13 @@ const END_BUTTON = {
   fillColor: 'errorTint',
 } as const;
 
-interface TripCardProps {
+interface TripPanelProps {
   onEnd: () => void;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** On a short screen the buttons lose their labels and share a row with the progress. */
-export function TripCard({ onEnd, onLayout }: TripCardProps): ReactNode {
+export function TripPanel({ onEnd, onLayout }: TripPanelProps): ReactNode {
   const styles = useStyles();
   const session = useGuidanceSession();
   const isShortScreen = useIsShortScreen();

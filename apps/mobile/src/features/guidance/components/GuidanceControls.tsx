@@ -6,7 +6,7 @@ import { MapButton, MapZoomButtons } from '../../../shared/components';
 import { spacing } from '../../../shared/design';
 import { useGuidanceService } from '../hooks/useGuidanceService';
 
-export function MapControls({ onZoom }: { onZoom: (deltaZoom: number) => void }): ReactNode {
+export function GuidanceControls({ onZoom }: { onZoom: (deltaZoom: number) => void }): ReactNode {
   const service = useGuidanceService();
   const { isVoiceOn, isProfileOn } = useStore(service.togglesStore);
   return (
