@@ -117,11 +117,11 @@ function smoothProgressM({ pass, filter }: Hypothesis, jitterM: number): number 
   return pass.progressM + clampNumber(filter.progressM - pass.progressM, -maxShiftM, maxShiftM);
 }
 
-function isProbableOutlier(match: RouteMatch, best: Hypothesis, sample: MotionSample): boolean {
-  // After a gap the search window is so wide that an outlier can land beside some part of it.
-  const isAfterGap = getIntervalS(match.matchedSample, sample) > MAX_REGULAR_INTERVAL_S;
-  const isBesideLine = best.pass.offsetM > BACK_ON_ROUTE_DISTANCE_M;
-  return best.cost - match.leader.cost > OUTLIER_COST || (isAfterGap && isBesideLine);
+/** After a gap the search window is so wide that an outlier can land beside some part of it. */
+function isOutlierAfterGap(match: RouteMatch, best: Hypothesis, sample: MotionSample): boolean {
+  const isFirstAfterGap =
+    match.missCount === 0 && getIntervalS(match.matchedSample, sample) > MAX_REGULAR_INTERVAL_S;
+  return isFirstAfterGap && best.pass.offsetM > BACK_ON_ROUTE_DISTANCE_M;
 }
 
 function followCurrentSection(
@@ -139,10 +139,11 @@ function followCurrentSection(
     noiseM,
   });
   const missCount = match.missCount + 1;
-  if (extended.length === 0) return { ...match, missCount, isOnSection: false };
-  if (missCount === 1 && isProbableOutlier(match, extended[0], sample)) {
-    return { ...match, missCount, lineStepM: 0 };
+  if (extended.length === 0 || isOutlierAfterGap(match, extended[0], sample)) {
+    return { ...match, missCount, isOnSection: false };
   }
+  const isUnlikely = extended[0].cost - match.leader.cost > OUTLIER_COST;
+  if (isUnlikely && missCount === 1) return { ...match, missCount, lineStepM: 0 };
 
   const leader = selectLeader(extended, match.leader);
   const offsetChangeM = Math.abs(leader.pass.offsetM - match.leader.pass.offsetM);
