@@ -18,13 +18,11 @@ function collectRoutes(relations) {
     const relation = {
       id: index + 1,
       tags: { type: 'route', route: 'hiking', ...tags },
-      members: members
-        .split(' ')
-        .map(([type, id]) => ({
-          type: type === 'w' ? 'way' : 'relation',
-          id: Number(id),
-          role: '',
-        })),
+      members: members.split(' ').map(([type, id]) => ({
+        type: type === 'w' ? 'way' : 'relation',
+        id: Number(id),
+        role: '',
+      })),
     };
     collector.handleRelation(relation, COMPLETE_GEOMETRY);
   });
