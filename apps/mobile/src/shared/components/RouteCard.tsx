@@ -1,6 +1,6 @@
 import type { RouteSummary, Units } from '@fernmile/contracts';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ACTIVITY_ICONS, createThemedStyles, type IconName, radii, spacing } from '../design';
 import {
@@ -16,6 +16,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { RouteBadges } from './RouteBadges';
 import { Touchable } from './Touchable';
+
+/** At font scale 1. Larger text needs more lines to show as much of the title. */
+const TITLE_LINE_COUNT = 2;
 
 interface RouteCardProps {
   route: RouteSummary;
@@ -63,6 +66,7 @@ export function RouteCard({
 }: RouteCardProps): ReactNode {
   const styles = useStyles();
   const units = usePreference('units');
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.card}>
       <Touchable
@@ -75,7 +79,7 @@ export function RouteCard({
         <View style={styles.text}>
           <AppText
             variant="subtitle"
-            numberOfLines={2}
+            numberOfLines={Math.ceil(TITLE_LINE_COUNT * fontScale)}
             style={accessory ? styles.titleBesideAccessory : null}
           >
             {route.title}
