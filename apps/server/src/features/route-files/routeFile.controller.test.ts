@@ -8,7 +8,7 @@ import { insertShareLink, signInMember } from '../../../../../test/support/membe
 import { importSampleRegion } from '../../../../../test/support/regions';
 import { MONACO_WAYPOINTS, saveRoute } from '../../../../../test/support/routeCalls';
 import { createTestServer } from '../../../../../test/support/testServer';
-import { buildGpx, buildKml, formatGpxTrack, POINTS, TITLE } from './testing/sampleFiles';
+import { buildGpx, buildKml, POINTS, TITLE } from './testing/sampleFiles';
 
 const POI = {
   id: 'n1',
