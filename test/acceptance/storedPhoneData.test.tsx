@@ -67,6 +67,7 @@ describe.each(FIXTURE_NAMES)('the storage in %s', (fixtureName) => {
     });
 
     it('keeps the recent searches', async () => {
+      phone.api.state.sessions.set(await phone.tokenStore.readToken(), phone.api.addUser().id);
       await settleApp(() => phone.networkMonitor.setConnected(true));
 
       await pressButton('Search places and routes');
