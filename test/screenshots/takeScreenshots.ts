@@ -12,12 +12,26 @@ import {
 
 const MONACO = '43.7365,7.4225';
 const ROUTE_TITLE = 'The Rock and the Prince’s Palace';
-/** Covers the camera's animation and the rendering of uncached tiles. */
-const MAP_SETTLE_MS = 8000;
+const ANIMATION_DURATION_MS = 2000;
 const NAVIGATED_DURATION_MS = 420_000;
 
+const pendingRequests = new Set();
+
+test.beforeEach(({ page }) => {
+  pendingRequests.clear();
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+});
+
+async function waitForMap(page) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await expect.poll(() => pendingRequests.size, { timeout: 90_000 }).toBe(0);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
 async function saveScreenshot(page, name) {
-  await page.waitForTimeout(MAP_SETTLE_MS);
+  await waitForMap(page);
   await page.screenshot({ path: `docs/images/${name}.jpg`, quality: 80 });
 }
 
@@ -44,6 +58,7 @@ test('Planner', async ({ page }) => {
   await openPreview(page, { session: await createMember(), position: MONACO });
   await openMainTab(page, 'Plan');
   await pressButton(page, 'Show my location');
+  await waitForMap(page);
   for (const [x, y] of [
     [290, 230],
     [160, 330],
