@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 /** These packages ship untranspiled source or ES modules only. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -29,4 +31,8 @@ function createProject(platform) {
   };
 }
 
-export default { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: Math.min(4, availableParallelism()),
+  testTimeout: 120_000,
+};

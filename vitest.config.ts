@@ -1,9 +1,13 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 const globalSetup = 'test/support/globalSetup.ts';
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, and on a large machine exhausts PostgreSQL's connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       {
         test: {

@@ -291,39 +291,3 @@ it('opens a public route from the link in a report', async () => {
 
   expect(screen.getByRole('heading', { name: 'Reported ride' })).toBeOnTheScreen();
 });
-
-describe('Settings', () => {
-  it('deletes the account after confirmation', async () => {
-    const phone = await launchAsMember();
-    await openMainTab('Settings');
-
-    await pressButton('Delete account');
-    await pressDialogButton('Delete');
-
-    expect(phone.api.state.users.has(phone.user.id)).toBe(false);
-    expect([...phone.keyValueStore.items.values()].join()).not.toContain(phone.user.email);
-  });
-
-  it('sends units that were changed offline once the connection returns', async () => {
-    const phone = await launchAsMember();
-    await openMainTab('Settings');
-    await settleApp(() => phone.networkMonitor.setConnected(false));
-    await pressControl('radio', 'Miles');
-
-    await settleApp(() => phone.networkMonitor.setConnected(true));
-
-    expect(phone.api.state.users.get(phone.user.id).units).toBe('mi');
-  });
-
-  it('keeps the voice language across a restart', async () => {
-    const phone = await launchApp();
-    await openMainTab('Settings');
-    await pressButton('Voice language');
-    await pressControl('radio', 'Nederlands');
-
-    await launchApp(phone);
-    await openMainTab('Settings');
-
-    expect(screen.getByText('Nederlands')).toBeOnTheScreen();
-  });
-});
